@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Device time in milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}

@@ -1,0 +1,4 @@
+export interface LogSink {
+  warn(...values: unknown[]): void;
+  error(...values: unknown[]): void;
+}

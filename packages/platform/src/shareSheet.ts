@@ -1,0 +1,4 @@
+export interface ShareSheet {
+  /** Resolves to false when the user dismisses the sheet. */
+  shareText(text: string): Promise<boolean>;
+}
