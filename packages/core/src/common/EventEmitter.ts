@@ -1,0 +1,15 @@
+export class EventEmitter<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (event: Event) => void): () => void {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(event: Event): void {
+    for (const listener of this.listeners) listener(event);
+  }
+}

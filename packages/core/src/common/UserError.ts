@@ -1,0 +1,12 @@
+/** An expected failure whose `message` is written for the user. */
+export class UserError extends Error {
+  constructor(message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = "UserError";
+  }
+}
+
+/** Returns text that is safe to show: the message of a `UserError`, otherwise a generic one. */
+export function getUserMessage(error: unknown): string {
+  return error instanceof UserError ? error.message : "Something went wrong. Please try again.";
+}

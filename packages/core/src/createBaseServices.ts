@@ -1,0 +1,121 @@
+import { createHttpClient, type HttpClient } from "@joinery/api-client/createHttpClient";
+import type { AppLifecycle } from "@joinery/platform/appLifecycle";
+import type { Clipboard } from "@joinery/platform/clipboard";
+import type { Clock } from "@joinery/platform/clock";
+import type { Cryptography } from "@joinery/platform/cryptography";
+import type { FileStorage } from "@joinery/platform/fileStorage";
+import type { KeyValueStorage } from "@joinery/platform/keyValueStorage";
+import type { Localization } from "@joinery/platform/localization";
+import type { LogSink } from "@joinery/platform/logSink";
+import type { NetworkStatus } from "@joinery/platform/networkStatus";
+import type { ShareSheet } from "@joinery/platform/shareSheet";
+import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
+import { v4 as createUuid } from "uuid";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { EventEmitter } from "./common/EventEmitter";
+import { Database } from "./database/Database";
+import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
+import { ItemCache } from "./items/ItemCache";
+import { ItemService } from "./items/ItemService";
+import { OutputService } from "./output/OutputService";
+import { createPlanPolicy, type PlanPolicy } from "./plans/PlanPolicy";
+import { type LockState, ProjectCatalog } from "./projects/ProjectCatalog";
+import { ProjectService } from "./projects/ProjectService";
+import { CorrectedClock } from "./records/CorrectedClock";
+import { RecordRepository } from "./records/RecordRepository";
+import { RecordWriter } from "./records/RecordWriter";
+import { type AppSettings, appSettingsSchema } from "./settings/appSettings";
+import { createPersistedStore } from "./settings/createPersistedStore";
+import { SecretStorage } from "./settings/SecretStorage";
+
+export interface BaseDependencies {
+  apiUrl: string;
+  openSqlDatabase(): Promise<SqlDatabase>;
+  settingsStorage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  fileStorage: FileStorage;
+  appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
+  clock: Clock;
+  cryptography: Cryptography;
+  localization: Localization;
+  logSink: LogSink;
+  networkStatus: NetworkStatus;
+  shareSheet: ShareSheet;
+}
+
+/** Storage, projects, items and output: the services that every feature builds on. */
+export interface BaseServices {
+  database: Database;
+  records: RecordRepository;
+  recordWriter: RecordWriter;
+  correctedClock: CorrectedClock;
+  secretStorage: SecretStorage;
+  httpClient: HttpClient;
+  generateId(): string;
+  settingsStore: StoreApi<AppSettings>;
+  lockStore: StoreApi<LockState>;
+  planPolicy: PlanPolicy;
+  projectCatalog: ProjectCatalog;
+  itemCache: ItemCache;
+  /** Emits a project's id after the user changed its selection, order or delimiter. */
+  arrangementChanges: EventEmitter<string>;
+  /** Emits an object key after sync stored its file. */
+  mediaDownloads: EventEmitter<string>;
+  projects: ProjectService;
+  items: ItemService;
+  output: OutputService;
+}
+
+/** What a feature's composition function receives. Secrets go through `secretStorage`. */
+export type BaseContext = Omit<BaseDependencies, "openSqlDatabase" | "secureStorage"> &
+  BaseServices;
+
+export async function createBaseServices(dependencies: BaseDependencies): Promise<BaseServices> {
+  const [sqlDatabase, settingsStore, planPolicy] = await Promise.all([
+    dependencies.openSqlDatabase(),
+    createPersistedStore(dependencies.settingsStorage, "settings", appSettingsSchema),
+    createPlanPolicy(dependencies),
+  ]);
+  const database = new Database(sqlDatabase);
+  const secretStorage = new SecretStorage(dependencies.secureStorage);
+  const schemaVersion = await readSchemaVersion(database);
+  // The iOS keychain survives a reinstall, and its secrets belong to the removed database.
+  if (schemaVersion === 0) await secretStorage.removeAllItems();
+  await migrateDatabase(database, schemaVersion);
+
+  const records = new RecordRepository();
+  const correctedClock = new CorrectedClock(dependencies.clock);
+  const lockStore = createStore<LockState>(() => ({ isUnlocked: false }));
+  const projectCatalog = new ProjectCatalog({
+    database,
+    records,
+    planPolicy,
+    lockStore,
+  });
+  await projectCatalog.loadProjects();
+
+  const services = {
+    database,
+    records,
+    recordWriter: new RecordWriter(records, correctedClock),
+    correctedClock,
+    secretStorage,
+    httpClient: createHttpClient(dependencies.apiUrl),
+    generateId: (): string =>
+      createUuid({ random: dependencies.cryptography.generateRandomBytes(16) }),
+    settingsStore,
+    lockStore,
+    planPolicy,
+    projectCatalog,
+    itemCache: new ItemCache(database, records),
+    arrangementChanges: new EventEmitter<string>(),
+    mediaDownloads: new EventEmitter<string>(),
+  };
+  return {
+    ...services,
+    projects: new ProjectService(services),
+    items: new ItemService(services),
+    output: new OutputService({ ...dependencies, ...services }),
+  };
+}

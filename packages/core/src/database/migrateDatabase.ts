@@ -1,0 +1,30 @@
+import { UserError } from "../common/UserError";
+import type { Database } from "./Database";
+import migrations from "./migrations/bundle.json";
+
+/** Returns the number of applied migrations, which is 0 for a new database. */
+export async function readSchemaVersion(database: Database): Promise<number> {
+  const rows = await database.runQuery((connection) =>
+    connection.executeStatement("PRAGMA user_version"),
+  );
+  return Number(rows[0]?.[0]);
+}
+
+/** Applies the migrations after `schemaVersion` in one transaction. */
+export async function migrateDatabase(database: Database, schemaVersion: number): Promise<void> {
+  if (schemaVersion > migrations.length) {
+    throw new UserError(
+      "Your projects were saved by a newer version of Joinery. Update the app to open them.",
+    );
+  }
+  await database.runQuery(async (connection) => {
+    await connection.executeStatement("PRAGMA journal_mode = WAL");
+    await connection.executeStatement("PRAGMA synchronous = FULL");
+  });
+  if (schemaVersion === migrations.length) return;
+  await database.runTransaction(async (transaction) => {
+    for (const statement of migrations.slice(schemaVersion).flat())
+      await transaction.executeStatement(statement);
+    await transaction.executeStatement(`PRAGMA user_version = ${migrations.length}`);
+  });
+}

@@ -1,0 +1,150 @@
+import type { Project, SyncRecord } from "@joinery/shared/records";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { compareStrings } from "../common/compareStrings";
+import { UserError } from "../common/UserError";
+import type { Database } from "../database/Database";
+import { FREE_PROJECT_LIMIT } from "../plans/PaywallError";
+import type { PlanPolicy } from "../plans/PlanPolicy";
+import type { RecordRepository } from "../records/RecordRepository";
+import { readLastItemUpdates } from "./projectQueries";
+
+export interface ProjectEntry {
+  project: Project;
+  /** The latest `updatedAt` of the project and its items. */
+  lastActivityAt: string;
+  /** Increases whenever items of the project may have changed. */
+  itemRevision: number;
+  isReadOnly: boolean;
+}
+
+interface ProjectCatalogState {
+  /** Live projects by recent activity. Hidden projects are absent while the app is locked. */
+  entries: readonly ProjectEntry[];
+  entriesById: ReadonlyMap<string, ProjectEntry>;
+  hiddenProjectCount: number;
+}
+
+export interface LockState {
+  isUnlocked: boolean;
+}
+
+interface ProjectCatalogDependencies {
+  database: Database;
+  records: RecordRepository;
+  planPolicy: PlanPolicy;
+  lockStore: StoreApi<LockState>;
+}
+
+/** The one source of which projects exist, which are visible and which are editable. */
+export class ProjectCatalog {
+  readonly store = createStore<ProjectCatalogState>(() => ({
+    entries: [],
+    entriesById: new Map(),
+    hiddenProjectCount: 0,
+  }));
+  private readonly liveProjects = new Map<string, Project>();
+  private readonly itemActivity = new Map<string, { updatedAt: string; revision: number }>();
+  /** The projects that stay editable without a plan. */
+  private oldestProjectIds: string[] = [];
+  private isPremium = false;
+
+  constructor(private readonly dependencies: ProjectCatalogDependencies) {}
+
+  async loadProjects(): Promise<void> {
+    const { database, records, planPolicy, lockStore } = this.dependencies;
+    await database.runQuery(async (connection) => {
+      for (const [projectId, updatedAt] of await readLastItemUpdates(connection)) {
+        if (updatedAt) this.itemActivity.set(projectId, { updatedAt, revision: 0 });
+      }
+      this.applyRecords(await records.findRecords(connection, "project", "NOT deleted"));
+    });
+    records.changes.subscribe((event) => this.applyRecords(event.records));
+    lockStore.subscribe(() => this.publishEntries());
+    planPolicy.store.subscribe(() => {
+      if (planPolicy.isPremium() !== this.isPremium) this.publishEntries();
+    });
+  }
+
+  /** Throws for a missing, deleted or locked project, without revealing which. */
+  getProject(projectId: string): Project {
+    const entry = this.store.getState().entriesById.get(projectId);
+    if (!entry) throw new UserError("This project is no longer available.");
+    return entry.project;
+  }
+
+  assertProjectEditable(projectId: string): void {
+    this.getProject(projectId);
+    if (!this.oldestProjectIds.includes(projectId))
+      this.dependencies.planPolicy.assertPremium("readOnlyProject");
+  }
+
+  /** Hidden projects count toward the limit. */
+  assertCanCreateProject(): void {
+    if (this.liveProjects.size >= FREE_PROJECT_LIMIT)
+      this.dependencies.planPolicy.assertPremium("projectLimit");
+  }
+
+  private applyRecords(records: readonly SyncRecord[]): void {
+    let hasProjectChanges = false;
+    let hasItemChanges = false;
+    for (const record of records) {
+      if (record.entityType === "project") {
+        hasProjectChanges = true;
+        if (record.deleted) this.liveProjects.delete(record.id);
+        else this.liveProjects.set(record.id, record);
+      } else if (record.entityType === "item") {
+        hasItemChanges = true;
+        const activity = this.itemActivity.get(record.projectId) ?? {
+          updatedAt: "",
+          revision: 0,
+        };
+        if (record.updatedAt > activity.updatedAt) activity.updatedAt = record.updatedAt;
+        activity.revision += 1;
+        this.itemActivity.set(record.projectId, activity);
+      }
+    }
+    if (hasProjectChanges) {
+      this.oldestProjectIds = [...this.liveProjects.values()]
+        .sort(
+          (first, second) =>
+            compareStrings(first.createdAt, second.createdAt) ||
+            compareStrings(first.id, second.id),
+        )
+        .slice(0, FREE_PROJECT_LIMIT)
+        .map(({ id }) => id);
+    }
+    if (hasProjectChanges || hasItemChanges) this.publishEntries();
+  }
+
+  /** Returns the published entry when it is still current, so that its subscribers do not render. */
+  private createEntry(project: Project): ProjectEntry {
+    const { updatedAt = "", revision = 0 } = this.itemActivity.get(project.id) ?? {};
+    const isReadOnly = !this.isPremium && !this.oldestProjectIds.includes(project.id);
+    const published = this.store.getState().entriesById.get(project.id);
+    if (
+      published?.project === project &&
+      published.itemRevision === revision &&
+      published.isReadOnly === isReadOnly
+    ) {
+      return published;
+    }
+    const lastActivityAt =
+      compareStrings(updatedAt, project.updatedAt) > 0 ? updatedAt : project.updatedAt;
+    return { project, lastActivityAt, itemRevision: revision, isReadOnly };
+  }
+
+  private publishEntries(): void {
+    const { isUnlocked } = this.dependencies.lockStore.getState();
+    this.isPremium = this.dependencies.planPolicy.isPremium();
+    const projects = [...this.liveProjects.values()];
+    const entries = projects
+      .filter((project) => isUnlocked || !project.isHidden)
+      .map((project) => this.createEntry(project))
+      .sort((first, second) => compareStrings(second.lastActivityAt, first.lastActivityAt));
+    this.store.setState({
+      entries,
+      entriesById: new Map(entries.map((entry) => [entry.project.id, entry])),
+      hiddenProjectCount: projects.filter((project) => project.isHidden).length,
+    });
+  }
+}

@@ -1,0 +1,153 @@
+import { MAX_DELIMITER_LENGTH, MAX_TITLE_LENGTH } from "@joinery/shared/limits";
+import type { Project } from "@joinery/shared/records";
+import type { EventEmitter } from "../common/EventEmitter";
+import { UserError } from "../common/UserError";
+import type { Database, Transaction } from "../database/Database";
+import { DEFAULT_DELIMITER } from "../output/delimiters";
+import type { RecordWrite } from "../records/applyWrite";
+import type { CorrectedClock } from "../records/CorrectedClock";
+import type { RecordRepository } from "../records/RecordRepository";
+import type { RecordWriter } from "../records/RecordWriter";
+import type { ProjectCatalog } from "./ProjectCatalog";
+import { type ProjectSummary, readProjectSummary } from "./projectQueries";
+
+export const DEFAULT_PROJECT_TITLE = "Untitled project";
+const DUPLICATE_SUFFIX = " copy";
+
+type ProjectFields = Partial<Pick<Project, "title" | "delimiter" | "styleAB" | "isHidden">>;
+
+interface ProjectServiceDependencies {
+  database: Database;
+  records: RecordRepository;
+  recordWriter: RecordWriter;
+  projectCatalog: ProjectCatalog;
+  correctedClock: CorrectedClock;
+  arrangementChanges: EventEmitter<string>;
+  generateId(): string;
+}
+
+function normalizeTitle(title: string): string {
+  const trimmedTitle = title.trim();
+  if (trimmedTitle.length > MAX_TITLE_LENGTH)
+    throw new UserError(`A title holds up to ${MAX_TITLE_LENGTH} characters.`);
+  return trimmedTitle || DEFAULT_PROJECT_TITLE;
+}
+
+export class ProjectService {
+  constructor(private readonly dependencies: ProjectServiceDependencies) {}
+
+  /** Returns the new project's id. */
+  createProject(title: string): Promise<string> {
+    return this.dependencies.database.runTransaction((transaction) =>
+      this.insertProject(transaction, title),
+    );
+  }
+
+  /** Every way to create a project ends here, where the plan's limit is checked. Returns the id. */
+  async insertProject(
+    transaction: Transaction,
+    title: string,
+    overrides: ProjectFields = {},
+  ): Promise<string> {
+    const { recordWriter, projectCatalog, correctedClock, generateId } = this.dependencies;
+    projectCatalog.assertCanCreateProject();
+    const id = generateId();
+    const defaults = {
+      isHidden: false,
+      delimiter: DEFAULT_DELIMITER,
+      styleAB: "A",
+    } as const;
+    const fields = {
+      ...defaults,
+      ...overrides,
+      title: normalizeTitle(title),
+      createdAt: correctedClock.getTimestamp(),
+    };
+    await recordWriter.saveRecords(transaction, [
+      { entityType: "project", id, operation: "create", fields },
+    ]);
+    return id;
+  }
+
+  async renameProject(projectId: string, title: string): Promise<void> {
+    this.dependencies.projectCatalog.assertProjectEditable(projectId);
+    await this.updateProject(projectId, { title: normalizeTitle(title) });
+  }
+
+  async setDelimiter(projectId: string, delimiter: string): Promise<void> {
+    this.dependencies.projectCatalog.assertProjectEditable(projectId);
+    if (delimiter.length > MAX_DELIMITER_LENGTH) {
+      throw new UserError(`A delimiter holds up to ${MAX_DELIMITER_LENGTH} characters.`);
+    }
+    const isChanged = await this.updateProject(projectId, { delimiter });
+    if (isChanged) this.dependencies.arrangementChanges.emit(projectId);
+  }
+
+  /** A view preference, so read-only projects accept it too. */
+  async setPreviewStyle(projectId: string, styleAB: Project["styleAB"]): Promise<void> {
+    await this.updateProject(projectId, { styleAB });
+  }
+
+  /** Copies the project with its items and images, which share the original's media objects. */
+  async duplicateProject(sourceId: string): Promise<string> {
+    const { database, records, recordWriter, projectCatalog, generateId } = this.dependencies;
+    const { title, delimiter, styleAB, isHidden } = projectCatalog.getProject(sourceId);
+    const copyTitle = title.slice(0, MAX_TITLE_LENGTH - DUPLICATE_SUFFIX.length) + DUPLICATE_SUFFIX;
+    return database.runTransaction(async (transaction) => {
+      const projectId = await this.insertProject(transaction, copyTitle, {
+        delimiter,
+        styleAB,
+        isHidden,
+      });
+      for (const entityType of ["item", "projectImage"] as const) {
+        const children = await records.findLiveProjectRecords(transaction, entityType, sourceId);
+        const writes = children.map(
+          (child) =>
+            ({
+              entityType,
+              id: generateId(),
+              operation: "create",
+              fields: { ...child, projectId },
+            }) as RecordWrite,
+        );
+        await recordWriter.saveRecords(transaction, writes);
+      }
+      return projectId;
+    });
+  }
+
+  /** Writes tombstones for the project, its items and its images in one transaction. */
+  async deleteProject(projectId: string): Promise<void> {
+    const { database, records, recordWriter, projectCatalog } = this.dependencies;
+    const project = projectCatalog.getProject(projectId);
+    await database.runTransaction(async (transaction) => {
+      const items = await records.findLiveProjectRecords(transaction, "item", projectId);
+      const images = await records.findLiveProjectRecords(transaction, "projectImage", projectId);
+      const writes = [project, ...items, ...images].map(
+        ({ entityType, id }): RecordWrite => ({
+          entityType,
+          id,
+          operation: "delete",
+        }),
+      );
+      await recordWriter.saveRecords(transaction, writes);
+    });
+  }
+
+  readSummary(projectId: string): Promise<ProjectSummary> {
+    return this.dependencies.database.runQuery((connection) =>
+      readProjectSummary(connection, projectId),
+    );
+  }
+
+  /** Resolves to false when the project already has `fields`. */
+  private async updateProject(id: string, fields: ProjectFields): Promise<boolean> {
+    const { database, recordWriter } = this.dependencies;
+    const savedRecords = await database.runTransaction((transaction) =>
+      recordWriter.saveRecords(transaction, [
+        { entityType: "project", id, operation: "update", fields },
+      ]),
+    );
+    return savedRecords.length > 0;
+  }
+}

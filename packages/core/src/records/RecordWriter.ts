@@ -1,0 +1,53 @@
+import type { Clock } from "@joinery/platform/clock";
+import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
+import type { Transaction } from "../database/Database";
+import { enqueueRecords } from "../sync/syncQueue";
+import { applyWrite, type RecordWrite } from "./applyWrite";
+import { groupByEntityType } from "./entityRegistry";
+import type { RecordRepository } from "./RecordRepository";
+
+export interface SavedRecord<Type extends EntityType = EntityType> {
+  /** The row as the transaction read it; undefined for a new record. */
+  previous: RecordOf<Type> | undefined;
+  current: RecordOf<Type>;
+}
+
+export class RecordWriter {
+  constructor(
+    private readonly records: RecordRepository,
+    private readonly correctedClock: Clock,
+  ) {}
+
+  /**
+   * The only local write path for synced entities: sets timestamps, upserts the rows and enqueues
+   * them. Returns one entry for each write that changed something.
+   */
+  async saveRecords<Write extends RecordWrite>(
+    transaction: Transaction,
+    writes: readonly Write[],
+  ): Promise<SavedRecord<Write["entityType"]>[]> {
+    const timeMs = this.correctedClock.getTimeMs();
+    const savedRecords: SavedRecord[] = [];
+    for (const [entityType, group] of groupByEntityType(writes)) {
+      const storedRecords = await this.records.findRecordsByIds(
+        transaction,
+        entityType,
+        group.map(({ id }) => id),
+      );
+      const recordsById = new Map<string, SyncRecord>(
+        storedRecords.map((record) => [record.id, record]),
+      );
+      for (const write of group) {
+        const previous = recordsById.get(write.id);
+        const current = applyWrite(write, previous, timeMs);
+        if (!current) continue;
+        recordsById.set(write.id, current);
+        savedRecords.push({ previous, current });
+      }
+    }
+    const changedRecords = savedRecords.map(({ current }) => current);
+    await this.records.upsertRecords(transaction, changedRecords, "local");
+    await enqueueRecords(transaction, changedRecords);
+    return savedRecords as SavedRecord<Write["entityType"]>[];
+  }
+}
