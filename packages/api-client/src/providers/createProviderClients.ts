@@ -1,0 +1,87 @@
+import { toBase64 } from "@exodus/bytes/base64.js";
+import type { AacEncoder } from "@joinery/platform/aacEncoder";
+import type { ImageAnalyzer } from "@joinery/platform/imageAnalyzer";
+import type { TextGenerator } from "@joinery/platform/textGenerator";
+import type { TranslateEngine } from "@joinery/platform/translateEngine";
+import type { VoiceSynth } from "@joinery/platform/voiceSynth";
+import { type CloudEngineId, mapCloudEngines } from "@joinery/shared/providers/catalog";
+import { PROVIDER_KEY_HEADER, textResponseSchema } from "@joinery/shared/providers/payloads";
+import type { AxiosRequestConfig } from "axios";
+import { ApiError } from "../ApiError";
+import { createHttpClient, parseResponseBody } from "../createHttpClient";
+
+export interface ProviderClients {
+  cloudTranslateEngines: Record<CloudEngineId, TranslateEngine>;
+  textGenerator: TextGenerator;
+  imageAnalyzer: ImageAnalyzer;
+  voiceSynth: VoiceSynth;
+  aacEncoder: AacEncoder;
+}
+
+interface ProviderRequest {
+  apiKey?: string;
+  signal: AbortSignal;
+}
+
+/** The key travels in a header and the remaining fields form the body. */
+function buildRequestConfig<Request extends ProviderRequest>(
+  url: string,
+  { apiKey, signal, ...data }: Request,
+): AxiosRequestConfig {
+  return { method: "POST", url, data, signal, headers: { [PROVIDER_KEY_HEADER]: apiKey } };
+}
+
+/** axios sends a typed array's whole underlying buffer, so a partial view is copied first. */
+function toArrayBuffer({ buffer, byteOffset, byteLength }: Uint8Array): ArrayBufferLike {
+  return byteLength === buffer.byteLength
+    ? buffer
+    : buffer.slice(byteOffset, byteOffset + byteLength);
+}
+
+/** Creates the clients of our API's provider routes. They send no session token. */
+export function createProviderClients(apiUrl: string): ProviderClients {
+  const httpClient = createHttpClient(apiUrl);
+
+  async function requestText(config: AxiosRequestConfig): Promise<string> {
+    return parseResponseBody(textResponseSchema, (await httpClient.request(config)).data).text;
+  }
+
+  async function requestAudio(config: AxiosRequestConfig): Promise<Uint8Array> {
+    const response = await httpClient.request({ ...config, responseType: "arraybuffer" });
+    if (!String(response.headers["content-type"]).startsWith("audio/"))
+      throw new ApiError({ code: "invalid_response", status: response.status });
+    return new Uint8Array(response.data);
+  }
+
+  return {
+    cloudTranslateEngines: mapCloudEngines<TranslateEngine>((provider) => ({
+      translateText: (request) =>
+        requestText(buildRequestConfig("/providers/translate", { ...request, provider })),
+    })),
+    textGenerator: {
+      generateText: (request) => requestText(buildRequestConfig("/providers/generate", request)),
+    },
+    imageAnalyzer: {
+      analyzeImage: ({ image, ...request }) =>
+        requestText(
+          buildRequestConfig("/providers/analyze-image", {
+            ...request,
+            image: { mediaType: image.mediaType, base64: toBase64(image.bytes) },
+          }),
+        ),
+    },
+    voiceSynth: {
+      synthesizeSpeech: (request) => requestAudio(buildRequestConfig("/providers/speech", request)),
+    },
+    aacEncoder: {
+      encodeAac: ({ wavBytes, signal }) =>
+        requestAudio({
+          method: "POST",
+          url: "/audio/aac",
+          data: toArrayBuffer(wavBytes),
+          signal,
+          headers: { "content-type": "audio/wav" },
+        }),
+    },
+  };
+}

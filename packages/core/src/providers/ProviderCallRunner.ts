@@ -1,0 +1,126 @@
+import type { NetworkStatus } from "@joinery/platform/networkStatus";
+import {
+  type DeviceEngineId,
+  PROVIDER_NAMES,
+  type ProviderId,
+} from "@joinery/shared/providers/catalog";
+import { AAC_TIMEOUT_MS, PROVIDER_TIMEOUT_MS } from "@joinery/shared/providers/limits";
+import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
+import type { Logger } from "../common/createLogger";
+import { UserError } from "../common/UserError";
+import { classifyError, createProviderError, type ProviderErrorKind } from "./ProviderError";
+import type { ProviderKeys } from "./ProviderKeys";
+
+interface Dependencies {
+  providerKeys: ProviderKeys;
+  networkStatus: NetworkStatus;
+  logger: Logger;
+}
+
+interface CallOptions {
+  displayName: string;
+  timeoutMs?: number;
+  signal: AbortSignal | undefined;
+}
+
+type Operation<Result, Extra = unknown> = (
+  call: { signal: AbortSignal } & Extra,
+) => Promise<Result>;
+
+/** These are reported as "Offline" when the device has no connection by then. */
+const CONNECTION_KINDS: readonly ProviderErrorKind[] = [
+  "serverUnavailable",
+  "downloadFailed",
+  "timeout",
+];
+
+/** Rejects on timeout or cancellation even when `operation` ignores its signal. */
+async function runAbortable<Result>(
+  operation: Operation<Result>,
+  { timeoutMs, signal }: CallOptions,
+): Promise<Result> {
+  if (signal?.aborted) throw new ProviderFailure("canceled");
+  const controller = new AbortController();
+  let hasTimedOut = false;
+  const abortPromise = new Promise<never>((_, reject) => {
+    controller.signal.addEventListener("abort", () =>
+      reject(new ProviderFailure(hasTimedOut ? "provider_timeout" : "canceled")),
+    );
+  });
+  const abortCall = (): void => controller.abort();
+  const handleTimeout = (): void => {
+    hasTimedOut = true;
+    abortCall();
+  };
+  const timer = timeoutMs === undefined ? undefined : setTimeout(handleTimeout, timeoutMs);
+  signal?.addEventListener("abort", abortCall);
+  try {
+    return await Promise.race([abortPromise, operation({ signal: controller.signal })]);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abortCall);
+  }
+}
+
+/**
+ * Every call to a provider, device engine or the AAC encoder runs through this class. Its methods
+ * reject with a `ProviderError`, or with a `UserError` that the operation itself threw.
+ */
+export class ProviderCallRunner {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Requires a connection, then the provider's key, and times out after 30 s. */
+  runProviderCall<Result>(
+    provider: ProviderId,
+    operation: Operation<Result, { apiKey: string }>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    const displayName = PROVIDER_NAMES[provider];
+    return this.runCall({ displayName, timeoutMs: PROVIDER_TIMEOUT_MS, signal }, async (call) => {
+      this.assertOnline(displayName);
+      const apiKey = await this.dependencies.providerKeys.readKey(provider);
+      if (!apiKey) throw createProviderError("missingKey", displayName);
+      if (call.signal.aborted) throw new ProviderFailure("canceled");
+      return operation({ ...call, apiKey });
+    });
+  }
+
+  /** Has no timeout: a language pack downloads slowly, and the system sheet waits for the user. */
+  runDeviceCall<Result>(
+    engine: DeviceEngineId,
+    operation: Operation<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    return this.runCall({ displayName: PROVIDER_NAMES[engine], signal }, operation);
+  }
+
+  /** Requires a connection but no key. */
+  runEncoderCall<Result>(operation: Operation<Result>, signal?: AbortSignal): Promise<Result> {
+    const displayName = "AAC export";
+    return this.runCall({ displayName, timeoutMs: AAC_TIMEOUT_MS, signal }, (call) => {
+      this.assertOnline(displayName);
+      return operation(call);
+    });
+  }
+
+  private assertOnline(displayName: string): void {
+    if (!this.dependencies.networkStatus.isOnline())
+      throw createProviderError("offline", displayName);
+  }
+
+  private async runCall<Result>(
+    options: CallOptions,
+    operation: Operation<Result>,
+  ): Promise<Result> {
+    const { networkStatus, logger } = this.dependencies;
+    try {
+      return await runAbortable(operation, options);
+    } catch (error) {
+      if (error instanceof UserError) throw error;
+      const kind = classifyError(error);
+      if (kind === "unexpected") logger.error(`Call to ${options.displayName} failed`, error);
+      const isOffline = CONNECTION_KINDS.includes(kind) && !networkStatus.isOnline();
+      throw createProviderError(isOffline ? "offline" : kind, options.displayName);
+    }
+  }
+}
