@@ -14,7 +14,9 @@ const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((value) =>
     value.length === CANONICAL_TIMESTAMP_LENGTH ? value : new Date(value).toISOString(),
-  );
+  )
+  // An offset can move the year outside 0000-9999, where the canonical form is longer.
+  .length(CANONICAL_TIMESTAMP_LENGTH);
 
 const idSchema = z.guid().toLowerCase();
 
@@ -101,3 +103,14 @@ export type EntityType = SyncRecord["entityType"];
 export type RecordOf<Type extends EntityType> = Extract<SyncRecord, { entityType: Type }>;
 export type Project = RecordOf<"project">;
 export type Item = RecordOf<"item">;
+
+/** Fields that the user types. They are empty in a tombstone. */
+export const USER_TEXT_FIELDS: {
+  [Type in EntityType]: readonly (keyof RecordOf<Type> & string)[];
+} = {
+  project: ["title", "delimiter"],
+  item: ["text"],
+  projectImage: [],
+  dictEntry: ["term", "reading"],
+  audioCache: [],
+};

@@ -1,0 +1,18 @@
+import type { MiddlewareHandler } from "hono";
+import type { Session } from "./AccountRepository";
+import type { AccountService } from "./AccountService";
+import { createUnauthorizedError } from "./createUnauthorizedError";
+
+export type SessionMiddleware = MiddlewareHandler<{ Variables: { session: Session } }>;
+
+/** Sets the `session` variable from the bearer token, or responds with 401. */
+export function createSessionMiddleware(
+  accountService: Pick<AccountService, "authenticateToken">,
+): SessionMiddleware {
+  return async (context, next) => {
+    const token = context.req.header("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
+    if (!token) throw createUnauthorizedError();
+    context.set("session", await accountService.authenticateToken(token));
+    await next();
+  };
+}

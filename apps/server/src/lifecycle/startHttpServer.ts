@@ -1,0 +1,39 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import { getRequestListener } from "@hono/node-server";
+import type { Hono } from "hono";
+import { MINUTE_MS } from "../common/durations";
+
+/** Longer than a provider request. */
+const SHUTDOWN_TIMEOUT_MS = 35_000;
+
+export interface HttpServer {
+  url: string;
+  /** Stops accepting connections and waits for the requests in progress. */
+  stop(): Promise<void>;
+}
+
+/** Port 0 selects an ephemeral port. */
+export async function startHttpServer(app: Hono, host: string, port: number): Promise<HttpServer> {
+  const server = createServer(
+    // A 25 MB upload can take long, and proxies commonly reuse a connection for 60 s.
+    { requestTimeout: 60 * MINUTE_MS, keepAliveTimeout: 65_000 },
+    getRequestListener(app.fetch),
+  );
+  server.setTimeout(2 * MINUTE_MS);
+  await once(server.listen(port, host), "listening");
+  const address = server.address() as AddressInfo;
+  const hostname = address.family === "IPv6" ? `[${address.address}]` : address.address;
+
+  return {
+    url: `http://${hostname}:${address.port}`,
+    async stop(): Promise<void> {
+      // `close` ends only the connections that are idle when it is called.
+      server.prependListener("request", (_, response) => response.setHeader("Connection", "close"));
+      using _idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+      using _deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), "close");
+    },
+  };
+}

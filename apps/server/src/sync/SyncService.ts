@@ -1,0 +1,112 @@
+import { MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
+import type { SyncRecord } from "@joinery/shared/records";
+import type { SyncRequest } from "@joinery/shared/syncPayloads";
+import { HttpError } from "../common/HttpError";
+import { parseCursor } from "./cursor";
+import { planMerge } from "./planMerge";
+import type { AccountTransaction, PageLimits, SyncRepository } from "./SyncRepository";
+import {
+  computeChangeByteLimit,
+  createEmptyPage,
+  type SyncOutcome,
+  selectAppendedWinners,
+  serializeResponse,
+} from "./syncResponse";
+import { createRejection, validateChanges } from "./validateChanges";
+
+interface SyncServiceDependencies {
+  repository: SyncRepository;
+  maxAccountRecordCount: number;
+  getTimeMs(): number;
+}
+
+interface SyncSession {
+  accountId: string;
+  /** The account's newest timestamp when the request was authenticated. */
+  newestTimeUs: number;
+}
+
+export class SyncService {
+  constructor(private readonly dependencies: SyncServiceDependencies) {}
+
+  /** Applies the request's changes and returns the response body as JSON. */
+  async handleRequest(session: SyncSession, request: SyncRequest): Promise<string> {
+    const { repository, getTimeMs } = this.dependencies;
+    const { since, changes, pageSize = MAX_SYNC_CHANGE_COUNT } = request;
+    if (changes.length > MAX_SYNC_CHANGE_COUNT) {
+      const message = `changes has ${changes.length} entries; the limit is ${MAX_SYNC_CHANGE_COUNT}`;
+      throw new HttpError(413, "payload_too_large", message);
+    }
+    const sinceUs = parseCursor(since);
+    const { records, rejectedChanges } = validateChanges(changes, getTimeMs());
+    const limits = {
+      maxRecordCount: Math.min(pageSize, MAX_SYNC_CHANGE_COUNT),
+      maxBytes: computeChangeByteLimit(rejectedChanges, records.length),
+    };
+    const outcome =
+      records.length === 0
+        ? await this.pullRecords(session, sinceUs, limits)
+        : await repository.runAccountTransaction(session.accountId, (transaction) =>
+            this.mergeRecords(transaction, records, sinceUs, limits),
+          );
+    return serializeResponse(outcome, { sinceUs, rejectedChanges }, getTimeMs());
+  }
+
+  private async pullRecords(
+    { accountId, newestTimeUs }: SyncSession,
+    sinceUs: number,
+    limits: PageLimits,
+  ): Promise<SyncOutcome> {
+    if (sinceUs === newestTimeUs) {
+      return { page: createEmptyPage(sinceUs), hasMore: false, newestTimeUs };
+    }
+    const page = await this.dependencies.repository.readPage(accountId, sinceUs, limits);
+    return { page, hasMore: page.endTimeUs < page.newestTimeUs, newestTimeUs: page.newestTimeUs };
+  }
+
+  private async mergeRecords(
+    transaction: AccountTransaction,
+    records: SyncRecord[],
+    sinceUs: number,
+    limits: PageLimits,
+  ): Promise<SyncOutcome> {
+    const { maxAccountRecordCount, getTimeMs } = this.dependencies;
+    let { account } = transaction;
+    // Reading before writing returns the unseen versions that this request overwrites.
+    const page =
+      sinceUs === account.newestTimeUs
+        ? createEmptyPage(sinceUs)
+        : await transaction.readPage(sinceUs, limits);
+    const hasMore = page.endTimeUs < account.newestTimeUs;
+
+    const storedVersions = await transaction.findStoredVersions(records);
+    const remainingQuota = maxAccountRecordCount - account.liveRecordCount;
+    const plan = planMerge(records, storedVersions, remainingQuota);
+    const { acceptedRecords, replacedVersions } = plan;
+    if (acceptedRecords.length > 0) {
+      // The account lock makes timestamp order equal commit order, whatever the process's clock.
+      const firstTimeUs = Math.max(Math.floor(getTimeMs() * 1000), account.newestTimeUs + 1);
+      account = {
+        newestTimeUs: firstTimeUs + acceptedRecords.length - 1,
+        liveRecordCount: account.liveRecordCount + plan.liveRecordCountDelta,
+      };
+      await transaction.writeBatch({
+        records: acceptedRecords,
+        firstTimeUs,
+        replacedVersions,
+        account,
+      });
+    }
+
+    const winnerTimesUs = selectAppendedWinners(plan.winningVersions, page, limits.maxBytes);
+    return {
+      page,
+      hasMore,
+      newestTimeUs: account.newestTimeUs,
+      winnerPayloads: winnerTimesUs.length > 0 ? await transaction.readPayloads(winnerTimesUs) : [],
+      quotaRejections: plan.overQuotaRecords.map((record) =>
+        createRejection(record, "quota_exceeded"),
+      ),
+    };
+  }
+}

@@ -1,0 +1,29 @@
+import type { SyncRepository } from "@joinery/server/sync/SyncRepository";
+import { SyncService } from "@joinery/server/sync/SyncService";
+import { MAX_ACCOUNT_RECORD_COUNT } from "@joinery/shared/limits";
+import type { SyncRequest, SyncResponse } from "@joinery/shared/syncPayloads";
+
+export interface SyncBackendOptions {
+  getTimeMs?(): number;
+  maxAccountRecordCount?: number;
+}
+
+/** A sync server that is called without sockets or tokens. */
+export interface SyncBackend<Snapshot = unknown> {
+  /** `accountId` is a UUID; the account is created on first use. */
+  handleSync(accountId: string, request: SyncRequest): Promise<SyncResponse>;
+  /** Backs up one account. */
+  takeSnapshot(accountId: string): Promise<Snapshot>;
+  restoreSnapshot(accountId: string, snapshot: Snapshot): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createSyncService(
+  repository: SyncRepository,
+  {
+    getTimeMs = () => Date.now(),
+    maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
+  }: SyncBackendOptions,
+) {
+  return new SyncService({ repository, getTimeMs, maxAccountRecordCount });
+}
