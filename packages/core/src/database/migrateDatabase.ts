@@ -25,6 +25,8 @@ export async function migrateDatabase(database: Database, schemaVersion: number)
   await database.runTransaction(async (transaction) => {
     for (const statement of migrations.slice(schemaVersion).flat())
       await transaction.executeStatement(statement);
+    // The previous version skipped fields and entity types that it did not know, so pull them again.
+    await transaction.executeStatement("UPDATE sync_state SET cursor = NULL");
     await transaction.executeStatement(`PRAGMA user_version = ${migrations.length}`);
   });
 }

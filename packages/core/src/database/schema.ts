@@ -1,5 +1,7 @@
 import type { EntityType } from "@joinery/shared/records";
-import { index, integer, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { RejectedChange } from "@joinery/shared/syncPayloads";
+import { sql } from "drizzle-orm";
+import { index, integer, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 
 const recordColumns = {
   id: text("id").primaryKey(),
@@ -72,11 +74,53 @@ export const warehouseEntriesTable = sqliteTable("warehouse_entries", {
   capturedAt: text("captured_at").notNull(),
 });
 
+/** At most one row. It is absent while the local data belongs to no account. */
+export const syncStateTable = sqliteTable("sync_state", {
+  accountId: text("account_id").primaryKey(),
+  email: text("email").notNull(),
+  /** The `serverTime` of the last committed response. */
+  cursor: text("cursor"),
+});
+
 export const syncQueueTable = sqliteTable(
   "sync_queue",
   {
+    /** Never reused, and replaced at every write, so it identifies one version of the record. */
+    sequence: integer("sequence").primaryKey({ autoIncrement: true }),
     entityType: text("entity_type").$type<EntityType>().notNull(),
     recordId: text("record_id").notNull(),
+    rejectionReason: text("rejection_reason").$type<RejectedChange["reason"] | "too_large">(),
   },
-  (table) => [primaryKey({ columns: [table.entityType, table.recordId] })],
+  (table) => [
+    uniqueIndex("sync_queue_by_record").on(table.entityType, table.recordId),
+    index("sync_queue_rejections")
+      .on(table.rejectionReason)
+      .where(sql`rejection_reason IS NOT NULL`),
+  ],
 );
+
+export const mediaTransfersTable = sqliteTable("media_transfers", {
+  sequence: integer("sequence").primaryKey({ autoIncrement: true }),
+  objectKey: text("object_key").notNull().unique(),
+  direction: text("direction", { enum: ["upload", "download"] }).notNull(),
+});
+
+export const replacedTextsTable = sqliteTable(
+  "replaced_texts",
+  {
+    id: integer("id").primaryKey({ autoIncrement: true }),
+    itemId: text("item_id").notNull(),
+    projectId: text("project_id").notNull(),
+    replacedAt: text("replaced_at").notNull(),
+    text: text("text").notNull(),
+  },
+  (table) => [index("replaced_texts_by_item").on(table.itemId)],
+);
+
+/** The last live fields of projects that sync deleted. */
+export const replacedProjectsTable = sqliteTable("replaced_projects", {
+  id: text("id").primaryKey(),
+  title: text("title").notNull(),
+  delimiter: text("delimiter").notNull(),
+  isHidden: integer("is_hidden", { mode: "boolean" }).notNull(),
+});

@@ -4,7 +4,7 @@ import { getTableColumns, getTableName } from "drizzle-orm";
 import { EventEmitter } from "../common/EventEmitter";
 import { splitIntoBatches } from "../common/splitIntoBatches";
 import type { Connection, Transaction } from "../database/Database";
-import { ENTITY_REGISTRY, groupByEntityType } from "./entityRegistry";
+import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "./entityRegistry";
 
 export interface RecordChangeEvent {
   records: readonly SyncRecord[];
@@ -60,6 +60,17 @@ export class RecordRepository {
     ]);
   }
 
+  /** Returns the stored records with the ids of `keys`, by id. Includes tombstones. */
+  async findRecordMap(
+    connection: Connection,
+    entityType: EntityType,
+    keys: readonly { id: string }[],
+  ): Promise<Map<string, SyncRecord>> {
+    const ids = keys.map(({ id }) => id);
+    const records = await this.findRecordsByIds(connection, entityType, ids);
+    return new Map(records.map((record) => [record.id, record]));
+  }
+
   findLiveProjectRecords<Type extends "item" | "projectImage">(
     connection: Connection,
     entityType: Type,
@@ -78,6 +89,17 @@ export class RecordRepository {
     for (const [entityType, group] of groupByEntityType(records))
       await upsertRows(transaction, entityType, group);
     transaction.runAfterCommit(() => this.changes.emit({ records, origin }));
+  }
+
+  /** Deletes every row, leaving no tombstone. `changes` reports each live record as deleted. */
+  async deleteAllRecords(transaction: Transaction): Promise<void> {
+    const records: SyncRecord[] = [];
+    for (const entityType of ENTITY_TYPES) {
+      for (const record of await this.findRecords(transaction, entityType, "NOT deleted"))
+        records.push({ ...record, deleted: true });
+      await transaction.orm.delete(ENTITY_REGISTRY[entityType].table);
+    }
+    transaction.runAfterCommit(() => this.changes.emit({ records, origin: "remote" }));
   }
 }
 

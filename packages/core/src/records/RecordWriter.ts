@@ -1,6 +1,8 @@
 import type { Clock } from "@joinery/platform/clock";
-import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
+import type { EntityType, RecordOf } from "@joinery/shared/records";
 import type { Transaction } from "../database/Database";
+import { enqueueTransfers } from "../sync/media/mediaQueue";
+import { getAddedObjectKeys } from "../sync/media/mediaReferences";
 import { enqueueRecords } from "../sync/syncQueue";
 import { applyWrite, type RecordWrite } from "./applyWrite";
 import { groupByEntityType } from "./entityRegistry";
@@ -20,7 +22,7 @@ export class RecordWriter {
 
   /**
    * The only local write path for synced entities: sets timestamps, upserts the rows and enqueues
-   * them. Returns one entry for each write that changed something.
+   * them and their media objects. Returns one entry for each write that changed something.
    */
   async saveRecords<Write extends RecordWrite>(
     transaction: Transaction,
@@ -29,14 +31,7 @@ export class RecordWriter {
     const timeMs = this.correctedClock.getTimeMs();
     const savedRecords: SavedRecord[] = [];
     for (const [entityType, group] of groupByEntityType(writes)) {
-      const storedRecords = await this.records.findRecordsByIds(
-        transaction,
-        entityType,
-        group.map(({ id }) => id),
-      );
-      const recordsById = new Map<string, SyncRecord>(
-        storedRecords.map((record) => [record.id, record]),
-      );
+      const recordsById = await this.records.findRecordMap(transaction, entityType, group);
       for (const write of group) {
         const previous = recordsById.get(write.id);
         const current = applyWrite(write, previous, timeMs);
@@ -48,6 +43,7 @@ export class RecordWriter {
     const changedRecords = savedRecords.map(({ current }) => current);
     await this.records.upsertRecords(transaction, changedRecords, "local");
     await enqueueRecords(transaction, changedRecords);
+    await enqueueTransfers(transaction, "upload", getAddedObjectKeys(savedRecords));
     return savedRecords as SavedRecord<Write["entityType"]>[];
   }
 }

@@ -30,6 +30,8 @@ export const ENTITY_REGISTRY: { [Type in EntityType]: EntityDefinition<Type> } =
   audioCache: { table: audioCacheTable, userTextFields: [] },
 };
 
+export const ENTITY_TYPES = Object.keys(ENTITY_REGISTRY) as EntityType[];
+
 export function groupByEntityType<Value extends { entityType: EntityType }>(
   values: readonly Value[],
 ): Map<EntityType, Value[]> {

@@ -32,6 +32,13 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_by_project` ON `items` (`project_id`,`updated_at`);--> statement-breakpoint
+CREATE TABLE `media_transfers` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`object_key` text NOT NULL,
+	`direction` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `media_transfers_object_key_unique` ON `media_transfers` (`object_key`);--> statement-breakpoint
 CREATE TABLE `project_images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -55,10 +62,35 @@ CREATE TABLE `projects` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `replaced_projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`delimiter` text NOT NULL,
+	`is_hidden` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `replaced_texts` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`item_id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`replaced_at` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `replaced_texts_by_item` ON `replaced_texts` (`item_id`);--> statement-breakpoint
 CREATE TABLE `sync_queue` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`entity_type` text NOT NULL,
 	`record_id` text NOT NULL,
-	PRIMARY KEY(`entity_type`, `record_id`)
+	`rejection_reason` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sync_queue_by_record` ON `sync_queue` (`entity_type`,`record_id`);--> statement-breakpoint
+CREATE INDEX `sync_queue_rejections` ON `sync_queue` (`rejection_reason`) WHERE rejection_reason IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`cursor` text
 );
 --> statement-breakpoint
 CREATE TABLE `warehouse_entries` (

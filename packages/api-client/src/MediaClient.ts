@@ -1,0 +1,47 @@
+import { ApiError } from "./ApiError";
+import type { HttpClient } from "./createHttpClient";
+import { type Credentials, sendRequest } from "./sendRequest";
+
+/** axios sends the whole buffer behind a typed array, so a partial view is copied first. */
+function getExactBuffer({ buffer, byteOffset, byteLength }: Uint8Array): ArrayBufferLike {
+  return byteLength === buffer.byteLength
+    ? buffer
+    : buffer.slice(byteOffset, byteOffset + byteLength);
+}
+
+export class MediaClient {
+  constructor(private readonly httpClient: HttpClient) {}
+
+  async uploadObject(
+    objectKey: string,
+    bytes: Uint8Array,
+    credentials: Credentials,
+  ): Promise<void> {
+    await sendRequest(
+      this.httpClient,
+      {
+        method: "PUT",
+        url: `/media/${encodeURIComponent(objectKey)}`,
+        data: getExactBuffer(bytes),
+        // React Native on Android fails a request that has a body and no content type.
+        headers: { "Content-Type": "application/octet-stream" },
+      },
+      { ...credentials, timeoutMode: "inactivity" },
+    );
+  }
+
+  /** Resolves to null when the server does not have the object. */
+  async downloadObject(objectKey: string, credentials: Credentials): Promise<Uint8Array | null> {
+    try {
+      const body = await sendRequest<ArrayBuffer>(
+        this.httpClient,
+        { url: `/media/${encodeURIComponent(objectKey)}`, responseType: "arraybuffer" },
+        { ...credentials, timeoutMode: "inactivity" },
+      );
+      return new Uint8Array(body);
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 404) return null;
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,170 @@
+import { ApiError } from "@joinery/api-client/ApiError";
+import type { Clock } from "@joinery/platform/clock";
+import type { NetworkStatus } from "@joinery/platform/networkStatus";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { SessionManager } from "../account/SessionManager";
+import { SESSION_ENDED_MESSAGE, type Session } from "../account/session";
+import type { Logger } from "../common/createLogger";
+import type { Database } from "../database/Database";
+import type { CorrectedClock } from "../records/CorrectedClock";
+import type { RecordRepository } from "../records/RecordRepository";
+import { CoalescingTask } from "./CoalescingTask";
+import type { MediaTransferService } from "./media/MediaTransferService";
+import type { RetryBackoff, SyncTrigger } from "./RetryBackoff";
+import { EMPTY_QUEUE_SUMMARY, type QueueSummary, readQueueSummary } from "./readQueueSummary";
+import type { SyncEngine } from "./SyncEngine";
+import { describeRequestError, describeTransferError } from "./syncMessages";
+import type { SyncMetadata } from "./syncMetadata";
+import { clearRejections } from "./syncQueue";
+
+export interface SyncState extends QueueSummary {
+  /** Describes records only. Media transfers continue after it returns to `idle`. */
+  status: "idle" | "syncing" | "error";
+  /** By the device's clock. */
+  lastSyncAt: string | null;
+  lastError: string | null;
+  mediaError: string | null;
+}
+
+interface SyncServiceDependencies {
+  database: Database;
+  records: RecordRepository;
+  sessions: SessionManager;
+  engine: SyncEngine;
+  mediaTransfers: MediaTransferService;
+  backoff: RetryBackoff;
+  metadataStore: StoreApi<SyncMetadata>;
+  clock: Clock;
+  correctedClock: CorrectedClock;
+  networkStatus: NetworkStatus;
+  logger: Logger;
+}
+
+function getInitialStatus(
+  sessions: SessionManager,
+): Pick<SyncState, "status" | "lastError" | "mediaError"> {
+  return sessions.store.getState().needsSignIn
+    ? { status: "error", lastError: SESSION_ENDED_MESSAGE, mediaError: null }
+    : { status: "idle", lastError: null, mediaError: null };
+}
+
+/** Runs sync and publishes its state. No method rejects: failures appear in `store`. */
+export class SyncService {
+  readonly store: StoreApi<SyncState>;
+  private readonly recordTask = new CoalescingTask(() => this.syncRecords());
+  private readonly mediaTask = new CoalescingTask(() => this.transferMedia());
+  private readonly summaryTask = new CoalescingTask(() => this.publishQueueSummary());
+  private readonly pendingTriggers = new Set<SyncTrigger>();
+  private isFirstRun = true;
+
+  constructor(private readonly dependencies: SyncServiceDependencies) {
+    const { records, sessions, backoff, metadataStore } = dependencies;
+    this.store = createStore<SyncState>(() => ({
+      ...getInitialStatus(sessions),
+      ...EMPTY_QUEUE_SUMMARY,
+      lastSyncAt: metadataStore.getState().lastSyncAt,
+    }));
+    metadataStore.subscribe(({ lastSyncAt }) => this.store.setState({ lastSyncAt }));
+    records.changes.subscribe(({ origin }) => {
+      if (origin === "local") void this.summaryTask.requestRun();
+    });
+    sessions.changes.subscribe(() => {
+      backoff.resetFailures();
+      this.store.setState(getInitialStatus(sessions));
+      void this.summaryTask.requestRun();
+    });
+  }
+
+  /** "Sync now": bypasses the backoff and retries rejections. Resolves before media transfers. */
+  syncNow(): Promise<void> {
+    return this.requestSync("manual");
+  }
+
+  requestSync(trigger: SyncTrigger): Promise<void> {
+    this.pendingTriggers.add(trigger);
+    return this.recordTask.requestRun();
+  }
+
+  /** Syncs records and then media. Resolves to false when either failed. */
+  async runBackgroundSync(): Promise<boolean> {
+    await this.requestSync("resume");
+    await this.mediaTask.waitUntilIdle();
+    await this.summaryTask.waitUntilIdle();
+    const { lastError, mediaError } = this.store.getState();
+    return lastError === null && mediaError === null;
+  }
+
+  private async syncRecords(): Promise<void> {
+    const { sessions, backoff } = this.dependencies;
+    const triggers = [...this.pendingTriggers];
+    this.pendingTriggers.clear();
+    const session = sessions.getSession();
+    if (session && triggers.some((trigger) => backoff.isTriggerAllowed(trigger)))
+      await this.runEngine(session, triggers.includes("manual"));
+    await this.summaryTask.requestRun();
+  }
+
+  private async runEngine(session: Session, isManual: boolean): Promise<void> {
+    const { engine, backoff, metadataStore, clock, correctedClock, networkStatus } =
+      this.dependencies;
+    this.store.setState({ status: "syncing" });
+    try {
+      if (isManual || this.isFirstRun) await this.retryRejections();
+      await engine.syncRecords(session, () => void this.summaryTask.requestRun());
+      backoff.resetFailures();
+      metadataStore.setState({
+        lastSyncAt: new Date(clock.getTimeMs()).toISOString(),
+        clockOffsetMs: correctedClock.offsetMs,
+      });
+      this.store.setState({ status: "idle", lastError: null });
+      void this.mediaTask.requestRun();
+    } catch (error) {
+      if (await this.handleSessionEnd(session, error)) return;
+      this.dependencies.logger.warn("Record sync failed", error);
+      backoff.recordFailure(error instanceof ApiError ? error.retryAfterMs : undefined);
+      const lastError = describeRequestError(error, networkStatus.isOnline());
+      this.store.setState({ status: "error", lastError });
+    }
+  }
+
+  private async retryRejections(): Promise<void> {
+    this.dependencies.mediaTransfers.clearRejections();
+    await this.dependencies.database.runQuery(clearRejections);
+    this.isFirstRun = false;
+  }
+
+  private async transferMedia(): Promise<void> {
+    const { sessions, mediaTransfers, networkStatus, logger } = this.dependencies;
+    const session = sessions.getSession();
+    if (!session) return;
+    try {
+      await mediaTransfers.transferQueuedObjects(session, () => void this.summaryTask.requestRun());
+      this.store.setState({ mediaError: null });
+    } catch (error) {
+      if (await this.handleSessionEnd(session, error)) return;
+      logger.warn("Media transfer failed", error);
+      this.store.setState({ mediaError: describeTransferError(error, networkStatus.isOnline()) });
+    }
+  }
+
+  /** Resolves to true when `session` is over: the user ended it, or `error` is a 401. */
+  private async handleSessionEnd(session: Session, error: unknown): Promise<boolean> {
+    if (session.signal.aborted) return true;
+    if (!(error instanceof ApiError && error.status === 401)) return false;
+    await this.dependencies.sessions.expireSession(session);
+    return true;
+  }
+
+  private async publishQueueSummary(): Promise<void> {
+    const { database, records, sessions, logger } = this.dependencies;
+    try {
+      // The queue grows without bound while signed out, and no screen shows its length then.
+      const summary = sessions.store.getState().email
+        ? await database.runQuery((connection) => readQueueSummary(connection, records))
+        : EMPTY_QUEUE_SUMMARY;
+      this.store.setState(summary);
+    } catch (error) {
+      logger.warn("Reading the queue summary failed", error);
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { ApiError } from "@joinery/api-client/ApiError";
+import type { EntityType } from "@joinery/shared/records";
+import { SESSION_ENDED_MESSAGE } from "../account/session";
+import { getUserMessage } from "../common/UserError";
+import type { RejectionReason } from "./syncQueue";
+
+const ENTITY_LABELS: Record<EntityType, string> = {
+  project: "A project",
+  item: "An item",
+  projectImage: "An image",
+  dictEntry: "A dictionary entry",
+  audioCache: "Saved audio",
+};
+
+const REJECTION_CAUSES: Record<RejectionReason, string> = {
+  invalid_record: "the server couldn't read it",
+  future_timestamp: "this device's date and time are ahead",
+  quota_exceeded: "your account is full",
+  too_large: "it is too large for the server",
+};
+
+export function describeRejection(entityType: EntityType, reason: RejectionReason): string {
+  return `${ENTITY_LABELS[entityType]} wasn't synced because ${REJECTION_CAUSES[reason]}.`;
+}
+
+/** Describes a failed sync or account request in the user's words. */
+export function describeRequestError(error: unknown, isOnline: boolean): string {
+  if (!(error instanceof ApiError)) return getUserMessage(error);
+  if (error.status === undefined && !isOnline) return "You're offline.";
+  if (error.code === "network") return "Couldn't reach the server.";
+  if (error.code === "timeout") return "The server took too long to answer.";
+  if (error.status === 401) return SESSION_ENDED_MESSAGE;
+  if (error.status === 429) return "The server is busy right now.";
+  return "The server had a problem.";
+}
+
+export function describeTransferError(error: unknown, isOnline: boolean): string {
+  const summary = "Some images or audio weren't synced";
+  if (error instanceof ApiError && error.code === "quota_exceeded")
+    return `${summary} because your account is full.`;
+  if (error instanceof ApiError && error.status === 413)
+    return `${summary} because they are too large.`;
+  return `${summary}. ${describeRequestError(error, isOnline)}`;
+}
