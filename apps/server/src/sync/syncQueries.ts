@@ -46,10 +46,14 @@ const FIND_STORED_VERSIONS = `
       WHERE account_id = $1 AND id = keys.id AND entity_type = keys.entity_type LIMIT 1
     ) AS stored`;
 
+// ORDER BY selects the timestamp index even in a plan that was cached while the table was small.
 const READ_PAYLOADS = `
-  SELECT payload FROM records
-  WHERE account_id = $1 AND server_time_us = ANY($2) AND server_time_us IS NOT NULL
-  ORDER BY server_time_us`;
+  SELECT stored.payload
+  FROM unnest($2::bigint[]) AS keys (time_us),
+    LATERAL (
+      SELECT payload FROM records
+      WHERE account_id = $1 AND server_time_us >= keys.time_us ORDER BY server_time_us LIMIT 1
+    ) AS stored`;
 
 // Payloads are newline-delimited: JSON has no raw newline, and an array would escape every quote.
 const WRITE_BATCH = `
