@@ -1,14 +1,14 @@
 import { execFile, spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { rm } from "node:fs/promises";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import { signInByEmail } from "./apiRequests";
 import { createServerEnvironment } from "./createServerEnvironment";
 
-const SERVER_DIRECTORY = join(import.meta.dirname, "../../apps/server");
+const BUILD_SCRIPT = join(import.meta.dirname, "../../apps/server/scripts/build.ts");
 
 /** Spawns Node with `nodeArguments` and resolves when it prints its loopback URL. */
 export async function spawnServer(nodeArguments: string[], variables: Record<string, string>) {
@@ -46,10 +46,8 @@ export async function spawnServer(nodeArguments: string[], variables: Record<str
 /** Builds the production server. Its processes share one database and one media directory. */
 export async function createDeployment() {
   const environment = await createServerEnvironment();
-  // The bundle resolves its dependencies from the workspace, so it cannot be in the OS's tmpdir.
-  const outputDirectory = join(SERVER_DIRECTORY, ".data", `build-${randomUUID()}`);
-  const buildScript = join(SERVER_DIRECTORY, "scripts/build.ts");
-  await promisify(execFile)(process.execPath, [buildScript, outputDirectory]);
+  const outputDirectory = await mkdtemp(join(tmpdir(), "joinery-server-"));
+  await promisify(execFile)(process.execPath, [BUILD_SCRIPT, outputDirectory]);
   const processes: Awaited<ReturnType<typeof spawnServer>>[] = [];
 
   return {

@@ -98,12 +98,17 @@ export class SyncService {
       });
     }
 
-    const winnerTimesUs = selectAppendedWinners(plan.winningVersions, page, limits.maxBytes);
+    const { serverTimesUs, isTruncated } = selectAppendedWinners(
+      plan.winningVersions,
+      page,
+      limits.maxBytes,
+    );
     return {
       page,
-      hasMore,
+      // A client keeps its batch queued while `hasMore` is true, so it later gets omitted winners.
+      hasMore: hasMore || isTruncated,
       newestTimeUs: account.newestTimeUs,
-      winnerPayloads: winnerTimesUs.length > 0 ? await transaction.readPayloads(winnerTimesUs) : [],
+      winnerPayloads: serverTimesUs.length > 0 ? await transaction.readPayloads(serverTimesUs) : [],
       quotaRejections: plan.overQuotaRecords.map((record) =>
         createRejection(record, "quota_exceeded"),
       ),

@@ -56,7 +56,7 @@ const READ_PAYLOADS = `
     ) AS stored`;
 
 // Payloads are newline-delimited: JSON has no raw newline, and an array would escape every quote.
-const WRITE_BATCH = `
+const INSERT_BATCH = `
   WITH updated_account AS (
     UPDATE accounts SET newest_time_us = $3, live_record_count = $4 WHERE id = $1
   ), inserted_batch AS (
@@ -70,10 +70,21 @@ const WRITE_BATCH = `
   SELECT $1, $2::bigint + ordinal - 1, id, entity_type, updated_at, deleted, object_key, payload
   FROM unnest(
     $6::uuid[], $7::text[], $8::text[], $9::boolean[], $10::text[], string_to_array($11, chr(10))
-  ) WITH ORDINALITY AS changes (id, entity_type, updated_at, deleted, object_key, payload, ordinal)
+  ) WITH ORDINALITY AS changes (id, entity_type, updated_at, deleted, object_key, payload, ordinal)`;
+
+// ON CONFLICT adds an index probe per row, so a batch of new records omits it.
+const UPSERT_BATCH = `${INSERT_BATCH}
   ON CONFLICT (account_id, id, entity_type) DO UPDATE SET
     server_time_us = excluded.server_time_us, updated_at = excluded.updated_at,
     deleted = excluded.deleted, object_key = excluded.object_key, payload = excluded.payload`;
+
+/** Returns an array literal. Validation leaves no character in these fields that needs quoting. */
+function formatColumn(
+  records: SyncRecord[],
+  field: "id" | "entityType" | "updatedAt" | "deleted",
+): string {
+  return `{${records.map((record) => record[field]).join(",")}}`;
+}
 
 export async function readPage(
   connection: Pool | PoolClient,
@@ -98,7 +109,7 @@ export async function findStoredVersions(
   const { rows } = await client.query<StoredVersion & { index: number }>({
     name: "find_stored_versions",
     text: FIND_STORED_VERSIONS,
-    values: [accountId, records.map(({ id }) => id), records.map(({ entityType }) => entityType)],
+    values: [accountId, formatColumn(records, "id"), formatColumn(records, "entityType")],
   });
   return new Map(rows.map((row) => [row.index, row]));
 }
@@ -121,19 +132,22 @@ export async function writeBatch(
   accountId: string,
   { records, firstTimeUs, replacedVersions, account }: WriteBatch,
 ): Promise<void> {
+  const statement =
+    replacedVersions.length === 0
+      ? { name: "insert_batch", text: INSERT_BATCH }
+      : { name: "upsert_batch", text: UPSERT_BATCH };
   await client.query({
-    name: "write_batch",
-    text: WRITE_BATCH,
+    ...statement,
     values: [
       accountId,
       firstTimeUs,
       account.newestTimeUs,
       account.liveRecordCount,
       replacedVersions.flatMap(({ objectKey }) => objectKey ?? []),
-      records.map(({ id }) => id),
-      records.map(({ entityType }) => entityType),
-      records.map(({ updatedAt }) => updatedAt),
-      records.map(({ deleted }) => deleted),
+      formatColumn(records, "id"),
+      formatColumn(records, "entityType"),
+      formatColumn(records, "updatedAt"),
+      formatColumn(records, "deleted"),
       records.map((record) => ("objectKey" in record && !record.deleted ? record.objectKey : null)),
       records.map((record) => JSON.stringify(record)).join("\n"),
     ],

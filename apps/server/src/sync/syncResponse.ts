@@ -32,22 +32,24 @@ export function computeChangeByteLimit(
   );
 }
 
-/** Returns the timestamps of the winners that are not in `page` and fit in the response. */
+/** Selects the winners that are not in `page`, until one does not fit in the response. */
 export function selectAppendedWinners(
   winningVersions: StoredVersion[],
   page: Page,
   maxBytes: number,
-): number[] {
+): { serverTimesUs: number[]; isTruncated: boolean } {
   const serverTimesUs: number[] = [];
-  let remainingBytes = maxBytes - page.byteCount;
-  for (const { serverTimeUs, byteCount } of winningVersions) {
-    if (page.recordCount + serverTimesUs.length >= MAX_SYNC_CHANGE_COUNT) break;
-    const isInPage = serverTimeUs > page.startTimeUs && serverTimeUs <= page.endTimeUs;
-    if (isInPage || byteCount > remainingBytes) continue;
-    serverTimesUs.push(serverTimeUs);
-    remainingBytes -= byteCount;
+  let { recordCount, byteCount } = page;
+  for (const winner of winningVersions) {
+    if (winner.serverTimeUs > page.startTimeUs && winner.serverTimeUs <= page.endTimeUs) continue;
+    recordCount += 1;
+    byteCount += winner.byteCount;
+    if (recordCount > MAX_SYNC_CHANGE_COUNT || byteCount > maxBytes) {
+      return { serverTimesUs, isTruncated: true };
+    }
+    serverTimesUs.push(winner.serverTimeUs);
   }
-  return serverTimesUs;
+  return { serverTimesUs, isTruncated: false };
 }
 
 /** Records are stored as JSON, so they are concatenated into the body without being parsed. */
