@@ -5,6 +5,7 @@ import { Database } from "@joinery/server/database/Database";
 import { migrateDatabase } from "@joinery/server/database/migrateDatabase";
 import { startHttpServer } from "@joinery/server/lifecycle/startHttpServer";
 import { createSmtpMailer } from "@joinery/server/mail/createSmtpMailer";
+import { startProviderMocks } from "../providers/startProviderMocks";
 import { signInByEmail } from "./apiRequests";
 import { createServerEnvironment } from "./createServerEnvironment";
 
@@ -18,11 +19,13 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
   const logLines: string[] = [];
   const logger = createLogger("debug", { write: (line) => logLines.push(line) });
   const database = new Database(variables.DATABASE_URL, logger, 5);
+  const providerMocks = await startProviderMocks();
   const server = createServer({
     database,
     logger,
     mailer: createSmtpMailer(variables.SMTP_URL, variables.MAIL_FROM),
     mediaDirectory: variables.MEDIA_DIRECTORY,
+    providerBaseUrls: providerMocks.baseUrls,
     ...overrides,
   });
   const httpServer = await startHttpServer(allowLocalOrigins(server.app), "127.0.0.1", 0);
@@ -35,6 +38,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     url: httpServer.url,
     database,
     smtpServer,
+    providerMocks,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     logLines,
     deleteExpiredData: server.deleteExpiredData,
@@ -46,6 +50,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     },
     async stop() {
       await httpServer.stop();
+      await providerMocks.stop();
       await database.close();
       await environment.dispose();
     },

@@ -7,7 +7,7 @@ const outputDirectory = resolve(packageDirectory, process.argv[2] ?? "dist");
 
 const { metafile } = await build({
   absWorkingDir: packageDirectory,
-  entryPoints: { main: "src/main.ts" },
+  entryPoints: { main: "src/main.ts", aacWorker: "src/audio/aacWorker.ts" },
   outdir: outputDirectory,
   bundle: true,
   // Bundled CommonJS dependencies load Node's modules with `require`, which ES modules lack.

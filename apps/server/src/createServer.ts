@@ -6,6 +6,7 @@ import { AccountRepository } from "./accounts/AccountRepository";
 import { AccountService } from "./accounts/AccountService";
 import { createAccountRoutes } from "./accounts/createAccountRoutes";
 import { createSessionMiddleware } from "./accounts/createSessionMiddleware";
+import { createAudioRoutes } from "./audio/createAudioRoutes";
 import { createErrorHandler } from "./common/createErrorHandler";
 import { HttpError } from "./common/HttpError";
 import { logRequests } from "./common/logRequests";
@@ -15,13 +16,15 @@ import type { Mailer } from "./mail/Mailer";
 import { createMediaRoutes } from "./media/createMediaRoutes";
 import { MediaFileStore } from "./media/MediaFileStore";
 import { MediaService } from "./media/MediaService";
+import { createProviderRoutes } from "./providers/createProviderRoutes";
+import type { ProviderSettings } from "./providers/providerSettings";
 import { deleteExpiredRateLimits } from "./rateLimits/deleteExpiredRateLimits";
 import { RateLimiter } from "./rateLimits/RateLimiter";
 import { createPostgresSyncRepository } from "./sync/createPostgresSyncRepository";
 import { createSyncRoutes } from "./sync/createSyncRoutes";
 import { SyncService } from "./sync/SyncService";
 
-export interface ServerDependencies {
+export interface ServerDependencies extends ProviderSettings {
   database: Database;
   mailer: Mailer;
   logger: Logger;
@@ -43,6 +46,8 @@ export function createServer({
   mailer,
   logger,
   mediaDirectory,
+  providerBaseUrls,
+  providerTimeoutMs,
   trustedProxies = [],
   maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
   maxAccountMediaBytes = MAX_ACCOUNT_MEDIA_BYTES,
@@ -73,6 +78,8 @@ export function createServer({
     .route("/", createAccountRoutes(accountService, requireSession, rateLimiter))
     .route("/", createSyncRoutes(syncService, requireSession))
     .route("/", createMediaRoutes(mediaService, requireSession))
+    .route("/", createProviderRoutes({ providerBaseUrls, providerTimeoutMs, rateLimiter, logger }))
+    .route("/", createAudioRoutes(rateLimiter))
     .notFound((context) => handleError(new HttpError(404, "not_found", "Unknown route"), context))
     .onError(handleError);
 

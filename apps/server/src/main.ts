@@ -6,6 +6,7 @@ import { migrateDatabase } from "./database/migrateDatabase";
 import { runStartupStep } from "./lifecycle/runStartupStep";
 import { serveUntilSignal } from "./lifecycle/serveUntilSignal";
 import { createSmtpMailer } from "./mail/createSmtpMailer";
+import { LIVE_PROVIDER_BASE_URLS } from "./providers/providerSettings";
 import { readConfiguration } from "./readConfiguration";
 
 const configuration = await runStartupStep("Invalid configuration", () =>
@@ -26,6 +27,7 @@ const server = createServer({
   logger,
   mailer: createSmtpMailer(configuration.SMTP_URL, configuration.MAIL_FROM),
   mediaDirectory: configuration.MEDIA_DIRECTORY,
+  providerBaseUrls: LIVE_PROVIDER_BASE_URLS,
   trustedProxies: configuration.TRUSTED_PROXIES,
 });
 await serveUntilSignal(server, {

@@ -4,6 +4,7 @@ import { createServer } from "@joinery/server/createServer";
 import { Database } from "@joinery/server/database/Database";
 import { migrateDatabase } from "@joinery/server/database/migrateDatabase";
 import { serveUntilSignal } from "@joinery/server/lifecycle/serveUntilSignal";
+import { LIVE_PROVIDER_BASE_URLS } from "@joinery/server/providers/providerSettings";
 import { allowLocalOrigins } from "./allowLocalOrigins";
 import { createDatabaseIfMissing, getDatabaseUrl } from "./localDatabase";
 import { TerminalMailer } from "./TerminalMailer";
@@ -25,6 +26,7 @@ const server = createServer({
   database,
   logger,
   mailer,
+  providerBaseUrls: LIVE_PROVIDER_BASE_URLS,
   mediaDirectory: process.env.MEDIA_DIRECTORY || join(import.meta.dirname, "../.data/media"),
 });
 server.app.get("/dev/last-code", (context) => context.json(mailer.lastCode));

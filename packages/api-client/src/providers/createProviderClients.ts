@@ -5,6 +5,7 @@ import type { TextGenerator } from "@joinery/platform/textGenerator";
 import type { TranslateEngine } from "@joinery/platform/translateEngine";
 import type { VoiceSynth } from "@joinery/platform/voiceSynth";
 import { type CloudEngineId, mapCloudEngines } from "@joinery/shared/providers/catalog";
+import { MAX_AAC_INPUT_BYTES, MAX_ANALYZED_IMAGE_BYTES } from "@joinery/shared/providers/limits";
 import { PROVIDER_KEY_HEADER, textResponseSchema } from "@joinery/shared/providers/payloads";
 import type { AxiosRequestConfig } from "axios";
 import { ApiError } from "../ApiError";
@@ -38,6 +39,11 @@ function toArrayBuffer({ buffer, byteOffset, byteLength }: Uint8Array): ArrayBuf
     : buffer.slice(byteOffset, byteOffset + byteLength);
 }
 
+/** A server that refuses an upload midway closes the socket, which looks like a network error. */
+function assertUploadSize(bytes: Uint8Array, maxBytes: number): void {
+  if (bytes.length > maxBytes) throw new ApiError({ code: "payload_too_large", status: 413 });
+}
+
 /** Creates the clients of our API's provider routes. They send no session token. */
 export function createProviderClients(apiUrl: string): ProviderClients {
   const httpClient = createHttpClient(apiUrl);
@@ -62,26 +68,26 @@ export function createProviderClients(apiUrl: string): ProviderClients {
       generateText: (request) => requestText(buildRequestConfig("/providers/generate", request)),
     },
     imageAnalyzer: {
-      analyzeImage: ({ image, ...request }) =>
-        requestText(
-          buildRequestConfig("/providers/analyze-image", {
-            ...request,
-            image: { mediaType: image.mediaType, base64: toBase64(image.bytes) },
-          }),
-        ),
+      async analyzeImage({ image: { bytes, mediaType }, ...request }): Promise<string> {
+        assertUploadSize(bytes, MAX_ANALYZED_IMAGE_BYTES);
+        const image = { mediaType, base64: toBase64(bytes) };
+        return requestText(buildRequestConfig("/providers/analyze-image", { ...request, image }));
+      },
     },
     voiceSynth: {
       synthesizeSpeech: (request) => requestAudio(buildRequestConfig("/providers/speech", request)),
     },
     aacEncoder: {
-      encodeAac: ({ wavBytes, signal }) =>
-        requestAudio({
+      async encodeAac({ wavBytes, signal }): Promise<Uint8Array> {
+        assertUploadSize(wavBytes, MAX_AAC_INPUT_BYTES);
+        return requestAudio({
           method: "POST",
           url: "/audio/aac",
           data: toArrayBuffer(wavBytes),
           signal,
-          headers: { "content-type": "audio/wav" },
-        }),
+          headers: { "Content-Type": "audio/wav" },
+        });
+      },
     },
   };
 }

@@ -5,6 +5,8 @@ export interface PcmAudio {
 }
 
 const HEADER_BYTES = 44;
+/** Bounds the scan of a file that consists of empty chunks. */
+const MAX_HEADER_BYTES = 1024 * 1024;
 const BYTES_PER_SAMPLE = 2;
 const PCM_FORMAT_TAG = 1;
 // RIFF's four-character codes, as big-endian integers.
@@ -53,7 +55,7 @@ export function parseWav(wavBytes: Uint8Array): PcmAudio | null {
   if (view.getUint32(0) !== RIFF || view.getUint32(8) !== WAVE) return null;
 
   let sampleRate = 0;
-  for (let offset = 12; offset + 8 <= wavBytes.length;) {
+  for (let offset = 12; offset + 8 <= Math.min(wavBytes.length, MAX_HEADER_BYTES);) {
     const chunkId = view.getUint32(offset);
     const byteCount = view.getUint32(offset + 4, true);
     const start = offset + 8;

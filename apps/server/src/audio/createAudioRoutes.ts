@@ -1,0 +1,20 @@
+import type { HttpBindings } from "@hono/node-server";
+import { AAC_TIMEOUT_MS } from "@joinery/shared/providers/limits";
+import { Hono } from "hono";
+import type { RateLimiter } from "../rateLimits/RateLimiter";
+import { AacExportService } from "./AacExportService";
+
+/** Needs no session, because a plan does not require an account. */
+export function createAudioRoutes(rateLimiter: RateLimiter): Hono {
+  const exportService = new AacExportService();
+  return new Hono().post(
+    "/audio/aac",
+    rateLimiter.limitByIpAddress({ name: "aac", maxRequestCount: 30, windowSeconds: 600 }),
+    async (context) => {
+      // Waiting and encoding can outlast the server's idle timeout.
+      (context.env as HttpBindings).incoming.setTimeout(2 * AAC_TIMEOUT_MS);
+      const mp4Buffer = await exportService.exportAudio(context.req.raw);
+      return context.body(new Uint8Array(mp4Buffer), 200, { "Content-Type": "audio/mp4" });
+    },
+  );
+}
