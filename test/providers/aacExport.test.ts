@@ -1,4 +1,3 @@
-import { request as createHttpRequest } from "node:http";
 import decodeAac from "@audio/decode-aac";
 import { MAX_ACTIVE_EXPORT_COUNT } from "@joinery/server/audio/AacExportService";
 import { MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
@@ -8,9 +7,11 @@ import { createDeployment } from "../servers/serverProcesses";
 import { inspectAudio } from "./inspectAudio";
 import { launchProviderApp } from "./launchProviderApp";
 import { setUpProviderFixture } from "./setUpProviderFixture";
+import { startUpload } from "./startUpload";
 
 const { server, app } = await setUpProviderFixture();
 
+const EXPORT_URL = `${server.url}/audio/aac`;
 const FREQUENCY_HZ = 440;
 /** The encoder adds one priming frame and pads the last one; a frame has 1,024 samples. */
 const MAX_ADDED_SAMPLE_COUNT = 2_048;
@@ -24,17 +25,6 @@ function createSineWav(durationSeconds, sampleRate = 24_000) {
 
 function countCycles(samples) {
   return samples.filter((sample, index) => sample >= 0.25 && samples[index - 1] < 0.25).length;
-}
-
-/** Sends the headers only. `status` resolves when the server answers. */
-function startUpload(headers) {
-  const request = createHttpRequest(`${server.url}/audio/aac`, { method: "POST", headers });
-  request.on("error", () => {}).flushHeaders();
-  onTestFinished(() => void request.destroy());
-  const status = new Promise((resolve) =>
-    request.on("response", ({ statusCode }) => resolve(statusCode)),
-  );
-  return { request, status };
 }
 
 it.each([
@@ -89,18 +79,20 @@ it("refuses an oversized file on the client", async () => {
 });
 
 it("refuses a declared length over the limit before the upload", async () => {
-  expect(await startUpload({ "Content-Length": MAX_AAC_INPUT_BYTES + 1 }).status).toBe(413);
+  expect(await startUpload(EXPORT_URL, { "Content-Length": MAX_AAC_INPUT_BYTES + 1 }).status).toBe(
+    413,
+  );
 });
 
 it("refuses a chunked body over the limit", async () => {
-  const { request, status } = startUpload({});
+  const { request, status } = startUpload(EXPORT_URL, {});
   request.write(new Uint8Array(MAX_AAC_INPUT_BYTES + 1));
   expect(await status).toBe(413);
 });
 
 it("refuses exports beyond the concurrency limit until a client disconnects", async () => {
   const uploads = Array.from({ length: MAX_ACTIVE_EXPORT_COUNT + 1 }, () =>
-    startUpload({ "Content-Length": 1_000 }),
+    startUpload(EXPORT_URL, { "Content-Length": 1_000 }),
   );
   expect(await Promise.race(uploads.map(({ status }) => status))).toBe(503);
   await expect(app.encodeAac(createSineWav(0.1))).rejects.toMatchObject({ kind: "serverBusy" });

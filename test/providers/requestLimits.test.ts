@@ -3,6 +3,7 @@ import { afterEach, expect, it, vi } from "vitest";
 import { postJson } from "../servers/apiRequests";
 import { KEY_PREFIX } from "./launchProviderApp";
 import { setUpProviderFixture } from "./setUpProviderFixture";
+import { startUpload } from "./startUpload";
 
 const { server, app, mocks } = await setUpProviderFixture();
 
@@ -54,9 +55,15 @@ it.each([
   expect(mocks.requests).toEqual([]);
 });
 
-it.each(["translate", "generate", "speech"])("refuses an oversized body on %s", async (route) => {
-  expect((await postProviderRequest(route, { padding: "a".repeat(300_000) })).status).toBe(413);
-});
+it.each(["translate", "generate", "analyze-image", "speech"])(
+  "refuses an oversized body on %s",
+  async (route) => {
+    const { status } = startUpload(`${server.url}/providers/${route}`, {
+      "Content-Length": 8_000_000,
+    });
+    expect(await status).toBe(413);
+  },
+);
 
 it("limits each route's rate separately, leaving room to read sentence by sentence", async () => {
   const image = { bytes: new Uint8Array(3), mediaType: "image/png" };

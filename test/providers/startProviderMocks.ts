@@ -31,6 +31,7 @@ interface MockBehavior {
 
 interface MockRequest extends MockInput {
   provider: ProviderId;
+  http: { url: string; headers: Record<string, string>; body: unknown };
   /** True when our server closed the connection during `delayMs`. */
   wasAborted: boolean;
 }
@@ -47,17 +48,13 @@ export async function startProviderMocks() {
   const requests: MockRequest[] = [];
   const contractViolations: string[] = [];
   const behaviors = new Map<ProviderId | "all", MockBehavior>();
-  const handlingDurationsMs: number[] = [];
-  const app = new Hono().use(async (_, next) => {
-    const startTime = performance.now();
-    await next();
-    handlingDurationsMs.push(performance.now() - startTime);
-  });
+  const app = new Hono();
 
   for (const { provider, path, parseRequest, buildResponse } of ENDPOINTS) {
     app.post(path, async ({ req }) => {
       if (req.header("Content-Type") !== "application/json") throw new Error("Expected JSON");
-      const request = { ...parseRequest(req, await req.json()), provider, wasAborted: false };
+      const http = { url: req.url, headers: req.header(), body: await req.json() };
+      const request = { ...parseRequest(req, http.body), provider, http, wasAborted: false };
       requests.push(request);
       const behavior = { ...behaviors.get("all"), ...behaviors.get(provider) };
       if (behavior.delayMs) {
@@ -96,14 +93,12 @@ export async function startProviderMocks() {
     /** Every request that met its provider's contract, in order of arrival. */
     requests,
     contractViolations,
-    handlingDurationsMs,
     setBehavior(provider: ProviderId | "all", behavior: MockBehavior) {
       behaviors.set(provider, behavior);
     },
     resetState() {
       requests.length = 0;
       contractViolations.length = 0;
-      handlingDurationsMs.length = 0;
       behaviors.clear();
     },
     stop,

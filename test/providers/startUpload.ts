@@ -1,0 +1,13 @@
+import { request as createHttpRequest, type OutgoingHttpHeaders } from "node:http";
+import { onTestFinished } from "vitest";
+
+/** Sends only the headers of a POST request. `status` resolves when the server answers. */
+export function startUpload(url: string, headers: OutgoingHttpHeaders) {
+  const request = createHttpRequest(url, { method: "POST", headers });
+  request.on("error", () => {}).flushHeaders();
+  onTestFinished(() => void request.destroy());
+  const status = new Promise((resolve) =>
+    request.on("response", ({ statusCode }) => resolve(statusCode)),
+  );
+  return { request, status };
+}
