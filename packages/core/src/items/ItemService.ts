@@ -136,6 +136,12 @@ export class ItemService {
     });
   }
 
+  moveItemToEnd(item: ItemReference): Promise<void> {
+    return this.dependencies.itemCache.runWithItems(item.projectId, (items) =>
+      this.moveItem(item, items.at(-1)?.id ?? null),
+    );
+  }
+
   async duplicateItem({ id, projectId, text, color, selected }: ProjectItem): Promise<void> {
     await this.addItems(projectId, [text], {
       color,
@@ -144,25 +150,27 @@ export class ItemService {
     });
   }
 
-  async moveItemToProject(item: ProjectItem, targetProjectId: string): Promise<UndoAction> {
-    const { database, projectCatalog } = this.dependencies;
-    const transferItem = async (
-      sourceId: string,
-      projectId: string,
-      position: number,
-    ): Promise<void> => {
-      projectCatalog.assertProjectEditable(projectId);
-      await this.commitWrites(
-        sourceId,
-        [createUpdate(item.id, { projectId, position })],
-        [createDelete(item.id)],
+  /**
+   * Deletes the item and creates a copy at the end of the target project. A new id keeps a stale
+   * device's write from moving the item back, and gives both projects a change event.
+   */
+  async moveItemToProject(item: ItemReference, targetProjectId: string): Promise<UndoAction> {
+    const { database, projectCatalog, recordWriter } = this.dependencies;
+    projectCatalog.assertProjectEditable(item.projectId);
+    projectCatalog.assertProjectEditable(targetProjectId);
+    const savedRecords = await database.runTransaction(async (transaction) => {
+      const [deletion] = await recordWriter.saveRecords(transaction, [createDelete(item.id)]);
+      if (!deletion?.previous) return [];
+      const position = (await readLastPosition(transaction, targetProjectId)) + 1;
+      const writes = this.createItemWrites(
+        targetProjectId,
+        [deletion.previous.text],
+        () => position,
+        deletion.previous,
       );
-    };
-    const lastPosition = await database.runQuery((connection) =>
-      readLastPosition(connection, targetProjectId),
-    );
-    await transferItem(item.projectId, targetProjectId, lastPosition + 1);
-    return () => transferItem(targetProjectId, item.projectId, item.position);
+      return [deletion, ...(await recordWriter.saveRecords(transaction, writes))];
+    });
+    return this.createUndoAction(item.projectId, savedRecords);
   }
 
   async deleteItem({ id, projectId }: ItemReference): Promise<UndoAction> {
@@ -207,15 +215,14 @@ export class ItemService {
     if (savedRecords.length > 0) this.dependencies.arrangementChanges.emit(projectId);
   }
 
-  /** Shows `displayedWrites` in the open project at once, and reverts them if the commit fails. */
+  /** Shows `writes` in the open project at once, and reverts them if the commit fails. */
   private async commitWrites(
     projectId: string,
     writes: readonly ItemWrite[],
-    displayedWrites = writes,
   ): Promise<SavedRecord<"item">[]> {
     const { database, recordWriter, itemCache, projectCatalog } = this.dependencies;
     projectCatalog.assertProjectEditable(projectId);
-    const settleWrites = itemCache.applyPendingWrites(projectId, displayedWrites);
+    const settleWrites = itemCache.applyPendingWrites(projectId, writes);
     try {
       return await database.runTransaction((transaction) =>
         recordWriter.saveRecords(transaction, writes),

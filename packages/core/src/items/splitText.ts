@@ -33,3 +33,23 @@ export function splitByCommas(text: string): string[] {
     )
     .filter((part) => part !== "");
 }
+
+export const SPLITTERS = { lines: splitByLines, commas: splitByCommas };
+
+export type SplitMode = keyof typeof SPLITTERS;
+
+export interface SplitOption {
+  mode: SplitMode;
+  partCount: number;
+}
+
+/** Returns the modes that split `text` into several parts, without one that adds nothing. */
+export function findSplitOptions(text: string): SplitOption[] {
+  const lineCount = splitByLines(text).length;
+  const commaPartCount = splitByCommas(text).length;
+  const options: SplitOption[] = [];
+  if (lineCount > 1) options.push({ mode: "lines", partCount: lineCount });
+  if (commaPartCount > 1 && commaPartCount !== lineCount)
+    options.push({ mode: "commas", partCount: commaPartCount });
+  return options;
+}

@@ -44,6 +44,7 @@ export class ProjectCatalog {
   }));
   private readonly liveProjects = new Map<string, Project>();
   private readonly itemActivity = new Map<string, { updatedAt: string; revision: number }>();
+  private readonly pendingUpdates = new Set<{ projectId: string; fields: Partial<Project> }>();
   /** The projects that stay editable without a plan. */
   private oldestProjectIds: string[] = [];
   private isPremium = false;
@@ -82,6 +83,17 @@ export class ProjectCatalog {
   assertCanCreateProject(): void {
     if (this.liveProjects.size >= FREE_PROJECT_LIMIT)
       this.dependencies.planPolicy.assertPremium("projectLimit");
+  }
+
+  /** Shows `fields` at once. Call the returned function when their transaction has settled. */
+  applyPendingUpdate(projectId: string, fields: Partial<Project>): () => void {
+    const update = { projectId, fields };
+    this.pendingUpdates.add(update);
+    this.publishEntries();
+    return () => {
+      this.pendingUpdates.delete(update);
+      this.publishEntries();
+    };
   }
 
   private applyRecords(records: readonly SyncRecord[]): void {
@@ -136,7 +148,12 @@ export class ProjectCatalog {
   private publishEntries(): void {
     const { isUnlocked } = this.dependencies.lockStore.getState();
     this.isPremium = this.dependencies.planPolicy.isPremium();
-    const projects = [...this.liveProjects.values()];
+    const projectsById = new Map(this.liveProjects);
+    for (const { projectId, fields } of this.pendingUpdates) {
+      const project = projectsById.get(projectId);
+      if (project) projectsById.set(projectId, { ...project, ...fields });
+    }
+    const projects = [...projectsById.values()];
     const entries = projects
       .filter((project) => isUnlocked || !project.isHidden)
       .map((project) => this.createEntry(project))

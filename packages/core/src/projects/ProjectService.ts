@@ -140,14 +140,14 @@ export class ProjectService {
     );
   }
 
-  /** Resolves to false when the project already has `fields`. */
+  /** Shows `fields` before the commit. Resolves to false when the project already has them. */
   private async updateProject(id: string, fields: ProjectFields): Promise<boolean> {
-    const { database, recordWriter } = this.dependencies;
-    const savedRecords = await database.runTransaction((transaction) =>
-      recordWriter.saveRecords(transaction, [
-        { entityType: "project", id, operation: "update", fields },
-      ]),
-    );
+    const { database, recordWriter, projectCatalog } = this.dependencies;
+    const write = { entityType: "project", id, operation: "update", fields } as const;
+    const settleUpdate = projectCatalog.applyPendingUpdate(id, fields);
+    const savedRecords = await database
+      .runTransaction((transaction) => recordWriter.saveRecords(transaction, [write]))
+      .finally(settleUpdate);
     return savedRecords.length > 0;
   }
 }
