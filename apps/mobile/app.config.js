@@ -1,0 +1,71 @@
+const path = require("node:path");
+
+const PRIMARY_COLOR = "#007a69";
+const APPLICATION_ID = "app.joinery.mobile";
+
+/** Returns an absolute path, because dev/mobile loads this configuration from another directory. */
+const resolveAsset = (fileName) => path.join(__dirname, "assets", fileName);
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Joinery",
+  slug: "joinery",
+  version: "1.0.0",
+  scheme: "joinery",
+  platforms: ["ios", "android"],
+  userInterfaceStyle: "automatic",
+  icon: resolveAsset("icon.png"),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: resolveAsset("adaptive-icon.png"),
+      monochromeImage: resolveAsset("adaptive-icon.png"),
+      backgroundColor: PRIMARY_COLOR,
+    },
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    "expo-sqlite",
+    "expo-localization",
+    "expo-background-task",
+    [
+      "expo-local-authentication",
+      { faceIDPermission: "Joinery uses Face ID to unlock your hidden projects." },
+    ],
+    "expo-secure-store",
+    [
+      "expo-splash-screen",
+      { image: resolveAsset("adaptive-icon.png"), imageWidth: 200, backgroundColor: PRIMARY_COLOR },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Joinery adds the photos you choose to a project, or turns them into text.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-share-intent",
+      {
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsImageWithMaxCount: 20,
+        },
+        androidIntentFilters: ["text/*", "image/*"],
+        androidMultiIntentFilters: ["image/*"],
+      },
+    ],
+  ],
+};

@@ -1,0 +1,5 @@
+import type { AiDependencies } from "@joinery/core/ai/createAiServices";
+
+export function createAiAdapters(_apiUrl: string): AiDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlanDependencies } from "@joinery/core/plans/createPlanServices";
+
+export function createPlanAdapters(): PlanDependencies {
+  return {};
+}

@@ -1,0 +1,11 @@
+import type { KeyValueStorage } from "@joinery/platform/keyValueStorage";
+import * as SecureStore from "expo-secure-store";
+
+// Background sync reads the session token while the device is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: KeyValueStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,3 @@
+import { HomeScreen } from "@/features/projects/components/HomeScreen";
+
+export default HomeScreen;

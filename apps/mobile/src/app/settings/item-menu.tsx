@@ -1,0 +1,3 @@
+import { ItemMenuSettingsScreen } from "@/features/settings/components/ItemMenuSettingsScreen";
+
+export default ItemMenuSettingsScreen;

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN_CLASSES } from "./Screen";
+
+interface BottomBarProps {
+  label: string;
+  children: ReactNode;
+}
+
+/** A raised panel at the bottom edge, for the screen's primary action. */
+export function BottomBar({ label, children }: BottomBarProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="region"
+      aria-label={label}
+      className="rounded-t-[20px] border-border border-x border-t bg-card"
+      style={{
+        paddingBottom: Math.max(insets.bottom, 16),
+        boxShadow: "0 -4px 16px rgba(0, 0, 0, 0.06)",
+      }}
+    >
+      <View className={COLUMN_CLASSES}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
+import { create } from "zustand";
+
+export const SHEET_ANIMATION_MS = 200;
+
+interface SheetState {
+  content: ReactElement | null;
+  /** Differs for each `openSheet` call, so that no sheet inherits another's state. */
+  contentKey: number;
+  /** False while `content` animates out. */
+  isOpen: boolean;
+}
+
+export const useSheetStore = create<SheetState>(() => ({
+  content: null,
+  contentKey: 0,
+  isOpen: false,
+}));
+
+/** Shows `content`, which renders a `Sheet`, in place of any open sheet. Its props do not update. */
+export function openSheet(content: ReactElement): void {
+  Keyboard.dismiss();
+  useSheetStore.setState(({ contentKey }) => ({
+    content,
+    contentKey: contentKey + 1,
+    isOpen: true,
+  }));
+}
+
+export function closeSheet(): void {
+  const { isOpen, contentKey } = useSheetStore.getState();
+  if (!isOpen) return;
+  Keyboard.dismiss();
+  useSheetStore.setState({ isOpen: false });
+  setTimeout(() => {
+    if (useSheetStore.getState().contentKey === contentKey) removeSheet();
+  }, SHEET_ANIMATION_MS);
+}
+
+/** Closes the sheet without an animation. */
+export function removeSheet(): void {
+  useSheetStore.setState({ content: null, isOpen: false });
+}

@@ -1,0 +1,109 @@
+import { truncateText } from "@joinery/core/common/truncateText";
+import { COLOR_NAMES, type ProjectItem } from "@joinery/core/items/projectItem";
+import { DotsSixVerticalIcon } from "phosphor-react-native/src/icons/DotsSixVertical";
+import type { ReactNode } from "react";
+import { type AccessibilityActionEvent, Pressable, View } from "react-native";
+import { Checkbox } from "@/components/Checkbox";
+import { ColorDot } from "@/components/ColorDot";
+import { Icon } from "@/components/Icon";
+import { PlaceholderText } from "@/components/PlaceholderText";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { ITEM_ACTIONS } from "../itemActions";
+import { MAX_ROW_LINE_COUNT } from "../RowLayoutCache";
+import { ItemMenuSheet } from "./ItemMenuSheet";
+
+/** More than three lines hold at any width, and little enough to lay out quickly. */
+const MAX_ROW_TEXT_LENGTH = 400;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: "moveUp", label: "Move up" },
+  { name: "moveDown", label: "Move down" },
+  { name: "openMenu", label: "More actions" },
+];
+
+interface ItemRowProps {
+  item: ProjectItem;
+  isDragging: boolean;
+  /** The row that a search result opened. */
+  isMarked: boolean;
+  onDragStart(): void;
+  onMove(offset: number): void;
+  onHeightChange(item: ProjectItem, height: number): void;
+}
+
+export function ItemRow({
+  item,
+  isDragging,
+  isMarked,
+  onDragStart,
+  onMove,
+  onHeightChange,
+}: ItemRowProps): ReactNode {
+  const services = useServices();
+  const isEmpty = item.text.trim() === "";
+  const text = isEmpty ? "Empty item" : truncateText(item.text, MAX_ROW_TEXT_LENGTH);
+
+  function openMenu(): void {
+    openSheet(<ItemMenuSheet item={item} title={text} />);
+  }
+
+  function startDrag(): void {
+    services.projectCatalog.assertProjectEditable(item.projectId);
+    onDragStart();
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === "openMenu") openMenu();
+    else onMove(actionName === "moveUp" ? -1 : 1);
+  }
+
+  return (
+    <View
+      role={isMarked ? "group" : undefined}
+      aria-label={isMarked ? "Search result" : undefined}
+      onLayout={(event) => onHeightChange(item, event.nativeEvent.layout.height)}
+      className={`flex-row border-border border-b ${isDragging || isMarked ? "bg-accent-3" : "bg-card"}`}
+    >
+      <Checkbox
+        label={item.color === 0 ? text : `${text}, ${COLOR_NAMES[item.color]}`}
+        isChecked={item.selected}
+        onChange={(selected) =>
+          runAction(() => services.items.setItemsSelected(item.projectId, [item.id], selected))
+        }
+      >
+        <ColorDot color={item.color} />
+      </Checkbox>
+      <Pressable
+        role="button"
+        aria-label={`Edit ${text}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={() => runAction(() => ITEM_ACTIONS.edit.perform(services, item))}
+        onLongPress={openMenu}
+        delayLongPress={350}
+        className="flex-1 justify-center py-[13px] active:opacity-60"
+      >
+        <PlaceholderText
+          text={text}
+          tone={item.selected && !isEmpty ? "foreground" : "secondary"}
+          numberOfLines={MAX_ROW_LINE_COUNT}
+          className="select-none"
+        />
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`Reorder ${text}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPressIn={() => runAction(startDrag)}
+        className="w-12 items-center justify-center"
+      >
+        <Icon icon={DotsSixVerticalIcon} tone="secondary" />
+      </Pressable>
+    </View>
+  );
+}

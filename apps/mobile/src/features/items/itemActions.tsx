@@ -1,0 +1,105 @@
+import type { Services } from "@joinery/core/createServices";
+import type { ProjectItem } from "@joinery/core/items/projectItem";
+import type { ItemMenuAction } from "@joinery/core/settings/appSettings";
+import { router } from "expo-router";
+import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
+import { ArrowLineDownIcon } from "phosphor-react-native/src/icons/ArrowLineDown";
+import { ArrowLineUpIcon } from "phosphor-react-native/src/icons/ArrowLineUp";
+import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { ExportIcon } from "phosphor-react-native/src/icons/Export";
+import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { PlusSquareIcon } from "phosphor-react-native/src/icons/PlusSquare";
+import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
+import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import type { IconComponent } from "@/components/Icon";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { copyText } from "@/features/output/copyText";
+import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import { showUndoToast } from "@/lib/runAction";
+import { ItemColorSheet } from "./components/ItemColorSheet";
+import { ItemEditorSheet } from "./components/ItemEditorSheet";
+
+interface ItemAction {
+  label: string;
+  icon: IconComponent;
+  isDestructive?: boolean;
+  perform(services: Services, item: ProjectItem): unknown;
+}
+
+/** Everything that the item menu can offer. */
+export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
+  edit: {
+    label: "Edit",
+    icon: PencilSimpleIcon,
+    perform: ({ projectCatalog }, item) => {
+      projectCatalog.assertProjectEditable(item.projectId);
+      openSheet(
+        <ItemEditorSheet project={projectCatalog.getProject(item.projectId)} item={item} />,
+      );
+    },
+  },
+  copy: {
+    label: "Copy",
+    icon: CopyIcon,
+    perform: async ({ output }, item) => copyText(output, await output.getItemOutput(item)),
+  },
+  share: {
+    label: "Share",
+    icon: ExportIcon,
+    perform: async ({ output }, item) =>
+      output.sendText(await output.getItemOutput(item), "shareSheet"),
+  },
+  duplicate: {
+    label: "Duplicate",
+    icon: PlusSquareIcon,
+    perform: ({ items }, item) => items.duplicateItem(item),
+  },
+  color: {
+    label: "Color",
+    icon: PaletteIcon,
+    perform: (_services, item) => openSheet(<ItemColorSheet item={item} />),
+  },
+  translate: {
+    label: "Translate",
+    icon: TranslateIcon,
+    perform: (_services, item) =>
+      router.push(`/projects/${item.projectId}/translate?itemId=${item.id}`),
+  },
+  readAloud: {
+    label: "Read aloud",
+    icon: SpeakerHighIcon,
+    perform: (_services, item) =>
+      router.push(`/projects/${item.projectId}/preview?itemId=${item.id}`),
+  },
+  moveToTop: {
+    label: "Move to top",
+    icon: ArrowLineUpIcon,
+    perform: ({ items }, item) => items.moveItem(item, null),
+  },
+  moveToBottom: {
+    label: "Move to bottom",
+    icon: ArrowLineDownIcon,
+    perform: ({ items }, item) => items.moveItemToEnd(item),
+  },
+  moveToProject: {
+    label: "Move to project",
+    icon: ArrowBendUpRightIcon,
+    perform: ({ items }, item) =>
+      openSheet(
+        <ProjectPickerSheet
+          excludedProjectId={item.projectId}
+          onSelect={async (project) =>
+            showUndoToast("Item moved", await items.moveItemToProject(item, project.id))
+          }
+        />,
+      ),
+  },
+  delete: {
+    label: "Delete",
+    icon: TrashIcon,
+    isDestructive: true,
+    perform: async ({ items }, item) => showUndoToast("Item deleted", await items.deleteItem(item)),
+  },
+};

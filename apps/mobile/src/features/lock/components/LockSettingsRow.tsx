@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function LockSettingsRow(): ReactNode {
+  return null;
+}

@@ -1,0 +1,91 @@
+import { formatCount } from "@joinery/core/common/formatCount";
+import { truncateText } from "@joinery/core/common/truncateText";
+import type { ProjectItem } from "@joinery/core/items/projectItem";
+import { countCharacters } from "@joinery/core/output/countCharacters";
+import type { Project } from "@joinery/shared/records";
+import { router } from "expo-router";
+import { ExportIcon } from "phosphor-react-native/src/icons/Export";
+import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
+import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
+import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { View } from "react-native";
+import { BottomBar } from "@/components/BottomBar";
+import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { useLiveOutput } from "../hooks/useLiveOutput";
+import { CopyOutputButton } from "./CopyOutputButton";
+
+const MAX_EXCERPT_LENGTH = 240;
+
+function countSelectedItems(items: readonly ProjectItem[] = []): number {
+  return items.reduce((count, item) => count + Number(item.selected), 0);
+}
+
+interface OutputBarProps {
+  project: Project;
+  /** Undefined while loading. */
+  items: readonly ProjectItem[] | undefined;
+  /** The rows that pass the color filter. */
+  visibleItems: readonly ProjectItem[];
+}
+
+export function OutputBar({ project, items, visibleItems }: OutputBarProps): ReactNode {
+  const services = useServices();
+  // Deferred, so that a tapped checkbox paints before a large output is assembled.
+  const output = useLiveOutput(project, useDeferredValue(items));
+  const characterCount = useMemo(() => countCharacters(output ?? ""), [output]);
+  const selectedCount = countSelectedItems(items);
+  const filteredOutCount = selectedCount - countSelectedItems(visibleItems);
+  const selectionLabel = `${selectedCount.toLocaleString("en-US")} of ${formatCount(items?.length ?? 0, "selected", "selected")}`;
+  const emptyOutputHint =
+    items && selectedCount === 0 ? "Ticked items appear here as one text." : "";
+
+  return (
+    <BottomBar label="Output">
+      <View className="-mr-2.5 flex-row items-center">
+        <Text variant="caption" tone="secondary" className="flex-1">
+          {items && `${selectionLabel} · ${formatCount(characterCount, "character")}`}
+          {filteredOutCount > 0 && ` · ${filteredOutCount} hidden by the filter`}
+        </Text>
+        <IconButton
+          icon={TranslateIcon}
+          label="Translate"
+          tone="secondary"
+          onPress={() => router.push(`/projects/${project.id}/translate`)}
+        />
+        <IconButton
+          icon={ImagesIcon}
+          label="Images"
+          tone="secondary"
+          onPress={() => router.push(`/projects/${project.id}/images`)}
+        />
+      </View>
+      <Text
+        variant="mono"
+        tone={output === null ? "secondary" : "foreground"}
+        numberOfLines={2}
+        className="-mt-1 mb-2.5 min-h-[38px]"
+      >
+        {output === null ? emptyOutputHint : truncateText(output, MAX_EXCERPT_LENGTH)}
+      </Text>
+      <View className="flex-row gap-2.5">
+        <IconButton
+          variant="outlined"
+          icon={EyeIcon}
+          label="Preview"
+          onPress={() => router.push(`/projects/${project.id}/preview`)}
+        />
+        <IconButton
+          variant="outlined"
+          icon={ExportIcon}
+          label="Share"
+          onPress={() => runAction(() => services.output.sendOutput(project.id, "shareSheet"))}
+        />
+        <CopyOutputButton projectId={project.id} />
+      </View>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,72 @@
+import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/Screen";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { Text } from "@/components/Text";
+import { openFromList } from "@/lib/navigation";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { NewProjectSheet } from "./NewProjectSheet";
+import { ProjectList } from "./ProjectList";
+
+export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean }): ReactNode {
+  const { projectCatalog } = useServices();
+  const insets = useSafeAreaInsets();
+
+  function startNewProject(): void {
+    projectCatalog.assertCanCreateProject();
+    openSheet(<NewProjectSheet />);
+  }
+
+  return (
+    <Screen
+      title="Projects"
+      hasLargeTitle
+      hasBackButton={false}
+      actions={
+        <>
+          <IconButton
+            icon={TrayIcon}
+            label="Clipboard warehouse"
+            onPress={() => openFromList("/warehouse")}
+          />
+          <IconButton
+            icon={DownloadSimpleIcon}
+            label="Import a file"
+            onPress={() => openFromList("/import")}
+          />
+          <IconButton
+            icon={GearSixIcon}
+            label="Settings"
+            onPress={() => openFromList("/settings")}
+          />
+        </>
+      }
+    >
+      <Pressable
+        role="button"
+        onPress={() => openFromList("/search")}
+        className="mx-4 mb-3 min-h-11 flex-row items-center gap-2.5 rounded-card border border-border bg-card px-3.5 active:bg-gray-4"
+      >
+        <Icon icon={MagnifyingGlassIcon} size={18} tone="secondary" />
+        <Text tone="secondary">Search all projects</Text>
+      </Pressable>
+      <ProjectList isVisible={isVisible} />
+      <View
+        className="absolute right-4 rounded-full"
+        style={{ bottom: Math.max(insets.bottom, 16), boxShadow: "0 4px 12px rgba(0, 0, 0, 0.2)" }}
+      >
+        <Button icon={PlusIcon} label="New project" onPress={() => runAction(startNewProject)} />
+      </View>
+    </Screen>
+  );
+}

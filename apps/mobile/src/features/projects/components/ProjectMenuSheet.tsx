@@ -1,0 +1,56 @@
+import { router, useGlobalSearchParams } from "expo-router";
+import { CopySimpleIcon } from "phosphor-react-native/src/icons/CopySimple";
+import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import type { ReactNode } from "react";
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { openFromList } from "@/lib/navigation";
+import { useServices } from "@/lib/services";
+import type { ProjectProps } from "./createProjectRoute";
+import { RenameProjectSheet } from "./RenameProjectSheet";
+
+export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
+  const { projects, projectCatalog } = useServices();
+  const { projectId: openProjectId } = useGlobalSearchParams<{ projectId?: string }>();
+
+  function startRename(): void {
+    projectCatalog.assertProjectEditable(project.id);
+    openSheet(<RenameProjectSheet project={project} />);
+  }
+
+  function deleteProject(): Promise<void> {
+    if (openProjectId === project.id) router.dismissTo("/");
+    return projects.deleteProject(project.id);
+  }
+
+  function confirmDeletion(): void {
+    openSheet(
+      <ConfirmSheet
+        title="Delete this project?"
+        message={`“${project.title}” and its items and images will be deleted from all your devices. This can't be undone.`}
+        confirmLabel="Delete project"
+        onConfirm={deleteProject}
+      />,
+    );
+  }
+
+  const options: MenuOption[] = [
+    { label: "Rename", icon: PencilSimpleIcon, onSelect: startRename },
+    {
+      label: "Duplicate",
+      icon: CopySimpleIcon,
+      onSelect: async () =>
+        openFromList(`/projects/${await projects.duplicateProject(project.id)}`),
+    },
+    {
+      label: "Import into this project",
+      icon: DownloadSimpleIcon,
+      onSelect: () => router.push({ pathname: "/import", params: { projectId: project.id } }),
+    },
+    { label: "Delete", icon: TrashIcon, isDestructive: true, onSelect: confirmDeletion },
+  ];
+  return <MenuSheet title={project.title} options={options} />;
+}

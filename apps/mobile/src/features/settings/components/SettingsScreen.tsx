@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
+import type { ReactNode } from "react";
+import { CardSection } from "@/components/Card";
+import { CardRow } from "@/components/CardRow";
+import { ScrollScreen } from "@/components/Screen";
+import { AiSettingsRows } from "@/features/ai/components/AiSettingsRows";
+import { LockSettingsRow } from "@/features/lock/components/LockSettingsRow";
+import { PlanSettingsRows } from "@/features/plans/components/PlanSettingsRows";
+import { SpeechSettingsRows } from "@/features/speech/components/SpeechSettingsRows";
+import { ThemeRow } from "./ThemeRow";
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <ScrollScreen title="Settings">
+      <CardSection title="AI, translation and voice">
+        <AiSettingsRows />
+        <SpeechSettingsRows />
+      </CardSection>
+      <CardSection title="App">
+        <LockSettingsRow />
+        <CardRow
+          icon={ListBulletsIcon}
+          title="Item menu"
+          onPress={() => router.push("/settings/item-menu")}
+        />
+        <ThemeRow />
+        <PlanSettingsRows />
+      </CardSection>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import { QuestionIcon } from "phosphor-react-native/src/icons/Question";
+import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollScreen } from "@/components/Screen";
+
+interface NotFoundScreenProps {
+  title: string;
+  description: string;
+}
+
+export function NotFoundScreen({ title, description }: NotFoundScreenProps): ReactNode {
+  return (
+    <ScrollScreen title="Not found">
+      <EmptyState icon={QuestionIcon} title={title} description={description}>
+        <Button label="Go to projects" onPress={() => router.dismissTo("/")} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

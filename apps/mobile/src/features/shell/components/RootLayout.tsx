@@ -1,0 +1,67 @@
+import { usePathname } from "expo-router";
+import { type ReactNode, use, useEffect, useLayoutEffect } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { SheetHost } from "@/components/sheet/SheetHost";
+import { closeSheet, removeSheet, useSheetStore } from "@/components/sheet/sheetStore";
+import { ToastHost } from "@/components/toast/ToastHost";
+import { hideToast } from "@/components/toast/toastStore";
+import { useServices } from "@/lib/services";
+import { ThemeProvider } from "@/theme/ThemeProvider";
+import { OverlayContext } from "../overlayContext";
+import { PaneLayout } from "./PaneLayout";
+
+/** Draws the open sheet above `children`, which assistive technology then skips. */
+function SheetLayer({ children }: { children: ReactNode }): ReactNode {
+  const { lockStore } = useServices();
+  const insets = useSafeAreaInsets();
+  const isSheetOpen = useSheetStore((state) => state.isOpen);
+  const pathname = usePathname();
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a change of `pathname` is the trigger.
+  useLayoutEffect(closeSheet, [pathname]);
+  useEffect(
+    () =>
+      // A sheet or toast may show text of a hidden project.
+      lockStore.subscribe(({ isUnlocked }, previous) => {
+        if (isUnlocked || !previous.isUnlocked) return;
+        removeSheet();
+        hideToast();
+      }),
+    [lockStore],
+  );
+
+  return (
+    <>
+      <View
+        aria-hidden={isSheetOpen}
+        className="flex-1"
+        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        {children}
+      </View>
+      <SheetHost />
+      {isSheetOpen && <ToastHost position={{ top: insets.top + 8 }} />}
+    </>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const colorScheme = useStore(useServices().settingsStore, (settings) => settings.colorScheme);
+  const overlay = use(OverlayContext);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider preference={colorScheme}>
+          <SheetLayer>
+            <PaneLayout />
+            {overlay}
+          </SheetLayer>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
