@@ -1,0 +1,22 @@
+import type { ServiceDependencies } from "@joinery/core/createServices";
+import { browserFileStorage } from "./browserFileStorage";
+import { browserShareSheet } from "./browserShareSheet";
+import { openBrowserDatabase } from "./openBrowserDatabase";
+
+const SECURE_KEY_PREFIX = "secure.";
+
+export function createBrowserStandIns({
+  openSqlDatabase,
+  settingsStorage,
+}: ServiceDependencies): Partial<ServiceDependencies> {
+  return {
+    openSqlDatabase: () => openBrowserDatabase(openSqlDatabase),
+    fileStorage: browserFileStorage,
+    shareSheet: browserShareSheet,
+    secureStorage: {
+      getItem: (key) => settingsStorage.getItem(SECURE_KEY_PREFIX + key),
+      setItem: (key, value) => settingsStorage.setItem(SECURE_KEY_PREFIX + key, value),
+      removeItem: (key) => settingsStorage.removeItem(SECURE_KEY_PREFIX + key),
+    },
+  };
+}

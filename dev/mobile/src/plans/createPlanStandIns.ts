@@ -1,0 +1,7 @@
+import type { ServiceDependencies } from "@joinery/core/createServices";
+
+export function createPlanStandIns(
+  _deviceDependencies: ServiceDependencies,
+): Partial<ServiceDependencies> {
+  return {};
+}

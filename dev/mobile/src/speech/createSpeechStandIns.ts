@@ -1,0 +1,7 @@
+import type { ServiceDependencies } from "@joinery/core/createServices";
+
+export function createSpeechStandIns(
+  _deviceDependencies: ServiceDependencies,
+): Partial<ServiceDependencies> {
+  return {};
+}
