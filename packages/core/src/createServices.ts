@@ -21,12 +21,14 @@ import {
   type PlanServices,
 } from "./plans/createPlanServices";
 import { createPreviewServices, type PreviewServices } from "./preview/createPreviewServices";
+import { createProviderServices, type ProviderServices } from "./providers/createProviderServices";
 import { createSearchServices, type SearchServices } from "./search/createSearchServices";
 import {
   createSpeechServices,
   type SpeechDependencies,
   type SpeechServices,
 } from "./speech/createSpeechServices";
+import { createSyncServices, type SyncServices } from "./sync/createSyncServices";
 
 export type ServiceDependencies = BaseDependencies &
   ImportDependencies &
@@ -37,6 +39,8 @@ export type ServiceDependencies = BaseDependencies &
   SpeechDependencies;
 
 export type Services = BaseContext &
+  SyncServices &
+  ProviderServices &
   SearchServices &
   PreviewServices &
   ImportServices &
@@ -48,7 +52,13 @@ export type Services = BaseContext &
 
 /** The composition root. Each stage receives the dependencies and the services of earlier stages. */
 export async function createServices(dependencies: ServiceDependencies): Promise<Services> {
-  const context = { ...dependencies, ...(await createBaseServices(dependencies)) };
+  const baseContext = { ...dependencies, ...(await createBaseServices(dependencies)) };
+  // Sync restores the clock offset and removes orphaned files, so it precedes every feature.
+  const context = {
+    ...baseContext,
+    ...(await createSyncServices(baseContext)),
+    ...createProviderServices(baseContext),
+  };
   const [importServices, search, capture, plans, lock, ai, preview, speech] = await Promise.all([
     createImportServices(context),
     createSearchServices(context),
@@ -59,6 +69,7 @@ export async function createServices(dependencies: ServiceDependencies): Promise
     createPreviewServices(context),
     createSpeechServices(context),
   ]);
+  context.syncTriggers.start();
   return {
     ...context,
     ...importServices,
