@@ -33,6 +33,14 @@ it.each(["openai", "anthropic"])("ignores the environment's settings for %s", as
   expect(mocks.requests).toMatchObject([{ provider, apiKey: KEY_PREFIX + provider }]);
 });
 
+it("has mocks that record an unknown path, a missing key and a wrong body", async () => {
+  const translateUrl = `${mocks.baseUrls.google}/language/translate/v2`;
+  await postJson(UNEXPECTED_URL, {});
+  await postJson(translateUrl, { q: ["Hello"], target: "ja", format: "text" });
+  await postJson(`${translateUrl}?key=key`, { q: ["Hello"], target: "ja" });
+  expect(mocks.contractViolations.splice(0)).toHaveLength(3);
+});
+
 it("ignores a base URL in the request", async () => {
   const baseUrls = { gemini: UNEXPECTED_URL };
   await postProviderRequest("generate", { baseURL: UNEXPECTED_URL, baseUrls });

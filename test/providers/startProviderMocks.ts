@@ -75,7 +75,9 @@ export async function startProviderMocks() {
     throw new Error("Unknown endpoint");
   });
   app.onError((error, { req }) => {
-    contractViolations.push(`${req.method} ${req.path}: ${error.message}`);
+    // A request that was canceled in transit has an incomplete body, which is no violation.
+    if (!req.raw.signal.aborted)
+      contractViolations.push(`${req.method} ${req.path}: ${error.message}`);
     return Response.json({ message: error.message }, { status: 400 });
   });
   const { url, stop } = await startHttpServer(app, "127.0.0.1", 0);
