@@ -1,7 +1,9 @@
 import type { ServiceDependencies } from "@joinery/core/createServices";
+import { createSwitchableProviders } from "../providers/createSwitchableProviders";
+import { providerControls } from "./aiControlStores";
 
 export function createAiStandIns(
-  _deviceDependencies: ServiceDependencies,
+  deviceDependencies: ServiceDependencies,
 ): Partial<ServiceDependencies> {
-  return {};
+  return createSwitchableProviders(deviceDependencies, providerControls);
 }

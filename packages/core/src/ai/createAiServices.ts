@@ -1,6 +1,7 @@
+import type { ProviderClients } from "@joinery/api-client/providers/createProviderClients";
 import type { BaseContext } from "../createBaseServices";
 
-export type AiDependencies = object;
+export type AiDependencies = ProviderClients;
 export type AiServices = object;
 
 export async function createAiServices(
