@@ -5,10 +5,12 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
+import manifest from "../../apps/server/package.json" with { type: "json" };
 import { signInByEmail } from "./apiRequests";
 import { createServerEnvironment } from "./createServerEnvironment";
 
 const BUILD_SCRIPT = join(import.meta.dirname, "../../apps/server/scripts/build.ts");
+const NODE_FLAGS = manifest.scripts.start.split(" ").filter((word) => word.startsWith("--"));
 
 /** Spawns Node with `nodeArguments` and resolves when it prints its loopback URL. */
 export async function spawnServer(nodeArguments: string[], variables: Record<string, string>) {
@@ -53,7 +55,7 @@ export async function createDeployment() {
   return {
     variables: environment.variables,
     async startProcess(variables: Record<string, string> = {}) {
-      const serverProcess = await spawnServer([join(outputDirectory, "main.js")], {
+      const serverProcess = await spawnServer([...NODE_FLAGS, join(outputDirectory, "main.js")], {
         ...environment.variables,
         ...variables,
       });

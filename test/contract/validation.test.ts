@@ -1,0 +1,148 @@
+import {
+  MAX_ITEM_TEXT_LENGTH,
+  MAX_SYNC_BODY_BYTES,
+  MAX_SYNC_CHANGE_COUNT,
+} from "@joinery/shared/limits";
+import { expect, it } from "vitest";
+import { postSync, pullAllRecords, readFailure } from "../servers/apiRequests";
+import {
+  createItems,
+  createRecord,
+  createTimestamp,
+  createVersion,
+} from "../servers/recordFixtures";
+import { describeSyncServers } from "./describeSyncServers";
+
+const EMPTY_REQUEST = '{"since":null,"changes":[]}';
+
+describeSyncServers("request validation", ({ account }) => {
+  function postBody(body, headers = account.headers) {
+    return fetch(`${account.apiUrl}/sync`, {
+      method: "POST",
+      headers: { "Content-Type": "application/json", ...headers },
+      body,
+      duplex: "half",
+    });
+  }
+
+  it("answers 401 without a token", async () => {
+    expect(await readFailure(postBody(EMPTY_REQUEST, {}))).toBe("401 unauthorized");
+  });
+
+  it.each([
+    "",
+    '{"since":',
+    "null",
+    '{"since":null}',
+    '{"since":null,"changes":{}}',
+    '{"since":"yesterday","changes":[]}',
+    '{"since":"2024-02-30T00:00:00Z","changes":[]}',
+    '{"since":null,"changes":[],"pageSize":0}',
+  ])("answers 400 to %j", async (body) => {
+    expect(await readFailure(postBody(body))).toBe("400 invalid_request");
+  });
+
+  it.each([
+    { framing: "Content-Length", encodeBody: (text) => text },
+    { framing: "chunked", encodeBody: (text) => new Blob([text]).stream() },
+  ])("accepts 4 MB and answers 413 to one more byte ($framing)", async ({ encodeBody }) => {
+    const body = EMPTY_REQUEST.padEnd(MAX_SYNC_BODY_BYTES);
+
+    expect((await postBody(encodeBody(body))).status).toBe(200);
+    expect(await readFailure(postBody(encodeBody(`${body} `)))).toBe("413 payload_too_large");
+  });
+
+  it("answers 413 to 2,001 changes and stores none", async () => {
+    const body = JSON.stringify({ since: null, changes: createItems(MAX_SYNC_CHANGE_COUNT + 1) });
+
+    expect(await readFailure(postBody(body))).toBe("413 payload_too_large");
+    expect(await pullAllRecords(account)).toEqual([]);
+  });
+
+  it.each([
+    { input: "gzip, deflate, br", expected: "br" },
+    { input: "gzip, br;q=0", expected: "gzip" },
+    { input: "identity", expected: null },
+  ])("encodes with $expected for Accept-Encoding $input", async ({ input, expected }) => {
+    const changes = createItems(20, { text: "翻訳" });
+    await postSync(account, { changes });
+    const response = await postBody(EMPTY_REQUEST, {
+      ...account.headers,
+      "Accept-Encoding": input,
+    });
+
+    expect(response.headers.get("Content-Encoding")).toBe(expected);
+    expect(await response.json()).toMatchObject({ changes });
+  });
+});
+
+describeSyncServers(
+  "record rejection",
+  ({ account }) => {
+    it.each([
+      { name: "U+0000", input: { text: "a\0b" } },
+      { name: "a lone surrogate", input: { text: "a\ud800b" } },
+      { name: "oversized text", input: { text: "a".repeat(MAX_ITEM_TEXT_LENGTH + 1) } },
+      { name: "an out-of-range color", input: { color: 8 } },
+      { name: "a missing field", input: { position: undefined } },
+      { name: "a malformed id", input: { id: "1,2}" } },
+      { name: "a malformed timestamp", input: { updatedAt: "today" } },
+      { name: "an unknown entity type", input: { entityType: "note" } },
+    ])("rejects only the record with $name", async ({ input }) => {
+      const [first, last] = createItems(2);
+      const invalid = createRecord("item", input);
+      const { rejectedChanges } = await postSync(account, { changes: [first, invalid, last] });
+
+      expect(rejectedChanges).toEqual([
+        { entityType: invalid.entityType, id: invalid.id, reason: "invalid_record" },
+      ]);
+      expect(await pullAllRecords(account)).toEqual([first, last]);
+    });
+
+    it("rejects changes that are not records", async () => {
+      const { rejectedChanges } = await postSync(account, {
+        changes: [null, 1, "a", [], { id: 1 }],
+      });
+
+      expect(rejectedChanges).toEqual(
+        Array(5).fill({ entityType: "", id: "", reason: "invalid_record" }),
+      );
+    });
+
+    it.each(["updatedAt", "textUpdatedAt"])("rejects %s more than 60 s ahead", async (field) => {
+      const changes = [60_000, 60_001].map((offsetMs) =>
+        createRecord("item", { [field]: createTimestamp(offsetMs) }),
+      );
+
+      expect((await postSync(account, { changes })).rejectedChanges).toEqual([
+        { entityType: "item", id: changes[1].id, reason: "future_timestamp" },
+      ]);
+      expect(await pullAllRecords(account)).toEqual([changes[0]]);
+    });
+
+    it("counts only live records toward the quota", async () => {
+      const items = createItems(5, { text: "" });
+      const tombstone = createVersion(items[0], 1, { deleted: true });
+      const steps = [
+        { changes: items.slice(0, 4), expected: [items[3]] },
+        { changes: [createVersion(items[1], 1)], expected: [] },
+        {
+          changes: [createVersion(items[0], -1, { deleted: true }), items[3]],
+          expected: [items[3]],
+        },
+        { changes: [items[3], items[4], tombstone], expected: [items[4]] },
+        { changes: [createVersion(tombstone, 1), items[4]], expected: [items[4]] },
+        { changes: [createVersion(items[0], 3)], expected: [items[0]] },
+      ];
+
+      for (const { changes, expected } of steps) {
+        expect((await postSync(account, { changes })).rejectedChanges).toEqual(
+          expected.map(({ id }) => ({ entityType: "item", id, reason: "quota_exceeded" })),
+        );
+      }
+      const liveRecords = (await pullAllRecords(account)).filter(({ deleted }) => !deleted);
+      expect(liveRecords).toEqual([items[2], createVersion(items[1], 1), items[3]]);
+    });
+  },
+  { maxAccountRecordCount: 3, getTimeMs: () => Date.parse(createTimestamp(0)) },
+);

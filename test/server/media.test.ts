@@ -1,0 +1,150 @@
+import { randomBytes } from "node:crypto";
+import { readdir, utimes, writeFile } from "node:fs/promises";
+import { request } from "node:http";
+import { join } from "node:path";
+import { DAY_MS } from "@joinery/server/common/durations";
+import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
+import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { postSync, putMedia, readFailure } from "../servers/apiRequests";
+import { createRecord, createVersion } from "../servers/recordFixtures";
+import { startTestServer } from "../servers/startTestServer";
+
+let timeMs = Date.now();
+const server = await startTestServer({
+  getTimeMs: () => timeMs,
+  maxAccountMediaBytes: MAX_MEDIA_OBJECT_BYTES + 10,
+});
+const temporaryDirectory = join(server.mediaDirectory, "tmp");
+let account: Awaited<ReturnType<typeof server.signIn>>;
+beforeEach(async () => {
+  account = await server.signIn();
+});
+afterAll(() => server.stop());
+
+const getMedia = (key, { headers } = account) => fetch(`${server.url}/media/${key}`, { headers });
+const readMediaText = async (key, owner = account) => (await getMedia(key, owner)).text();
+
+describe("transfers", () => {
+  it("serves the uploaded bytes as an attachment", async () => {
+    const bytes = randomBytes(300_000);
+    expect((await putMedia(account, "page.html", bytes)).status).toBe(204);
+    const response = await getMedia("page.html");
+
+    expect(bytes.equals(await response.bytes())).toBe(true);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      "content-type": "application/octet-stream",
+      "content-length": "300000",
+      "content-disposition": 'attachment; filename="page.html"',
+      "x-content-type-options": "nosniff",
+    });
+  });
+
+  it("scopes keys to the account and distinguishes their case", async () => {
+    const otherAccount = await server.signIn();
+    await putMedia(account, "key", "first");
+    expect(await readFailure(getMedia("key", otherAccount))).toBe("404 not_found");
+    await putMedia(otherAccount, "key", "second");
+    await putMedia(account, "KEY", "");
+
+    expect(await readMediaText("key")).toBe("first");
+    expect(await readMediaText("key", otherAccount)).toBe("second");
+    expect(await readMediaText("KEY")).toBe("");
+  });
+
+  it.each([".hidden", "..%2Fa", "a%2Fb", "a%00", "a%0A", "a%22", "a".repeat(129)])(
+    "answers 400 to the key %s",
+    async (key) => {
+      expect(await readFailure(putMedia(account, key, "bytes"))).toBe("400 invalid_request");
+      expect(await readFailure(getMedia(key))).toBe("400 invalid_request");
+    },
+  );
+
+  it.each([
+    { framing: "Content-Length", encodeBody: (bytes) => bytes },
+    { framing: "chunked", encodeBody: (bytes) => new Blob([bytes]).stream() },
+  ])("answers 413 to more than 25 MB ($framing)", async ({ encodeBody }) => {
+    const body = encodeBody(Buffer.alloc(MAX_MEDIA_OBJECT_BYTES + 1));
+
+    expect(await readFailure(putMedia(account, "large", body))).toBe("413 payload_too_large");
+    expect((await getMedia("large")).status).toBe(404);
+    expect(await readdir(temporaryDirectory)).toEqual([]);
+  });
+
+  it("enforces the quota across concurrent uploads and counts a replaced object once", async () => {
+    expect((await putMedia(account, "large", Buffer.alloc(MAX_MEDIA_OBJECT_BYTES))).status).toBe(
+      204,
+    );
+    const responses = await Promise.all(
+      ["a", "b", "c", "d"].map((key) => putMedia(account, key, "12345")),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 413, 413]);
+    expect(await readFailure(putMedia(account, "e", "1"))).toBe("413 quota_exceeded");
+    expect((await putMedia(account, "large", "replaced")).status).toBe(204);
+    expect((await putMedia(account, "e", "1")).status).toBe(204);
+    expect(await readMediaText("large")).toBe("replaced");
+    expect(await readdir(temporaryDirectory)).toEqual([]);
+  });
+
+  it("never serves a partial upload, and deletes it when the client disconnects", async () => {
+    await putMedia(account, "key", "complete");
+    const headers = { ...account.headers, "Content-Length": 1_000 };
+    const upload = request(`${server.url}/media/key`, { method: "PUT", headers });
+    upload.on("error", () => {}).write("partial");
+    await expect.poll(() => readdir(temporaryDirectory), { timeout: 20_000 }).toHaveLength(1);
+    expect(await readMediaText("key")).toBe("complete");
+
+    upload.destroy();
+    await expect.poll(() => readdir(temporaryDirectory), { timeout: 20_000 }).toEqual([]);
+    expect(await readMediaText("key")).toBe("complete");
+  });
+});
+
+describe("cleanup", () => {
+  async function findKeysKeptAfter(durationMs, keys) {
+    timeMs += durationMs;
+    await server.deleteExpiredData();
+    const responses = await Promise.all(keys.map((key) => getMedia(key)));
+    return keys.filter((_, index) => responses[index].status !== 404);
+  }
+
+  it("deletes an object 30 days after its upload unless its account references it", async () => {
+    const keys = ["image", "audio", "unreferenced"];
+    for (const key of keys) await putMedia(account, key, "bytes");
+    await postSync(account, {
+      changes: [
+        createRecord("projectImage", { objectKey: "image" }),
+        createRecord("audioCache", { objectKey: "audio" }),
+      ],
+    });
+    await postSync(await server.signIn(), {
+      changes: [createRecord("projectImage", { objectKey: "unreferenced" })],
+    });
+
+    expect(await findKeysKeptAfter(30 * DAY_MS - 1, keys)).toEqual(keys);
+    expect(await findKeysKeptAfter(1, keys)).toEqual(["image", "audio"]);
+  });
+
+  it("counts the 30 days from the removal of the last reference", async () => {
+    await putMedia(account, "shared", "bytes");
+    const images = [0, 1].map(() => createRecord("projectImage", { objectKey: "shared" }));
+    await postSync(account, { changes: images });
+    await postSync(account, { changes: [createVersion(images[0], 1, { deleted: true })] });
+    expect(await findKeysKeptAfter(40 * DAY_MS, ["shared"])).toEqual(["shared"]);
+
+    await postSync(account, { changes: [createVersion(images[1], 1, { deleted: true })] });
+    expect(await findKeysKeptAfter(30 * DAY_MS - 1, ["shared"])).toEqual(["shared"]);
+    expect(await findKeysKeptAfter(1, ["shared"])).toEqual([]);
+  });
+
+  it("deletes temporary files after a day", async () => {
+    for (const [name, ageMs] of Object.entries({ abandoned: 2 * DAY_MS, active: 0 })) {
+      const time = new Date(timeMs - ageMs);
+      await writeFile(join(temporaryDirectory, name), "partial");
+      await utimes(join(temporaryDirectory, name), time, time);
+    }
+    await server.deleteExpiredData();
+
+    expect(await readdir(temporaryDirectory)).toEqual(["active"]);
+  });
+});
