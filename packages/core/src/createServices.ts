@@ -1,3 +1,4 @@
+import type { BackgroundScheduler } from "@joinery/platform/backgroundScheduler";
 import { type AiDependencies, type AiServices, createAiServices } from "./ai/createAiServices";
 import {
   type CaptureDependencies,
@@ -36,7 +37,7 @@ export type ServiceDependencies = BaseDependencies &
   PlanDependencies &
   LockDependencies &
   AiDependencies &
-  SpeechDependencies;
+  SpeechDependencies & { backgroundScheduler: BackgroundScheduler };
 
 export type Services = BaseContext &
   SyncServices &

@@ -4,6 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getLocales } from "expo-localization";
 import { createAiAdapters } from "./ai/createAiAdapters";
 import { appLifecycle } from "./appLifecycle";
+import { backgroundScheduler } from "./backgroundScheduler";
 import { createCaptureAdapters } from "./capture/createCaptureAdapters";
 import { cryptography } from "./cryptography";
 import { fileStorage } from "./fileStorage";
@@ -25,6 +26,7 @@ export function createDeviceDependencies(apiUrl: string): ServiceDependencies {
     secureStorage,
     fileStorage,
     appLifecycle,
+    backgroundScheduler,
     clipboard: { setText: (text) => setStringAsync(text) },
     clock: { getTimeMs: () => Date.now() },
     cryptography,

@@ -2,7 +2,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
-import { Text } from "./Text";
+import { Text, type Tone } from "./Text";
 
 const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 border-border border-t px-3.5";
 
@@ -10,13 +10,20 @@ interface RowLabelProps {
   title: string;
   description?: string;
   icon?: IconComponent;
+  iconTone?: Tone;
   isDestructive?: boolean;
 }
 
-function RowLabel({ title, description, icon, isDestructive }: RowLabelProps): ReactNode {
+function RowLabel({
+  title,
+  description,
+  icon,
+  iconTone = "secondary",
+  isDestructive,
+}: RowLabelProps): ReactNode {
   return (
     <>
-      {icon && <Icon icon={icon} tone={isDestructive ? "danger" : "secondary"} />}
+      {icon && <Icon icon={icon} tone={isDestructive ? "danger" : iconTone} />}
       <View className="flex-1 py-2.5">
         <Text variant="bodyMedium" tone={isDestructive ? "danger" : "foreground"} numberOfLines={3}>
           {title}

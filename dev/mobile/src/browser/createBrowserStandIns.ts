@@ -1,6 +1,7 @@
 import type { ServiceDependencies } from "@joinery/core/createServices";
 import { browserFileStorage } from "./browserFileStorage";
 import { browserShareSheet } from "./browserShareSheet";
+import { createBrowserScheduler } from "./createBrowserScheduler";
 import { openBrowserDatabase } from "./openBrowserDatabase";
 
 const SECURE_KEY_PREFIX = "secure.";
@@ -11,6 +12,7 @@ export function createBrowserStandIns({
 }: ServiceDependencies): Partial<ServiceDependencies> {
   return {
     openSqlDatabase: () => openBrowserDatabase(openSqlDatabase),
+    backgroundScheduler: createBrowserScheduler(),
     fileStorage: browserFileStorage,
     shareSheet: browserShareSheet,
     secureStorage: {

@@ -10,7 +10,9 @@ import { CaptureControls } from "../capture/CaptureControls";
 import { LockControls } from "../lock/LockControls";
 import { PlanControls } from "../plans/PlanControls";
 import { SpeechControls } from "../speech/SpeechControls";
+import { testHooks } from "../testHooks";
 import { addSampleProjects } from "./addSampleProjects";
+import { LastSignInCodeRow } from "./LastSignInCodeRow";
 
 export function DevPanel(): ReactNode {
   const services = useServices();
@@ -21,6 +23,8 @@ export function DevPanel(): ReactNode {
           title="Add sample projects"
           onPress={() => runAction(() => addSampleProjects(services).then(closeSheet))}
         />
+        {/* Tests replace the dev API with one that has no such route. */}
+        {!testHooks.apiUrl && <LastSignInCodeRow />}
       </CardSection>
       <PlanControls />
       <CaptureControls />

@@ -8,11 +8,13 @@ import { AiSettingsRows } from "@/features/ai/components/AiSettingsRows";
 import { LockSettingsRow } from "@/features/lock/components/LockSettingsRow";
 import { PlanSettingsRows } from "@/features/plans/components/PlanSettingsRows";
 import { SpeechSettingsRows } from "@/features/speech/components/SpeechSettingsRows";
+import { SyncSettingsSection } from "@/features/sync/components/SyncSettingsSection";
 import { ThemeRow } from "./ThemeRow";
 
 export function SettingsScreen(): ReactNode {
   return (
     <ScrollScreen title="Settings">
+      <SyncSettingsSection />
       <CardSection title="AI, translation and voice">
         <AiSettingsRows />
         <SpeechSettingsRows />

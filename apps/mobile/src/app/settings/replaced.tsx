@@ -1,0 +1,3 @@
+import { ReplacedTextsScreen } from "@/features/sync/components/ReplacedTextsScreen";
+
+export default ReplacedTextsScreen;

@@ -1,0 +1,3 @@
+import { SignInScreen } from "@/features/account/components/SignInScreen";
+
+export default SignInScreen;

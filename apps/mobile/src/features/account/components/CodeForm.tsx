@@ -1,0 +1,71 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { getUserMessage } from "@joinery/core/common/UserError";
+import { verifyRequestSchema } from "@joinery/shared/authPayloads";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/Button";
+import { FormField } from "@/components/FormField";
+import { Text } from "@/components/Text";
+import { showToast } from "@/components/toast/toastStore";
+
+const codeFormSchema = verifyRequestSchema.pick({ code: true });
+
+interface CodeFormProps {
+  /** The address that the code was sent to. */
+  email: string;
+  /** A rejection of either callback becomes the field's error. */
+  onSubmit(code: string): Promise<void>;
+  onResend(): Promise<void>;
+}
+
+/** Asks for an emailed code, and submits it as soon as it is complete. */
+export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactNode {
+  const { control, handleSubmit, setValue, setError, clearErrors, reset, formState } = useForm({
+    resolver: zodResolver(codeFormSchema),
+    defaultValues: { code: "" },
+  });
+  const showError = (error: unknown): void => setError("code", { message: getUserMessage(error) });
+  const submitForm = handleSubmit(({ code }) => onSubmit(code).catch(showError));
+  const resend = useMutation({
+    mutationFn: onResend,
+    onSuccess: () => {
+      reset();
+      showToast({ message: "New code sent" });
+    },
+    onError: showError,
+  });
+
+  function changeCode(text: string): void {
+    // A pasted code can contain spaces, and a CJK keyboard types full-width digits.
+    const code = text.normalize("NFKC").replace(/\D/g, "");
+    setValue("code", code);
+    clearErrors();
+    if (!formState.isSubmitting && codeFormSchema.safeParse({ code }).success) void submitForm();
+  }
+
+  return (
+    <>
+      <Text tone="secondary">
+        We sent a code to <Text variant="bodyMedium">{email}</Text>. It works for 10 minutes.
+      </Text>
+      <FormField
+        control={control}
+        name="code"
+        label="Six-digit code"
+        autoFocus
+        autoComplete="one-time-code"
+        inputMode="numeric"
+        style={{ fontFamily: "JetBrainsMono-Regular", fontSize: 22, letterSpacing: 6 }}
+        onChangeText={changeCode}
+      />
+      <Button label="Continue" isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        variant="secondary"
+        label="Send a new code"
+        isBusy={resend.isPending}
+        onPress={resend.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { formatCount } from "@joinery/core/common/formatCount";
+
+/** States what is lost when an account's projects are removed from this device. */
+export function describeDataRemoval(unsyncedChangeCount: number): string {
+  return unsyncedChangeCount === 0
+    ? "Everything has synced, so they stay in that account."
+    : `${formatCount(unsyncedChangeCount, "change hasn't", "changes haven't")} synced yet, and would be lost.`;
+}

@@ -1,0 +1,90 @@
+import { expect } from "@playwright/test";
+import type { AppDriver } from "./support/AppDriver";
+import { test } from "./support/apiFixtures";
+import { signInByForm } from "./support/signInByForm";
+
+async function openAccountScreen(app: AppDriver) {
+  await app.tap("Settings");
+  await app.tap(/^Account/);
+}
+
+test("sign-in explains a malformed address and a wrong code, and resends", async ({
+  app,
+  apiServer,
+  email,
+  expectedConsoleErrors,
+}) => {
+  expectedConsoleErrors.push(/status of 40[01]/);
+  await app.launch("/sign-in");
+  await app.getField("Email address").fill("name.example.com");
+  await app.tap("Send code");
+  await expect(app.getText("Enter an email address like name@example.com")).toBeVisible();
+
+  await app.getField("Email address").fill(` ${email.toUpperCase()} `);
+  await app.tap("Send code");
+  await expect(app.getText(email)).toBeVisible();
+  const wrongCode = apiServer.smtpServer.readCode(email) === "000000" ? "000001" : "000000";
+  await app.getField("Six-digit code").fill(wrongCode);
+  await expect(app.getText(/That code is wrong or has expired/)).toBeVisible();
+
+  await app.tap("Send a new code");
+  await expect(app.getField("Six-digit code")).toHaveValue("");
+  const spacedCode = apiServer.smtpServer.readCode(email).replace(/^\d{3}/, "$& ");
+  await app.getField("Six-digit code").fill(spacedCode);
+  await expect(app.getButton("Synced just now")).toBeVisible();
+});
+
+test.describe("a signed-in device", () => {
+  test.beforeEach(async ({ app, signIn }) => {
+    await app.launch();
+    await app.seedProject("Replies", ["Thanks"]);
+    await signIn(app);
+    await openAccountScreen(app);
+  });
+
+  test("signing out can remove the projects, and signing in brings them back", async ({
+    app,
+    signIn,
+  }) => {
+    await app.tap("Sign out");
+    await app.tap("Sign out and remove projects");
+    await expect(app.getText(/^Signed out$/)).toBeVisible();
+    await app.launch();
+    await expect(app.getHeading("Create your first project")).toBeVisible();
+    await signIn(app);
+    await expect(app.getProjectRow("Replies")).toBeVisible();
+  });
+
+  test("another address replaces the projects only after a question", async ({
+    app,
+    apiServer,
+    email,
+  }) => {
+    await app.tap("Sign out");
+    await app.tap("Sign out and keep projects");
+    await app.tap("Sign in");
+    await app.seedProject("Unsynced", ["only here"]);
+    await signInByForm(app, apiServer, `other-${email}`);
+    await expect(app.getText(/2 changes haven't synced yet/)).toBeVisible();
+    await app.tap("Replace and sign in");
+    await expect(app.getText("Up to date")).toBeVisible();
+    await app.tap("Back");
+    await expect(app.getHeading("Create your first project")).toBeVisible();
+  });
+
+  test("deleting the account keeps the projects on the device", async ({
+    app,
+    apiServer,
+    email,
+  }) => {
+    await app.tap("Delete account");
+    await app.page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
+    await expect(app.getText("Account deleted")).toBeVisible();
+    const accounts = await apiServer.database.pool.query("SELECT FROM accounts WHERE email = $1", [
+      email,
+    ]);
+    expect(accounts.rowCount).toBe(0);
+    await app.launch();
+    await expect(app.getProjectRow("Replies")).toBeVisible();
+  });
+});
