@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -26,6 +26,7 @@ import { ItemToolbar } from "./ItemToolbar";
 export function ProjectScreen({ project }: ProjectProps): ReactNode {
   const { projectCatalog } = useServices();
   const isTablet = useIsTablet();
+  const isSearchResult = useLocalSearchParams().itemId !== undefined;
   const items = useProjectItems(project.id);
   const [filterColors, setFilterColors] = useState<readonly number[]>([]);
   const visibleItems = useMemo(
@@ -47,7 +48,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
   return (
     <Screen
       title={project.title}
-      hasBackButton={!isTablet}
+      hasBackButton={!isTablet || isSearchResult}
       actions={
         <>
           <AiMenuButton project={project} />
