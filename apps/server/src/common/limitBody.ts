@@ -1,12 +1,17 @@
+import type { HttpBindings } from "@hono/node-server";
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import { MINUTE_MS } from "./durations";
 import { HttpError } from "./HttpError";
+
+/** Bounds how long a stalled upload holds memory. The app times out sooner. */
+const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
 export function createBodyTooLargeError(maxBytes: number): HttpError {
   return new HttpError(413, "payload_too_large", `Request body exceeds ${maxBytes} bytes`);
 }
 
-/** Rejects a body of more than `maxBytes` with 413. */
+/** For a body that is read into memory: rejects more than `maxBytes` with 413. */
 export function limitBody(maxBytes: number): MiddlewareHandler {
   const enforceLimit = bodyLimit({
     maxSize: maxBytes,
@@ -14,7 +19,15 @@ export function limitBody(maxBytes: number): MiddlewareHandler {
       throw createBodyTooLargeError(maxBytes);
     },
   });
-  // Node's parser enforces Content-Length, and `bodyLimit` would allocate a web stream to check it.
-  return (context, next) =>
-    Number(context.req.header("Content-Length")) <= maxBytes ? next() : enforceLimit(context, next);
+  return async (context, next) => {
+    const { incoming } = context.env as HttpBindings;
+    const timer = setTimeout(() => incoming.complete || incoming.destroy(), UPLOAD_TIMEOUT_MS);
+    // Node's parser enforces Content-Length, and `bodyLimit` would allocate a web stream to check it.
+    const isWithinLimit = Number(context.req.header("Content-Length")) <= maxBytes;
+    try {
+      await (isWithinLimit ? next() : enforceLimit(context, next));
+    } finally {
+      clearTimeout(timer);
+    }
+  };
 }

@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { getRequestListener } from "@hono/node-server";
+import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import type { Hono } from "hono";
 import { MINUTE_MS } from "../common/durations";
+import { discardUnreadBody } from "./discardUnreadBody";
 
 /** Longer than a provider request. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;
@@ -19,7 +20,15 @@ export async function startHttpServer(app: Hono, host: string, port: number): Pr
   const server = createServer(
     // A 25 MB upload can take long, and proxies commonly reuse a connection for 60 s.
     { requestTimeout: 60 * MINUTE_MS, keepAliveTimeout: 65_000 },
-    getRequestListener(app.fetch),
+    getRequestListener(
+      async (request, bindings) => {
+        const response = await app.fetch(request, bindings);
+        await discardUnreadBody(bindings as HttpBindings);
+        return response;
+      },
+      // The adapter's own cleanup closes the connection after 500 ms.
+      { autoCleanupIncoming: false },
+    ),
   );
   server.setTimeout(2 * MINUTE_MS);
   await once(server.listen(port, host), "listening");

@@ -1,4 +1,5 @@
 import { Readable } from "node:stream";
+import type { HttpBindings } from "@hono/node-server";
 import { objectKeySchema } from "@joinery/shared/records";
 import { Hono } from "hono";
 import type { SessionMiddleware } from "../accounts/createSessionMiddleware";
@@ -12,9 +13,10 @@ function parseObjectKey(value: string): string {
 }
 
 /** Reports a client's disconnection as its error instead of the server's. */
-async function* readBodyChunks(request: Request): AsyncIterable<Uint8Array> {
+async function* readBodyChunks({ incoming }: HttpBindings): AsyncIterable<Uint8Array> {
   try {
-    yield* request.body ?? [];
+    // Destroying the stream would close the socket before the error response is sent.
+    yield* incoming.iterator({ destroyOnReturn: false });
   } catch {
     throw new HttpError(400, "invalid_request", "The request body is incomplete");
   }
@@ -28,7 +30,7 @@ export function createMediaRoutes(
     .put("/media/:key", requireSession, async (context) => {
       const key = parseObjectKey(context.req.param("key"));
       await mediaService.saveObject(context.get("session").accountId, key, {
-        chunks: readBodyChunks(context.req.raw),
+        chunks: readBodyChunks(context.env as HttpBindings),
         declaredByteCount: Number(context.req.header("Content-Length") ?? 0),
       });
       return context.body(null, 204);
