@@ -39,6 +39,17 @@ it("sends 5 codes an hour and 10 a day to one address", async () => {
   expect(Number(response.headers.get("Retry-After"))).toBeGreaterThan(3_000);
 });
 
+it("does not count undelivered codes against the address", async () => {
+  const email = createUniqueEmail();
+  const sendRequest = () => requestCode(server, email);
+  server.smtpServer.rejectedRecipients.add(email);
+  expect(await countAcceptedRequests(5, sendRequest)).toBe(0);
+  expect(await countAcceptedRequests(5, sendRequest)).toBe(0);
+  server.smtpServer.rejectedRecipients.clear();
+
+  expect(await countAcceptedRequests(6, sendRequest)).toBe(5);
+});
+
 it("sends 60 codes an hour per IP address and ignores an untrusted X-Forwarded-For", async () => {
   const sendRequest = (index) => requestCode(server, createUniqueEmail(), `192.0.2.${index}`);
 

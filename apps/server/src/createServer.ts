@@ -6,6 +6,7 @@ import { AccountRepository } from "./accounts/AccountRepository";
 import { AccountService } from "./accounts/AccountService";
 import { createAccountRoutes } from "./accounts/createAccountRoutes";
 import { createSessionMiddleware } from "./accounts/createSessionMiddleware";
+import { AacExportService } from "./audio/AacExportService";
 import { createAudioRoutes } from "./audio/createAudioRoutes";
 import { createErrorHandler } from "./common/createErrorHandler";
 import { HttpError } from "./common/HttpError";
@@ -32,6 +33,7 @@ export interface ServerDependencies extends ProviderSettings {
   trustedProxies?: string[];
   maxAccountRecordCount?: number;
   maxAccountMediaBytes?: number;
+  maxBufferedAudioBytes?: number;
   getTimeMs?(): number;
 }
 
@@ -51,6 +53,7 @@ export function createServer({
   trustedProxies = [],
   maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
   maxAccountMediaBytes = MAX_ACCOUNT_MEDIA_BYTES,
+  maxBufferedAudioBytes,
   getTimeMs = Date.now,
 }: ServerDependencies): Server {
   const rateLimiter = new RateLimiter(database.pool, trustedProxies);
@@ -79,7 +82,7 @@ export function createServer({
     .route("/", createSyncRoutes(syncService, requireSession))
     .route("/", createMediaRoutes(mediaService, requireSession))
     .route("/", createProviderRoutes({ providerBaseUrls, providerTimeoutMs, rateLimiter, logger }))
-    .route("/", createAudioRoutes(rateLimiter))
+    .route("/", createAudioRoutes(new AacExportService(maxBufferedAudioBytes), rateLimiter))
     .notFound((context) => handleError(new HttpError(404, "not_found", "Unknown route"), context))
     .onError(handleError);
 

@@ -39,15 +39,16 @@ export class AccountService {
   /** Reads no account, so the response cannot reveal whether `email` has one. */
   async sendCode(email: string): Promise<void> {
     const { repository, rateLimiter, mailer, logger, getTimeMs } = this.dependencies;
-    for (const rule of CODE_RULES_PER_EMAIL) {
-      await rateLimiter.countRequest(rule, computeHash(email));
-    }
+    const emailHash = computeHash(email);
+    for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.countRequest(rule, emailHash);
     const code = String(randomInt(1_000_000)).padStart(6, "0");
     // Sending first keeps the previous code valid when delivery fails.
     try {
       await mailer.sendSignInCode({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES });
     } catch (error) {
       logger.error({ error }, "Sending a sign-in code failed");
+      // Retries during an SMTP outage must not lock the address out after it.
+      for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.uncountRequest(rule, emailHash);
       throw new HttpError(502, "mail_failed", "The SMTP server did not accept the message");
     }
     const expiresAt = new Date(getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS);

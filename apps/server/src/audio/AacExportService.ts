@@ -7,26 +7,33 @@ import { HttpError } from "../common/HttpError";
 import { createBodyTooLargeError } from "../common/limitBody";
 import { encodeAac } from "./encodeAac";
 
-/** Counts exports that are uploading, waiting or encoding, since each holds its input in memory. */
-export const MAX_ACTIVE_EXPORT_COUNT = 6;
 const SAMPLE_RATES = [22_050, 24_000, 32_000, 44_100, 48_000];
 
+function assertWithinInputLimit(byteCount: number): void {
+  if (byteCount > MAX_AAC_INPUT_BYTES) throw createBodyTooLargeError(MAX_AAC_INPUT_BYTES);
+}
+
 /** Copies each chunk on arrival, because one large concatenation would block the event loop. */
-async function readBody({ headers, body }: Request, signal: AbortSignal): Promise<Uint8Array> {
-  const capacity = Number(headers.get("Content-Length") ?? MAX_AAC_INPUT_BYTES);
-  if (capacity > MAX_AAC_INPUT_BYTES) throw createBodyTooLargeError(MAX_AAC_INPUT_BYTES);
-  const bytes = new Uint8Array(capacity);
-  let byteCount = 0;
+async function readBody(
+  { headers, body }: Request,
+  signal: AbortSignal,
+  reserveBytes: (byteCount: number) => void,
+): Promise<Uint8Array> {
+  assertWithinInputLimit(Number(headers.get("Content-Length")));
+  const buffer = new ArrayBuffer(0, { maxByteLength: MAX_AAC_INPUT_BYTES });
+  const bytes = new Uint8Array(buffer);
   const sink = new WritableStream<Uint8Array>({
     write(chunk): void {
-      if (byteCount + chunk.length > capacity) throw createBodyTooLargeError(MAX_AAC_INPUT_BYTES);
-      bytes.set(chunk, byteCount);
-      byteCount += chunk.length;
+      const offset = buffer.byteLength;
+      assertWithinInputLimit(offset + chunk.length);
+      reserveBytes(chunk.length);
+      buffer.resize(offset + chunk.length);
+      bytes.set(chunk, offset);
     },
   });
   // Canceling the body would close the socket before the error response is sent.
   await body?.pipeTo(sink, { signal, preventCancel: true });
-  return bytes.subarray(0, byteCount);
+  return bytes;
 }
 
 function parseEncodableWav(wavBytes: Uint8Array): PcmAudio {
@@ -40,29 +47,38 @@ function parseEncodableWav(wavBytes: Uint8Array): PcmAudio {
 }
 
 export class AacExportService {
-  private activeExportCount = 0;
+  /** Counts bytes as they arrive, so that a stalled upload takes no capacity from other exports. */
+  private bufferedByteCount = 0;
   /** Leaves at least one core to the event loop where there are two or more. */
   private readonly limitEncodings = pLimit(availableParallelism() > 2 ? 2 : 1);
 
+  constructor(private readonly maxBufferedBytes = 4 * MAX_AAC_INPUT_BYTES) {}
+
   /** Encodes the WAV file in the body of `request`. */
   async exportAudio(request: Request): Promise<ArrayBuffer> {
-    if (this.activeExportCount >= MAX_ACTIVE_EXPORT_COUNT) {
-      throw new HttpError(503, "encoder_busy", `${MAX_ACTIVE_EXPORT_COUNT} exports are active`, {
-        "Retry-After": "10",
-      });
-    }
-    this.activeExportCount += 1;
     const timeoutSignal = AbortSignal.timeout(AAC_TIMEOUT_MS);
     const signal = AbortSignal.any([request.signal, timeoutSignal]);
+    let reservedByteCount = 0;
     try {
-      const audio = parseEncodableWav(await readBody(request, signal));
-      return await this.limitEncodings(encodeAac, audio, signal);
+      const wavBytes = await readBody(request, signal, (byteCount) => {
+        this.reserveBytes(byteCount);
+        reservedByteCount += byteCount;
+      });
+      return await this.limitEncodings(encodeAac, parseEncodableWav(wavBytes), signal);
     } catch (error) {
       assertClientConnected(request.signal);
       if (!timeoutSignal.aborted) throw error;
       throw new HttpError(504, "encoder_timeout", `The export exceeded ${AAC_TIMEOUT_MS} ms`);
     } finally {
-      this.activeExportCount -= 1;
+      this.bufferedByteCount -= reservedByteCount;
     }
+  }
+
+  private reserveBytes(byteCount: number): void {
+    if (this.bufferedByteCount + byteCount > this.maxBufferedBytes) {
+      const message = `Active exports would exceed ${this.maxBufferedBytes} bytes`;
+      throw new HttpError(503, "encoder_busy", message, { "Retry-After": "10" });
+    }
+    this.bufferedByteCount += byteCount;
   }
 }
