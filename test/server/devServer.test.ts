@@ -1,4 +1,3 @@
-import { join } from "node:path";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 import { postJson } from "../servers/apiRequests";
 import { createServerEnvironment } from "../servers/createServerEnvironment";
@@ -6,15 +5,18 @@ import { createTestDatabase } from "../servers/createTestDatabase";
 import { spawnServer } from "../servers/serverProcesses";
 import { startTcpProxy } from "./startTcpProxy";
 
-const ENTRY_POINT = join(import.meta.dirname, "../../dev/server/src/main.ts");
 const { variables, dispose } = await createServerEnvironment();
 afterAll(() => dispose());
 
 function startDevServer(databaseUrl) {
-  return spawnServer(["--import", "tsx", ENTRY_POINT], { ...variables, DATABASE_URL: databaseUrl });
+  return spawnServer("exec node --import tsx dev/server/src/main.ts", {
+    ...variables,
+    DATABASE_URL: databaseUrl,
+    HOST: undefined,
+  });
 }
 
-it("creates its database, shows sign-in codes and allows only local origins", async () => {
+it("creates its database, listens on loopback, shows sign-in codes and allows only local origins", async () => {
   const database = await createTestDatabase();
   await database.drop();
   const server = await startDevServer(database.url);

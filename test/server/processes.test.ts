@@ -1,11 +1,12 @@
 import { once } from "node:events";
 import { request } from "node:http";
+import { runMaintenanceStatement } from "@joinery/dev-server/localDatabase";
 import { Client } from "pg";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 import { postSync, pullAllRecords, putMedia, readFailure } from "../servers/apiRequests";
 import { createTestDatabase } from "../servers/createTestDatabase";
 import { createItems } from "../servers/recordFixtures";
-import { createDeployment } from "../servers/serverProcesses";
+import { createDeployment, spawnServer } from "../servers/serverProcesses";
 import { startTcpProxy } from "./startTcpProxy";
 
 const POLL_OPTIONS = { timeout: 30_000 };
@@ -29,6 +30,23 @@ async function pushBatches(account, acknowledgedIds, batchCount = Number.POSITIV
     acknowledgedIds.push(...getIds(changes));
   }
 }
+
+it("starts with `npm start -w apps/server`, reads .env and stops when npm gets SIGTERM", async () => {
+  const account = await (await startProcess()).signIn();
+  await putMedia(account, "key", "bytes");
+  const unsetVariables = Object.keys(deployment.variables).map((name) => [name, undefined]);
+  const server = await spawnServer(
+    "exec npm start -w apps/server",
+    { ...Object.fromEntries(unsetVariables), npm_config_update_notifier: "false" },
+    deployment.rootDirectory,
+  );
+  onTestFinished(() => server.stop());
+  const response = await fetch(`${server.url}/media/key`, { headers: account.headers });
+
+  expect(await response.text()).toBe("bytes");
+  expect(await server.stop()).toBe(0);
+  expect(server.outputLines.at(-1)).toContain("Shutting down");
+});
 
 it("migrates an empty database when several processes start together", async () => {
   const database = await createTestDatabase();
@@ -131,6 +149,28 @@ it("recovers from a PostgreSQL outage that interrupts transactions", async () =>
 
   expect(getIds(await pullAllRecords(account))).toEqual(acknowledgedIds);
   expect(await server.stop()).toBe(0);
+});
+
+it("reconnects after PostgreSQL ends its idle connections, as a shutdown does", async () => {
+  const applicationName = crypto.randomUUID();
+  const server = await startProcess({ PGAPPNAME: applicationName });
+  const account = await server.signIn();
+  await runMaintenanceStatement(
+    deployment.variables.DATABASE_URL,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = '${applicationName}'`,
+  );
+
+  await expect.poll(() => server.outputLines.join(), POLL_OPTIONS).toContain("57P01");
+  await expect.poll(() => pullAllRecords(account), POLL_OPTIONS).toEqual([]);
+});
+
+it("refuses a database that cannot store Unicode", async () => {
+  const database = await createTestDatabase("TEMPLATE template0 ENCODING LATIN1 LOCALE 'C'");
+  onTestFinished(() => database.drop());
+
+  await expect(startProcess({ DATABASE_URL: database.url })).rejects.toThrow(
+    "DATABASE_URL: server_encoding is LATIN1",
+  );
 });
 
 it("exits with an error that names the unusable variable", async () => {

@@ -1,6 +1,6 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
@@ -9,12 +9,20 @@ import manifest from "../../apps/server/package.json" with { type: "json" };
 import { signInByEmail } from "./apiRequests";
 import { createServerEnvironment } from "./createServerEnvironment";
 
-const BUILD_SCRIPT = join(import.meta.dirname, "../../apps/server/scripts/build.ts");
-const NODE_FLAGS = manifest.scripts.start.split(" ").filter((word) => word.startsWith("--"));
+/** An undefined value removes the variable from the inherited environment. */
+type Variables = Record<string, string | undefined>;
 
-/** Spawns Node with `nodeArguments` and resolves when it prints its loopback URL. */
-export async function spawnServer(nodeArguments: string[], variables: Record<string, string>) {
-  const child = spawn(process.execPath, nodeArguments, {
+const REPOSITORY_DIRECTORY = join(import.meta.dirname, "../..");
+
+/** Runs a shell command that starts with `exec`, and resolves when it prints its loopback URL. */
+export async function spawnServer(
+  command: string,
+  variables: Variables,
+  workingDirectory = REPOSITORY_DIRECTORY,
+) {
+  const child = spawn(command, {
+    shell: true,
+    cwd: workingDirectory,
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info", ...variables },
     stdio: ["ignore", "pipe", "pipe"],
   });
@@ -45,20 +53,36 @@ export async function spawnServer(nodeArguments: string[], variables: Record<str
   };
 }
 
+/** Builds the server into a new directory that has the repository's layout but no node_modules. */
+async function buildServer(variables: Variables) {
+  const rootDirectory = await mkdtemp(join(tmpdir(), "joinery-server-"));
+  await promisify(execFile)(process.execPath, [
+    join(REPOSITORY_DIRECTORY, "apps/server/scripts/build.ts"),
+    join(rootDirectory, "apps/server/dist"),
+  ]);
+  for (const path of ["package.json", "apps/server/package.json"]) {
+    await cp(join(REPOSITORY_DIRECTORY, path), join(rootDirectory, path));
+  }
+  const assignments = Object.entries(variables).map(([name, value]) => `${name}="${value}"`);
+  await writeFile(join(rootDirectory, ".env"), assignments.join("\n"));
+  return rootDirectory;
+}
+
 /** Builds the production server. Its processes share one database and one media directory. */
 export async function createDeployment() {
   const environment = await createServerEnvironment();
-  const outputDirectory = await mkdtemp(join(tmpdir(), "joinery-server-"));
-  await promisify(execFile)(process.execPath, [BUILD_SCRIPT, outputDirectory]);
+  const rootDirectory = await buildServer(environment.variables);
   const processes: Awaited<ReturnType<typeof spawnServer>>[] = [];
 
   return {
+    rootDirectory,
     variables: environment.variables,
-    async startProcess(variables: Record<string, string> = {}) {
-      const serverProcess = await spawnServer([...NODE_FLAGS, join(outputDirectory, "main.js")], {
-        ...environment.variables,
-        ...variables,
-      });
+    async startProcess(variables: Variables = {}) {
+      const serverProcess = await spawnServer(
+        manifest.scripts.start,
+        { ...environment.variables, ...variables },
+        join(rootDirectory, "apps/server"),
+      );
       processes.push(serverProcess);
       return {
         ...serverProcess,
@@ -68,7 +92,7 @@ export async function createDeployment() {
     },
     async dispose() {
       await Promise.all(processes.map((serverProcess) => serverProcess.stop("SIGKILL")));
-      await Promise.all([environment.dispose(), rm(outputDirectory, { recursive: true })]);
+      await Promise.all([environment.dispose(), rm(rootDirectory, { recursive: true })]);
     },
   };
 }
