@@ -1,49 +1,81 @@
-import { assembleOutput } from "@joinery/core/output/assembleOutput";
 import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
-import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { useLocalSearchParams } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { ArrowsInSimpleIcon } from "phosphor-react-native/src/icons/ArrowsInSimple";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
-import { type ReactNode, useMemo } from "react";
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
-import { ScrollScreen } from "@/components/Screen";
-import { Text } from "@/components/Text";
-import { useProjectItems } from "@/features/items/hooks/useProjectItems";
-import { copyText } from "@/features/output/copyText";
+import { Screen } from "@/components/Screen";
+import { Spinner } from "@/components/Spinner";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
-import { runAction } from "@/lib/runAction";
-import { useServices } from "@/lib/services";
+import { goBack } from "@/lib/navigation";
+import { useFullscreen } from "../hooks/useFullscreen";
+import { usePreviewDocument } from "../hooks/usePreviewDocument";
+import { DocumentView } from "./DocumentView";
+import { MarkdownFontGate } from "./MarkdownFontGate";
+import { PreviewActions } from "./PreviewActions";
+import { PreviewToolbar } from "./PreviewToolbar";
 
+/** Shows the project's output, or the one item that the route's `itemId` parameter names. */
 export function PreviewScreen({ project }: ProjectProps): ReactNode {
-  const { output } = useServices();
-  const items = useProjectItems(project.id);
-  const text = useMemo(
-    () =>
-      items &&
-      assembleOutput(output.createContext(project, items, output.randomValuesStore.getState())),
-    [output, project, items],
-  );
+  const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  const insets = useSafeAreaInsets();
+  const previewDocument = usePreviewDocument(project, itemId);
+  const [isFullscreen, setFullscreen] = useFullscreen();
+  const projectHref = `/projects/${project.id}` as const;
+  const FontGate = previewDocument?.isMarkdown ? MarkdownFontGate : Fragment;
+
   return (
-    <ScrollScreen
+    <Screen
       title="Preview"
+      parentHref={projectHref}
+      isHeaderHidden={isFullscreen}
       actions={
-        text ? (
-          <IconButton
-            icon={CopyIcon}
-            label="Copy"
-            onPress={() => runAction(() => copyText(output, text))}
+        previewDocument && (
+          <PreviewActions
+            outputText={previewDocument.outputText}
+            onFullscreenPress={() => setFullscreen(true)}
           />
-        ) : null
+        )
       }
     >
-      {text === null ? (
+      {previewDocument === undefined && <Spinner />}
+      {previewDocument === null && (
         <EmptyState
           icon={ListChecksIcon}
-          title={EMPTY_SELECTION_MESSAGE}
-          description="Go back and tick the items that belong in the output."
-        />
-      ) : (
-        <Text variant="mono">{text}</Text>
+          title={itemId ? "Item not found" : EMPTY_SELECTION_MESSAGE}
+          description={
+            itemId
+              ? "It may have been deleted or moved to another project."
+              : "Tick the items that belong in the output."
+          }
+        >
+          <Button label="Show items" onPress={() => goBack(projectHref)} />
+        </EmptyState>
       )}
-    </ScrollScreen>
+      {previewDocument && (
+        <>
+          {!isFullscreen && <PreviewToolbar project={project} hasStyleChoice={!itemId} />}
+          <FontGate key={previewDocument.style}>
+            <DocumentView previewDocument={previewDocument} />
+          </FontGate>
+        </>
+      )}
+      {isFullscreen && (
+        <View className="absolute right-4" style={{ bottom: Math.max(insets.bottom, 16) }}>
+          <StatusBar hidden />
+          <IconButton
+            variant="outlined"
+            icon={ArrowsInSimpleIcon}
+            label="Exit fullscreen"
+            onPress={() => setFullscreen(false)}
+          />
+        </View>
+      )}
+    </Screen>
   );
 }

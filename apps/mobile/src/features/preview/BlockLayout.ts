@@ -1,0 +1,91 @@
+import { findPartitionIndex } from "@joinery/core/common/findPartitionIndex";
+import type { DocumentPosition, PreviewBlock } from "@joinery/core/preview/previewDocument";
+
+const CARD_CHROME_HEIGHT = 60;
+
+interface TextMetrics {
+  lineHeight: number;
+  charactersPerLine: number;
+}
+
+/** A point of the document that stays the same when the text is resized. */
+export interface ScrollAnchor {
+  blockIndex: number;
+  /** From 0 at the top of the block to 1 at its bottom. */
+  fraction: number;
+}
+
+/** Vertical positions of all blocks, so that the list can jump to one that it has not rendered. */
+export class BlockLayout {
+  private metrics: TextMetrics = { lineHeight: 0, charactersPerLine: 0 };
+  private estimatedHeights: number[] = [];
+  /** Measured over estimated height. Unlike a height, it stays useful after the text is resized. */
+  private readonly correctionFactors = new Map<number, number>();
+  /** The tops of a prefix of the blocks. It grows on demand. */
+  private readonly tops = [0];
+
+  constructor(private readonly blocks: readonly PreviewBlock[]) {}
+
+  setMetrics(metrics: TextMetrics): void {
+    const { lineHeight, charactersPerLine } = this.metrics;
+    if (metrics.lineHeight === lineHeight && metrics.charactersPerLine === charactersPerLine)
+      return;
+    this.metrics = metrics;
+    this.estimatedHeights = this.blocks.map(
+      ({ sourceText, card }) =>
+        this.estimateLineCount(sourceText) * metrics.lineHeight +
+        (card?.isFirstBlock ? CARD_CHROME_HEIGHT : 0),
+    );
+    this.tops.length = 1;
+  }
+
+  readonly setBlockHeight = (index: number, height: number): void => {
+    // A list under another screen measures 0.
+    if (height === 0) return;
+    this.correctionFactors.set(index, height / (this.estimatedHeights[index] ?? height));
+    this.tops.length = Math.min(this.tops.length, index + 1);
+  };
+
+  readonly getItemLayout = (
+    _blocks: unknown,
+    index: number,
+  ): { index: number; offset: number; length: number } => ({
+    index,
+    offset: this.getTop(index),
+    length: this.getHeight(index),
+  });
+
+  getAnchorY({ blockIndex, fraction }: ScrollAnchor): number {
+    return this.getTop(blockIndex) + fraction * this.getHeight(blockIndex);
+  }
+
+  findAnchorAtY(y: number): ScrollAnchor {
+    const lastIndex = this.blocks.length - 1;
+    const blockIndex = findPartitionIndex(lastIndex, (index) => this.getTop(index + 1) > y);
+    return { blockIndex, fraction: (y - this.getTop(blockIndex)) / this.getHeight(blockIndex) };
+  }
+
+  /** Estimates the middle of the line at `position`, since nested text cannot be measured. */
+  findAnchorAtPosition({ blockIndex, offset }: DocumentPosition): ScrollAnchor {
+    const text = this.blocks[blockIndex]?.getContent().text ?? "";
+    const lineNumber = this.estimateLineCount(text.slice(0, offset));
+    return { blockIndex, fraction: (lineNumber - 0.5) / this.estimateLineCount(text) };
+  }
+
+  private estimateLineCount(text: string): number {
+    let lineCount = 0;
+    for (const line of text.split("\n"))
+      lineCount += Math.ceil(line.length / this.metrics.charactersPerLine) || 1;
+    return lineCount;
+  }
+
+  private getHeight(index: number): number {
+    return (this.estimatedHeights[index] ?? 0) * (this.correctionFactors.get(index) ?? 1);
+  }
+
+  private getTop(index: number): number {
+    const { tops } = this;
+    while (tops.length <= index) tops.push((tops.at(-1) ?? 0) + this.getHeight(tops.length - 1));
+    return tops[index] ?? 0;
+  }
+}
