@@ -15,9 +15,11 @@ export interface TranslateRequest {
 }
 
 export interface TranslateEngine {
+  /** Set by an engine whose results need Google's attribution because they come from ML Kit. */
+  usesMlKit?: boolean;
   /**
    * A device engine rejects with a `ProviderFailure` whose code is `engine_unavailable`,
-   * `unsupported_language`, `download_failed` or, when the user dismisses it, `canceled`.
+   * `unsupported_language`, `download_failed`, `engine_failed` or `dismissed`.
    */
   translateText(request: TranslateRequest): Promise<string>;
 }

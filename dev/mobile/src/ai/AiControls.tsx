@@ -1,5 +1,6 @@
 import { PROVIDER_IDS, PROVIDER_NAMES } from "@joinery/shared/providers/catalog";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { CardSection } from "@/components/Card";
 import { CardRow, SwitchRow } from "@/components/CardRow";
@@ -63,6 +64,14 @@ export function AiControls(): ReactNode {
         value={formatTarget(controls.failureTarget)}
         onPress={() => openSheet(<MenuSheet title="Failing provider" options={targetOptions} />)}
       />
+      {Platform.OS === "web" && (
+        <SwitchRow
+          title="System and On-device translators"
+          description="Turn off to simulate a device without them"
+          isOn={controls.hasDeviceEngines}
+          onChange={(hasDeviceEngines) => providerControls.setState({ hasDeviceEngines })}
+        />
+      )}
     </CardSection>
   );
 }

@@ -12,6 +12,8 @@ export interface ProviderControls {
   failureTarget: ProviderId | "all";
   /** How long a fake or a forced failure takes, so that loading states are visible. */
   latencyMs: number;
+  /** False simulates, in a browser, a device without the System and On-device engines. */
+  hasDeviceEngines: boolean;
 }
 
 export function createProviderControls(): StoreApi<ProviderControls> {
@@ -20,5 +22,6 @@ export function createProviderControls(): StoreApi<ProviderControls> {
     forcedFailure: null,
     failureTarget: "all",
     latencyMs: 150,
+    hasDeviceEngines: true,
   }));
 }

@@ -19,6 +19,7 @@ interface Dependencies {
 
 interface CallOptions {
   displayName: string;
+  provider?: ProviderId;
   timeoutMs?: number;
   signal: AbortSignal | undefined;
 }
@@ -76,10 +77,11 @@ export class ProviderCallRunner {
     signal?: AbortSignal,
   ): Promise<Result> {
     const displayName = PROVIDER_NAMES[provider];
-    return this.runCall({ displayName, timeoutMs: PROVIDER_TIMEOUT_MS, signal }, async (call) => {
+    const options = { displayName, provider, timeoutMs: PROVIDER_TIMEOUT_MS, signal };
+    return this.runCall(options, async (call) => {
       this.assertOnline(displayName);
       const apiKey = await this.dependencies.providerKeys.readKey(provider);
-      if (!apiKey) throw createProviderError("missingKey", displayName);
+      if (!apiKey) throw createProviderError("missingKey", displayName, provider);
       if (call.signal.aborted) throw new ProviderFailure("canceled");
       return operation({ ...call, apiKey });
     });
@@ -120,7 +122,11 @@ export class ProviderCallRunner {
       const kind = classifyError(error);
       if (kind === "unexpected") logger.error(`Call to ${options.displayName} failed`, error);
       const isOffline = CONNECTION_KINDS.includes(kind) && !networkStatus.isOnline();
-      throw createProviderError(isOffline ? "offline" : kind, options.displayName);
+      throw createProviderError(
+        isOffline ? "offline" : kind,
+        options.displayName,
+        options.provider,
+      );
     }
   }
 }

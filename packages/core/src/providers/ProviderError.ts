@@ -1,4 +1,5 @@
 import { ApiError } from "@joinery/api-client/ApiError";
+import type { ProviderId } from "@joinery/shared/providers/catalog";
 import {
   ProviderFailure,
   type ProviderFailureCode,
@@ -26,6 +27,9 @@ const MESSAGES = {
   engineUnavailable: "{name} translation is not available on this device.",
   unsupportedLanguage: "{name} translation does not support these languages.",
   downloadFailed: "The language pack could not be downloaded.",
+  engineFailed:
+    "{name} translation didn't finish. The language may be unsupported, or its pack isn't downloaded.",
+  dismissed: "The translator sent no text back. Choose Replace in it to bring the result here.",
   canceled: "Canceled",
   unexpected: "Something went wrong. Please try again.",
 } as const;
@@ -46,6 +50,8 @@ const KINDS_BY_FAILURE_CODE: Record<ProviderFailureCode, ProviderErrorKind> = {
   engine_unavailable: "engineUnavailable",
   unsupported_language: "unsupportedLanguage",
   download_failed: "downloadFailed",
+  engine_failed: "engineFailed",
+  dismissed: "dismissed",
   canceled: "canceled",
 };
 
@@ -68,14 +74,20 @@ export class ProviderError extends UserError {
   constructor(
     readonly kind: ProviderErrorKind,
     message: string,
+    /** The provider whose key the call used. Undefined for a device engine or the encoder. */
+    readonly provider?: ProviderId,
   ) {
     super(message);
     this.isFixedInSettings = SETTINGS_KINDS.includes(kind);
   }
 }
 
-export function createProviderError(kind: ProviderErrorKind, displayName: string): ProviderError {
-  return new ProviderError(kind, MESSAGES[kind].replaceAll("{name}", displayName));
+export function createProviderError(
+  kind: ProviderErrorKind,
+  displayName: string,
+  provider?: ProviderId,
+): ProviderError {
+  return new ProviderError(kind, MESSAGES[kind].replaceAll("{name}", displayName), provider);
 }
 
 export function classifyError(error: unknown): ProviderErrorKind {

@@ -15,7 +15,12 @@ export const UPSTREAM_FAILURE_CODES = [
 export type UpstreamFailureCode = (typeof UPSTREAM_FAILURE_CODES)[number];
 
 type DeviceFailureCode =
-  "engine_unavailable" | "unsupported_language" | "download_failed" | "canceled";
+  | "engine_unavailable"
+  | "unsupported_language"
+  | "download_failed"
+  | "engine_failed"
+  | "dismissed"
+  | "canceled";
 
 export type ProviderFailureCode = UpstreamFailureCode | DeviceFailureCode;
 

@@ -34,6 +34,10 @@ export function isAiProvider(id: string): id is AiProviderId {
   return AI_PROVIDER_IDS.some((providerId) => providerId === id);
 }
 
+export function isDeviceEngine(id: string): id is DeviceEngineId {
+  return id === "system" || id === "onDevice";
+}
+
 export function mapCloudEngines<Value>(
   createValue: (engine: CloudEngineId) => Value,
 ): Record<CloudEngineId, Value> {

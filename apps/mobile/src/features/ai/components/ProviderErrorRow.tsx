@@ -5,10 +5,13 @@ import { KeyIcon } from "phosphor-react-native/src/icons/Key";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
+import { useServices } from "@/lib/services";
+import { openProviderKeys } from "../aiNavigation";
 
 interface ProviderErrorRowProps {
   error: unknown;
@@ -17,33 +20,34 @@ interface ProviderErrorRowProps {
 
 /** Shows a failed provider call with Retry and, when a key or model is at fault, a link to Settings. */
 export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): ReactNode {
-  const { kind, isFixedInSettings }: Partial<ProviderError> =
+  const { kind, provider, isFixedInSettings }: Partial<ProviderError> =
     error instanceof ProviderError ? error : {};
+  const hasKey = useStore(useServices().providerKeys.store, (keys) =>
+    Boolean(provider && keys[provider]),
+  );
   const message = getUserMessage(error);
   const openSettings = (): void =>
-    router.push(kind === "unknownModel" ? "/settings/ai-tasks" : "/settings/provider-keys");
+    kind === "unknownModel" ? router.push("/settings/ai-tasks") : openProviderKeys(provider);
+
+  if (kind === "missingKey" && !hasKey) {
+    return (
+      <View role="alert" className="-ml-2 items-start">
+        <Button variant="text" icon={KeyIcon} label={message} onPress={openSettings} />
+      </View>
+    );
+  }
+  const isKeyAdded = kind === "missingKey";
+  const tone = isKeyAdded ? "secondary" : "danger";
   return (
     <View role="alert" className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2">
-      <View className="min-w-[160px] flex-1 flex-row items-center gap-1.5">
-        {kind === "missingKey" ? (
-          <Button
-            variant="text"
-            icon={KeyIcon}
-            label={message}
-            onPress={openSettings}
-            className="-ml-2 shrink"
-          />
-        ) : (
-          <>
-            <Icon icon={WarningCircleIcon} size={16} tone="danger" />
-            <Text variant="caption" tone="danger" className="flex-1 py-1">
-              {message}
-            </Text>
-          </>
-        )}
+      <View className="shrink grow flex-row items-center gap-1.5">
+        <Icon icon={isKeyAdded ? KeyIcon : WarningCircleIcon} size={16} tone={tone} />
+        <Text variant="caption" tone={tone} className="shrink py-1">
+          {isKeyAdded ? "Key added" : message}
+        </Text>
       </View>
       <View className="flex-row gap-2">
-        {isFixedInSettings && kind !== "missingKey" && (
+        {isFixedInSettings && !isKeyAdded && (
           <Pill label="Settings" accessibleName="Open Settings" onPress={openSettings} />
         )}
         {kind !== "tooLong" && <Pill label="Retry" onPress={onRetry} />}

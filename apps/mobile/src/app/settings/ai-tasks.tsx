@@ -1,0 +1,3 @@
+import { AiTasksScreen } from "@/features/ai/components/AiTasksScreen";
+
+export default AiTasksScreen;

@@ -1,0 +1,3 @@
+import { ProviderKeysScreen } from "@/features/ai/components/ProviderKeysScreen";
+
+export default ProviderKeysScreen;
