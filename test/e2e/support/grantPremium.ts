@@ -1,8 +1,6 @@
 import type { AppDriver } from "./AppDriver";
 
-/** Gives the launched app an annual plan that survives a relaunch. */
+/** Buys an annual plan from the dev build's fake store. It survives a relaunch. */
 export async function grantPremium(app: AppDriver) {
-  await app.page.evaluate(() =>
-    joinery.services.planPolicy.store.setState({ plan: "annual", expiresAt: null }),
-  );
+  await app.page.evaluate(() => joinery.services.subscription.purchasePlan("annual"));
 }

@@ -1,12 +1,15 @@
-import type { AppLifecycle } from "@joinery/platform/appLifecycle";
 import type { Clock } from "@joinery/platform/clock";
 import type { KeyValueStorage } from "@joinery/platform/keyValueStorage";
+import { addDays } from "date-fns/addDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import { Mutex } from "../common/Mutex";
 import { createPersistedStore } from "../settings/createPersistedStore";
 import { FREE_DAILY_COPY_LIMIT, PaywallError, type PaywallReason } from "./PaywallError";
+
+/** A `copyDay` further ahead came from a wrong clock, and must not block copying until then. */
+const MAX_COPY_DAY_LEAD_DAYS = 7;
 
 const entitlementSchema = z.object({
   plan: z.enum(["free", "monthly", "annual"]).catch("free"),
@@ -16,10 +19,10 @@ const entitlementSchema = z.object({
   copyDay: z.string().catch(""),
 });
 
-export type Entitlement = z.output<typeof entitlementSchema>;
+type Entitlement = z.output<typeof entitlementSchema>;
+type CopyUsage = Pick<Entitlement, "copyDay" | "copyCountToday">;
 
 interface PlanPolicyDependencies {
-  appLifecycle: AppLifecycle;
   clock: Clock;
   settingsStorage: KeyValueStorage;
 }
@@ -34,6 +37,10 @@ export async function createPlanPolicy({
   );
 }
 
+function formatLocalDay(time: Date | number): string {
+  return lightFormat(time, "yyyy-MM-dd");
+}
+
 /** Decides what the current plan allows. Services call it, so no screen can bypass a limit. */
 export class PlanPolicy {
   private readonly copyMutex = new Mutex();
@@ -43,27 +50,40 @@ export class PlanPolicy {
     private readonly clock: Clock,
   ) {}
 
+  /** Ignores `expiresAt`: the plan may have renewed, so `SubscriptionService` decides when it ends. */
   isPremium(): boolean {
-    const { plan, expiresAt } = this.store.getState();
-    return (
-      plan !== "free" && (expiresAt === null || Date.parse(expiresAt) > this.clock.getTimeMs())
-    );
+    return this.store.getState().plan !== "free";
   }
 
   assertPremium(reason: PaywallReason): void {
     if (!this.isPremium()) throw new PaywallError(reason);
   }
 
+  /** Returns infinity for a paid plan. */
+  getRemainingCopyCount(): number {
+    if (this.isPremium()) return Number.POSITIVE_INFINITY;
+    return Math.max(0, FREE_DAILY_COPY_LIMIT - this.getCopyUsage().copyCountToday);
+  }
+
   /** Runs one copy or share within the daily limit, and counts it if it resolves to true. */
   runCountedCopy(performCopy: () => Promise<boolean>): Promise<boolean> {
+    if (this.isPremium()) return performCopy();
     return this.copyMutex.runExclusive(async () => {
-      const today = lightFormat(this.clock.getTimeMs(), "yyyy-MM-dd");
-      const { copyDay, copyCountToday } = this.store.getState();
-      const copyCount = copyDay === today ? copyCountToday : 0;
-      if (copyCount >= FREE_DAILY_COPY_LIMIT) this.assertPremium("copyLimit");
-      const isCompleted = await performCopy();
-      if (isCompleted) this.store.setState({ copyDay: today, copyCountToday: copyCount + 1 });
-      return isCompleted;
+      if (this.getRemainingCopyCount() === 0) throw new PaywallError("copyLimit");
+      if (!(await performCopy())) return false;
+      const { copyDay, copyCountToday } = this.getCopyUsage();
+      this.store.setState({ copyDay, copyCountToday: copyCountToday + 1 });
+      return true;
     });
+  }
+
+  /** Only a later day resets the count, so setting the date or the time zone back gains nothing. */
+  private getCopyUsage(): CopyUsage {
+    const usage = this.store.getState();
+    const timeMs = this.clock.getTimeMs();
+    const today = formatLocalDay(timeMs);
+    const latestDay = formatLocalDay(addDays(timeMs, MAX_COPY_DAY_LEAD_DAYS));
+    const isCurrent = usage.copyDay >= today && usage.copyDay <= latestDay;
+    return isCurrent ? usage : { copyDay: today, copyCountToday: 0 };
   }
 }

@@ -1,10 +1,34 @@
+import type { Billing, PurchaseUpdates } from "@joinery/platform/billing";
+import { createLogger } from "../common/createLogger";
 import type { BaseContext } from "../createBaseServices";
+import { createPersistedStore } from "../settings/createPersistedStore";
+import { AutoCopyService, autoCopySettingsSchema } from "./AutoCopyService";
+import { SubscriptionService } from "./SubscriptionService";
 
-export type PlanDependencies = object;
-export type PlanServices = object;
+export interface PlanDependencies {
+  billing: Billing;
+  purchaseUpdates: PurchaseUpdates;
+}
+
+export interface PlanServices {
+  subscription: SubscriptionService;
+  autoCopy: AutoCopyService;
+}
 
 export async function createPlanServices(
-  _context: BaseContext & PlanDependencies,
+  context: BaseContext & PlanDependencies,
 ): Promise<PlanServices> {
-  return {};
+  const { appLifecycle, networkStatus, purchaseUpdates, settingsStorage } = context;
+  const logger = createLogger(context.logSink, "plans");
+  const subscription = new SubscriptionService({ ...context, logger });
+  const refreshInForeground = (): void => {
+    if (appLifecycle.isForeground()) void subscription.refreshEntitlement();
+  };
+  for (const source of [appLifecycle, networkStatus, purchaseUpdates])
+    source.subscribe(refreshInForeground);
+  // Launch does not wait for the store.
+  refreshInForeground();
+
+  const settings = await createPersistedStore(settingsStorage, "autoCopy", autoCopySettingsSchema);
+  return { subscription, autoCopy: new AutoCopyService(settings, context) };
 }

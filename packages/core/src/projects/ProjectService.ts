@@ -4,6 +4,7 @@ import type { EventEmitter } from "../common/EventEmitter";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 import { DEFAULT_DELIMITER } from "../output/delimiters";
+import type { PlanPolicy } from "../plans/PlanPolicy";
 import type { RecordWrite } from "../records/applyWrite";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
@@ -21,6 +22,7 @@ interface ProjectServiceDependencies {
   records: RecordRepository;
   recordWriter: RecordWriter;
   projectCatalog: ProjectCatalog;
+  planPolicy: PlanPolicy;
   correctedClock: CorrectedClock;
   arrangementChanges: EventEmitter<string>;
   generateId(): string;
@@ -88,10 +90,18 @@ export class ProjectService {
     await this.updateProject(projectId, { styleAB });
   }
 
+  /** Unhiding needs no plan, and read-only projects accept it. */
+  async setHidden(projectId: string, isHidden: boolean): Promise<void> {
+    if (isHidden) this.dependencies.planPolicy.assertPremium("hiding");
+    await this.updateProject(projectId, { isHidden });
+  }
+
   /** Copies the project with its items and images, which share the original's media objects. */
   async duplicateProject(sourceId: string): Promise<string> {
     const { database, records, recordWriter, projectCatalog, generateId } = this.dependencies;
     const { title, delimiter, styleAB, isHidden } = projectCatalog.getProject(sourceId);
+    // The copy of a hidden project is another hidden project.
+    if (isHidden) this.dependencies.planPolicy.assertPremium("hiding");
     const copyTitle = title.slice(0, MAX_TITLE_LENGTH - DUPLICATE_SUFFIX.length) + DUPLICATE_SUFFIX;
     return database.runTransaction(async (transaction) => {
       const projectId = await this.insertProject(transaction, copyTitle, {
@@ -143,6 +153,7 @@ export class ProjectService {
   /** Shows `fields` before the commit. Resolves to false when the project already has them. */
   private async updateProject(id: string, fields: ProjectFields): Promise<boolean> {
     const { database, recordWriter, projectCatalog } = this.dependencies;
+    projectCatalog.getProject(id);
     const write = { entityType: "project", id, operation: "update", fields } as const;
     const settleUpdate = projectCatalog.applyPendingUpdate(id, fields);
     const savedRecords = await database

@@ -4,12 +4,13 @@ import { findDelimiterPreset } from "@joinery/core/output/delimiters";
 import type { Project } from "@joinery/shared/records";
 import { FunnelIcon } from "phosphor-react-native/src/icons/Funnel";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Pill } from "@/components/Pill";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { DelimiterSheet } from "@/features/output/components/DelimiterSheet";
+import { useIsPremium } from "@/features/plans/hooks/useIsPremium";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ColorFilterSheet } from "./ColorFilterSheet";
@@ -33,15 +34,24 @@ export function ItemToolbar({
   const delimiterLabel = findDelimiterPreset(project.delimiter)?.label ?? "Custom";
   const isFiltered = filterColors.length > 0;
   const filterLabel = isFiltered ? formatCount(filterColors.length, "color") : "Color";
+  const isPremium = useIsPremium();
+
+  useEffect(() => {
+    if (isFiltered && !isPremium) onFilterChange([]);
+  }, [isFiltered, isPremium, onFilterChange]);
 
   function setSelected(targetItems: readonly ProjectItem[], selected: boolean): void {
     const itemIds = targetItems.filter((item) => item.selected !== selected).map(({ id }) => id);
     void runAction(() => services.items.setItemsSelected(project.id, itemIds, selected));
   }
 
+  function openDelimiterPicker(): void {
+    services.projectCatalog.assertProjectEditable(project.id);
+    openSheet(<DelimiterSheet project={project} />);
+  }
+
   function openColorFilter(): void {
-    // A filter that was set before the plan expired can still be cleared.
-    if (!isFiltered) services.planPolicy.assertPremium("colorFilter");
+    services.planPolicy.assertPremium("colorFilter");
     openSheet(<ColorFilterSheet initialColors={filterColors} onChange={onFilterChange} />);
   }
 
@@ -52,7 +62,7 @@ export function ItemToolbar({
         label={delimiterLabel}
         accessibleName={`Delimiter: ${delimiterLabel}`}
         hasMenu
-        onPress={() => openSheet(<DelimiterSheet project={project} />)}
+        onPress={() => runAction(openDelimiterPicker)}
       />
       <View className="grow flex-row">
         <Pill

@@ -1,5 +1,35 @@
+import { router, useGlobalSearchParams } from "expo-router";
+import { LockIcon } from "phosphor-react-native/src/icons/Lock";
+import { LockOpenIcon } from "phosphor-react-native/src/icons/LockOpen";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { useServices } from "@/lib/services";
+import { useIsUnlocked } from "../hooks/useIsUnlocked";
+import { LockToggleButton } from "./LockToggleButton";
 
+/** The project list's Unlock or Lock now. It renders nothing when no project is hidden. */
 export function HiddenProjectsButton(): ReactNode {
-  return null;
+  const catalogStore = useServices().projectCatalog.store;
+  const hasHiddenProjects = useStore(catalogStore, (state) => state.hiddenProjectCount > 0);
+  const isUnlocked = useIsUnlocked();
+  const { projectId } = useGlobalSearchParams<{ projectId?: string }>();
+
+  /** On a tablet, the pane beside the list may have shown a hidden project. */
+  function closeLockedProject(): void {
+    if (projectId && !catalogStore.getState().entriesById.has(projectId)) router.dismissTo("/");
+  }
+
+  if (!hasHiddenProjects) return null;
+  return (
+    <View className="-mt-2 mb-1 flex-row items-center gap-2.5 pr-[22px] pl-[31px]">
+      <Icon icon={isUnlocked ? LockOpenIcon : LockIcon} size={18} tone="secondary" />
+      <Text variant="caption" tone="secondary" className="flex-1">
+        Hidden projects
+      </Text>
+      <LockToggleButton onLocked={closeLockedProject} />
+    </View>
+  );
 }

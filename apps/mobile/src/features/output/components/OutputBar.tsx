@@ -13,6 +13,8 @@ import { View } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { AutoCopyLabel } from "@/features/plans/components/AutoCopyLabel";
+import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useLiveOutput } from "../hooks/useLiveOutput";
@@ -71,6 +73,9 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
       >
         {output === null ? emptyOutputHint : truncateText(output, MAX_EXCERPT_LENGTH)}
       </Text>
+      {/* Above the buttons, so that they do not move when a label appears. */}
+      <RemainingCopiesLabel className="mb-2 text-right" />
+      <AutoCopyLabel projectId={project.id} className="mb-2 text-right" />
       <View className="flex-row gap-2.5">
         <IconButton
           variant="outlined"

@@ -1,5 +1,33 @@
+import { router } from "expo-router";
+import { CrownIcon } from "phosphor-react-native/src/icons/Crown";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
+import { CardRow, SwitchRow } from "@/components/CardRow";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { useIsAutoCopyActive } from "../hooks/useIsAutoCopyActive";
+import { PLAN_NAMES } from "../planLabels";
 
 export function PlanSettingsRows(): ReactNode {
-  return null;
+  const { planPolicy, autoCopy } = useServices();
+  const plan = useStore(planPolicy.store, (entitlement) => entitlement.plan);
+  const isAutoCopyActive = useIsAutoCopyActive();
+  return (
+    <>
+      <SwitchRow
+        icon={LightningIcon}
+        title="Auto-copy"
+        description="Copies the output when you change the selection, order or delimiter"
+        isOn={isAutoCopyActive}
+        onChange={(isOn) => runAction(() => autoCopy.setEnabled(isOn))}
+      />
+      <CardRow
+        icon={CrownIcon}
+        title="Premium"
+        value={PLAN_NAMES[plan]}
+        onPress={() => router.push("/paywall")}
+      />
+    </>
+  );
 }

@@ -1,15 +1,43 @@
 import { useGlobalSearchParams } from "expo-router";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactNode } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { EmptyState } from "@/components/EmptyState";
-import { HiddenProjectsButton } from "@/features/lock/components/HiddenProjectsButton";
+import { GetPremiumButton } from "@/features/plans/components/GetPremiumButton";
+import { SyncStatusLine } from "@/features/sync/components/SyncStatusLine";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { useServices } from "@/lib/services";
 import { ProjectRow } from "./ProjectRow";
+
+function EmptyProjectList(): ReactNode {
+  const catalogStore = useServices().projectCatalog.store;
+  const hasHiddenProjects = useStore(catalogStore, (state) => state.hiddenProjectCount > 0);
+  return hasHiddenProjects ? (
+    <EmptyState
+      icon={StackIcon}
+      title="All your projects are hidden"
+      description="Unlock to see them, or create a new one."
+    />
+  ) : (
+    <EmptyState
+      icon={StackIcon}
+      title="Create your first project"
+      description="Keep prompts and templates as items, tick the ones you need, and copy them as one text."
+    />
+  );
+}
+
+function ProjectListFooter(): ReactNode {
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-2">
+      <SyncStatusLine />
+      <GetPremiumButton />
+    </View>
+  );
+}
 
 export function ProjectList({ isVisible }: { isVisible: boolean }): ReactNode {
   const entries = useStore(useServices().projectCatalog.store, (state) => state.entries);
@@ -37,14 +65,8 @@ export function ProjectList({ isVisible }: { isVisible: boolean }): ReactNode {
           isVisible={isVisible}
         />
       )}
-      ListEmptyComponent={
-        <EmptyState
-          icon={StackIcon}
-          title="Create your first project"
-          description="Keep prompts and templates as items, tick the ones you need, and copy them as one text."
-        />
-      }
-      ListFooterComponent={<HiddenProjectsButton />}
+      ListEmptyComponent={EmptyProjectList}
+      ListFooterComponent={ProjectListFooter}
     />
   );
 }

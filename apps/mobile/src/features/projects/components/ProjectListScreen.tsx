@@ -12,6 +12,7 @@ import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
+import { HiddenProjectsButton } from "@/features/lock/components/HiddenProjectsButton";
 import { openFromList } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
@@ -60,6 +61,7 @@ export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean })
         <Icon icon={MagnifyingGlassIcon} size={18} tone="secondary" />
         <Text tone="secondary">Search all projects</Text>
       </Pressable>
+      <HiddenProjectsButton />
       <ProjectList isVisible={isVisible} />
       <View
         className="absolute right-4 rounded-full"

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { useHideMenuOption } from "@/features/lock/hooks/useHideMenuOption";
 import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
 import type { ProjectProps } from "./createProjectRoute";
@@ -15,10 +16,16 @@ import { RenameProjectSheet } from "./RenameProjectSheet";
 export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
   const { projects, projectCatalog } = useServices();
   const { projectId: openProjectId } = useGlobalSearchParams<{ projectId?: string }>();
+  const hideOption = useHideMenuOption(project);
 
   function startRename(): void {
     projectCatalog.assertProjectEditable(project.id);
     openSheet(<RenameProjectSheet project={project} />);
+  }
+
+  function startImport(): void {
+    projectCatalog.assertProjectEditable(project.id);
+    router.push({ pathname: "/import", params: { projectId: project.id } });
   }
 
   function deleteProject(): Promise<void> {
@@ -45,11 +52,8 @@ export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
       onSelect: async () =>
         openFromList(`/projects/${await projects.duplicateProject(project.id)}`),
     },
-    {
-      label: "Import into this project",
-      icon: DownloadSimpleIcon,
-      onSelect: () => router.push({ pathname: "/import", params: { projectId: project.id } }),
-    },
+    { label: "Import into this project", icon: DownloadSimpleIcon, onSelect: startImport },
+    hideOption,
     { label: "Delete", icon: TrashIcon, isDestructive: true, onSelect: confirmDeletion },
   ];
   return <MenuSheet title={project.title} options={options} />;

@@ -1,0 +1,3 @@
+import { LockScreen } from "@/features/lock/components/LockScreen";
+
+export default LockScreen;

@@ -1,0 +1,3 @@
+import { PaywallScreen } from "@/features/plans/components/PaywallScreen";
+
+export default PaywallScreen;

@@ -1,0 +1,3 @@
+import { PasscodeSettingsScreen } from "@/features/lock/components/PasscodeSettingsScreen";
+
+export default PasscodeSettingsScreen;

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react";
+import { showToast } from "@/components/toast/toastStore";
+import { useContinuation } from "@/lib/continuation";
+import { useServices } from "@/lib/services";
+import { CurrentPasscodeStep } from "./CurrentPasscodeStep";
+import { PasscodeSetupSteps, type SetupState } from "./PasscodeSetupSteps";
+import { UnlockStep } from "./UnlockStep";
+
+export const LOCK_ACTIONS = ["unlock", "set", "change", "remove", "enableBiometrics"] as const;
+
+const DESCRIPTIONS = {
+  set: "You can choose a new one next.",
+  change: "You can choose a new one next.",
+  remove: "Hidden projects stay hidden until you set a passcode again.",
+  enableBiometrics: "Every face or fingerprint saved on this device will be able to unlock.",
+};
+
+interface LockStepsProps {
+  action: (typeof LOCK_ACTIONS)[number];
+  /** Null when the device has a passcode. */
+  initialSetupState: SetupState | null;
+}
+
+export function LockSteps({ action, initialSetupState }: LockStepsProps): ReactNode {
+  const { lock, passcodeSettings } = useServices();
+  const [setupState, setSetupState] = useState(initialSetupState);
+  const continueAction = useContinuation("/lock");
+  const startReset = (): void => setSetupState({ needsVerification: true });
+
+  async function finishSetup(passcode: string): Promise<void> {
+    if (action === "unlock") await lock.unlockWithPasscode(passcode);
+    continueAction();
+  }
+
+  async function submitCurrentPasscode(passcode: string): Promise<void> {
+    if (action === "remove") {
+      await passcodeSettings.removePasscode(passcode);
+      showToast({ message: "Passcode removed" });
+      continueAction();
+    } else if (action === "enableBiometrics") {
+      await passcodeSettings.enableBiometrics(passcode);
+      continueAction();
+    } else {
+      const authorization = await passcodeSettings.authorizeWithPasscode(passcode);
+      setSetupState({ needsVerification: false, authorization });
+    }
+  }
+
+  if (setupState) return <PasscodeSetupSteps initialState={setupState} onSaved={finishSetup} />;
+  if (action === "unlock") return <UnlockStep onUnlock={continueAction} onForgot={startReset} />;
+  return (
+    <CurrentPasscodeStep
+      description={DESCRIPTIONS[action]}
+      onSubmit={submitCurrentPasscode}
+      onForgot={startReset}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import { useCallback, useEffect, useRef } from "react";
+import { goBack } from "./navigation";
+
+/** The screens that interrupt an action to obtain what it lacks. */
+type InterruptingRoute = "/paywall" | "/lock";
+
+const continuations = new Map<InterruptingRoute, (() => unknown) | undefined>();
+
+/** Opens `pathname`. `continuation` runs once that screen has succeeded and closed. */
+export function navigateWithContinuation(
+  pathname: InterruptingRoute,
+  params: Record<string, string>,
+  continuation?: () => unknown,
+): void {
+  continuations.set(pathname, continuation);
+  router.navigate({ pathname, params });
+}
+
+/** Returns the function that the screen at `pathname` calls on success. Any other exit drops the continuation. */
+export function useContinuation(pathname: InterruptingRoute): () => void {
+  const hasSucceededRef = useRef(false);
+  useEffect(
+    () => () => {
+      const continuation = continuations.get(pathname);
+      continuations.delete(pathname);
+      // Deferred, because the route change closes any sheet that is open.
+      if (hasSucceededRef.current && continuation) setTimeout(continuation, 0);
+    },
+    [pathname],
+  );
+  return useCallback(() => {
+    if (hasSucceededRef.current) return;
+    hasSucceededRef.current = true;
+    goBack();
+  }, []);
+}

@@ -1,0 +1,3 @@
+export interface AppSwitcher {
+  setSnapshotObscured(isObscured: boolean): Promise<void>;
+}

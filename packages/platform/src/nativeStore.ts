@@ -1,0 +1,40 @@
+export interface StoreOffer {
+  productId: string;
+  /** Set for a Google Play promotion, and absent for the regular price. */
+  offerId?: string | null;
+  /** Empty on iOS. */
+  offerToken: string;
+  displayPrice: string;
+  priceMicros: number;
+}
+
+export interface StorePurchase {
+  productId: string;
+  /** The StoreKit transaction id or the Google Play purchase token. */
+  token: string;
+  /** `ended` is an unfinished StoreKit transaction that is not a current entitlement. */
+  state: "purchased" | "pending" | "ended" | "unverified";
+  isAcknowledged: boolean;
+  expiresAtMs?: number;
+}
+
+export interface PurchaseFlowResult {
+  status: "completed" | "pending" | "canceled";
+  purchases: StorePurchase[];
+}
+
+/** StoreKit 2 and Google Play Billing, as the store-billing module forwards them. */
+export interface NativeStore {
+  queryOffers(productIds: string[]): Promise<StoreOffer[]>;
+  /** `replacedToken` names the subscription that a plan change ends. */
+  launchPurchase(
+    productId: string,
+    offerToken: string,
+    replacedToken: string | null,
+  ): Promise<PurchaseFlowResult>;
+  queryPurchases(): Promise<StorePurchase[]>;
+  acknowledgePurchase(token: string): Promise<void>;
+  /** Refreshes the store's cache of purchases. Resolves to false when the user cancels. */
+  syncPurchases(): Promise<boolean>;
+  addListener(eventName: "onPurchasesUpdated", listener: () => void): unknown;
+}
