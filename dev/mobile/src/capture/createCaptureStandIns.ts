@@ -1,7 +1,9 @@
 import type { ServiceDependencies } from "@joinery/core/createServices";
+import { Platform } from "react-native";
+import { browserShareReceiver } from "./browserShareReceiver";
 
-export function createCaptureStandIns(
-  _deviceDependencies: ServiceDependencies,
-): Partial<ServiceDependencies> {
-  return {};
+export function createCaptureStandIns({
+  shareReceiver,
+}: ServiceDependencies): Partial<ServiceDependencies> {
+  return { shareReceiver: Platform.OS === "web" ? browserShareReceiver : shareReceiver };
 }

@@ -1,7 +1,9 @@
 import type { CaptureDependencies } from "@joinery/core/capture/createCaptureServices";
+import { clipboardReader } from "./clipboardReader";
 import { imageEncoder } from "./imageEncoder";
 import { photoPicker } from "./photoPicker";
+import { shareReceiver } from "./shareReceiver";
 
 export function createCaptureAdapters(): CaptureDependencies {
-  return { imageEncoder, photoPicker };
+  return { clipboardReader, imageEncoder, photoPicker, shareReceiver };
 }

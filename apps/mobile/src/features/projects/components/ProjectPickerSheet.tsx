@@ -52,7 +52,7 @@ export function ProjectPickerSheet({
           onChangeText={setQuery}
         />
       )}
-      {options.length === 0 && (
+      {(query ? projectOptions : options).length === 0 && (
         <Text tone="secondary">
           {query
             ? "No project has that title."

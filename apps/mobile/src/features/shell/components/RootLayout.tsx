@@ -9,6 +9,7 @@ import { SheetHost } from "@/components/sheet/SheetHost";
 import { closeSheet, removeSheet, useSheetStore } from "@/components/sheet/sheetStore";
 import { ToastHost } from "@/components/toast/ToastHost";
 import { hideToast } from "@/components/toast/toastStore";
+import { useIncomingShares } from "@/features/warehouse/hooks/useIncomingShares";
 import { useServices } from "@/lib/services";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { OverlayContext } from "../overlayContext";
@@ -52,6 +53,7 @@ function SheetLayer({ children }: { children: ReactNode }): ReactNode {
 export function RootLayout(): ReactNode {
   const colorScheme = useStore(useServices().settingsStore, (settings) => settings.colorScheme);
   const overlay = use(OverlayContext);
+  useIncomingShares();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

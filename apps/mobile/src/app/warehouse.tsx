@@ -1,0 +1,3 @@
+import { WarehouseScreen } from "@/features/warehouse/components/WarehouseScreen";
+
+export default WarehouseScreen;

@@ -1,0 +1,87 @@
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { type ReactNode, useCallback } from "react";
+import { View } from "react-native";
+import { BottomBar } from "@/components/BottomBar";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { COLUMN_CLASSES, Screen } from "@/components/Screen";
+import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import { goBack } from "@/lib/navigation";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { deleteImage } from "../deleteImage";
+import { useProjectImages } from "../hooks/useProjectImages";
+import { ImageLoadStatus } from "./ImageLoadStatus";
+import { StoredImage } from "./StoredImage";
+import { ZoomableView } from "./ZoomableView";
+
+/** Shows one image, and returns to the grid when it is deleted here or on another device. */
+export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
+  const services = useServices();
+  const { imageId } = useLocalSearchParams<{ imageId: string }>();
+  const query = useProjectImages(project.id);
+  const images = query.data ?? [];
+  const index = images.findIndex(({ id }) => id === imageId);
+  const image = images[index];
+  const isMissing = query.isSuccess && !image;
+  const gridHref = `/projects/${project.id}/images`;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isMissing) goBack(gridHref);
+    }, [isMissing, gridHref]),
+  );
+
+  function showAdjacentImage(step: number): void {
+    const adjacentImage = images[index + step];
+    if (adjacentImage) router.setParams({ imageId: adjacentImage.id });
+  }
+
+  if (!image) {
+    return (
+      <Screen title="Image" parentHref={gridHref}>
+        <View className={COLUMN_CLASSES}>
+          <ImageLoadStatus query={query} />
+        </View>
+      </Screen>
+    );
+  }
+  const title = `Image ${index + 1} of ${images.length}`;
+  return (
+    <Screen title={title} parentHref={gridHref}>
+      <View className="flex-1 pb-3">
+        <ZoomableView key={image.id} onSwipe={showAdjacentImage}>
+          <StoredImage objectKey={image.objectKey} label={title} contentFit="contain" />
+        </ZoomableView>
+      </View>
+      <BottomBar label="Viewer actions">
+        <View className="mt-3 flex-row justify-between gap-2.5">
+          <IconButton
+            variant="outlined"
+            icon={CaretLeftIcon}
+            label="Previous image"
+            isDisabled={index === 0}
+            onPress={() => showAdjacentImage(-1)}
+          />
+          <Button
+            variant="secondary"
+            className="shrink"
+            icon={TrashIcon}
+            label="Delete"
+            onPress={() => runAction(() => deleteImage(services.images, image))}
+          />
+          <IconButton
+            variant="outlined"
+            icon={CaretRightIcon}
+            label="Next image"
+            isDisabled={index === images.length - 1}
+            onPress={() => showAdjacentImage(1)}
+          />
+        </View>
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { Image } from "expo-image";
+import { CloudArrowDownIcon } from "phosphor-react-native/src/icons/CloudArrowDown";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { useFileUri } from "../hooks/useFileUri";
+
+interface StoredImageProps {
+  objectKey: string;
+  label: string;
+  contentFit: "cover" | "contain";
+}
+
+/** Fills its parent with a stored image, or with a placeholder until the file arrives. */
+export function StoredImage({ objectKey, label, contentFit }: StoredImageProps): ReactNode {
+  const uri = useFileUri(objectKey);
+  if (uri === undefined) return null;
+  if (uri === null) {
+    return (
+      <View className="flex-1 items-center justify-center gap-1 p-1">
+        <Icon icon={CloudArrowDownIcon} size={24} tone="secondary" />
+        <Text variant="caption" tone="secondary" numberOfLines={2} className="text-center">
+          Waiting for sync
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Image
+      accessible
+      accessibilityLabel={label}
+      source={{ uri }}
+      contentFit={contentFit}
+      // A disk cache would keep a copy after the image is deleted.
+      cachePolicy="memory"
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

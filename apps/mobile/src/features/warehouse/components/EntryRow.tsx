@@ -1,0 +1,77 @@
+import { truncateText } from "@joinery/core/common/truncateText";
+import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseQueries";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { memo, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Button } from "@/components/Button";
+import { CardSegment } from "@/components/Card";
+import { IconButton } from "@/components/IconButton";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { Text } from "@/components/Text";
+import { StoredImage } from "@/features/images/components/StoredImage";
+import { formatRelativeTime } from "@/lib/formatRelativeTime";
+import { runAction, showUndoToast } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
+import { EntrySheet } from "./EntrySheet";
+import { MoveEntrySheet } from "./MoveEntrySheet";
+
+const MAX_NAME_LENGTH = 60;
+
+interface EntryRowProps {
+  entry: WarehouseEntry;
+  nowMs: number;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  nowMs,
+  ...segmentProps
+}: EntryRowProps): ReactNode {
+  const { warehouse } = useServices();
+  const name = entry.kind === "text" ? truncateText(entry.excerpt, MAX_NAME_LENGTH) : "image";
+
+  async function deleteEntry(): Promise<void> {
+    const message = entry.kind === "text" ? "Text deleted" : "Image deleted";
+    showUndoToast(message, await warehouse.deleteEntry(entry.id));
+  }
+
+  return (
+    <CardSegment {...segmentProps}>
+      <Pressable
+        role="button"
+        aria-label={`View ${name}`}
+        onPress={() => openSheet(<EntrySheet entry={entry} />)}
+        className="min-h-11 justify-center px-3.5 pt-3 active:opacity-60"
+      >
+        {entry.kind === "text" ? (
+          <Text numberOfLines={3}>{entry.excerpt}</Text>
+        ) : (
+          <View className="h-28 w-40 overflow-hidden rounded-pill bg-gray-4">
+            <StoredImage objectKey={entry.file.objectKey} label="Saved image" contentFit="cover" />
+          </View>
+        )}
+      </Pressable>
+      <View className="flex-row items-center pr-1 pl-3.5">
+        <Text variant="caption" tone="secondary" className="flex-1">
+          {formatRelativeTime(entry.capturedAt, nowMs)}
+        </Text>
+        <Button
+          variant="text"
+          isSmall
+          className="max-w-[55%]"
+          label="Move to project"
+          accessibleName={`Move to project: ${name}`}
+          onPress={() => openSheet(<MoveEntrySheet entry={entry} />)}
+        />
+        <IconButton
+          icon={TrashIcon}
+          tone="secondary"
+          label={`Delete ${name}`}
+          onPress={() => runAction(deleteEntry)}
+        />
+      </View>
+    </CardSegment>
+  );
+});

@@ -1,0 +1,31 @@
+import { truncateText } from "@joinery/core/common/truncateText";
+import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseQueries";
+import { router } from "expo-router";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import type { ReactNode } from "react";
+import { showToast } from "@/components/toast/toastStore";
+import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import { useServices } from "@/lib/services";
+
+const MAX_TOAST_TITLE_LENGTH = 40;
+
+export function MoveEntrySheet({ entry }: { entry: WarehouseEntry }): ReactNode {
+  const { warehouse, projectCatalog } = useServices();
+
+  async function moveEntry(targetProjectId: string | null): Promise<void> {
+    const projectId = await warehouse.moveEntry(entry.id, targetProjectId);
+    const { title } = projectCatalog.getProject(projectId);
+    const href = `/projects/${projectId}${entry.kind === "image" ? "/images" : ""}`;
+    showToast({
+      message: `Moved to ${truncateText(title, MAX_TOAST_TITLE_LENGTH)}`,
+      action: { label: "Open", onPress: () => router.push(href) },
+    });
+  }
+
+  return (
+    <ProjectPickerSheet
+      leadingOptions={[{ label: "New project", icon: PlusIcon, onSelect: () => moveEntry(null) }]}
+      onSelect={({ id }) => moveEntry(id)}
+    />
+  );
+}

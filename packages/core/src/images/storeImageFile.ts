@@ -1,0 +1,58 @@
+import type { FileStorage } from "@joinery/platform/fileStorage";
+import type { ImageEncoder } from "@joinery/platform/imageEncoder";
+import { UserError } from "../common/UserError";
+import type { Database, Transaction } from "../database/Database";
+
+const MAX_IMAGE_DIMENSION = 2048;
+
+export interface ImageFile {
+  objectKey: string;
+  width: number;
+  height: number;
+}
+
+export interface ImageFileDependencies {
+  database: Database;
+  fileStorage: FileStorage;
+  imageEncoder: ImageEncoder;
+  generateId(): string;
+}
+
+export class UnreadableImageError extends UserError {
+  constructor(imageCount = 1) {
+    super(
+      imageCount === 1
+        ? "An image couldn't be read. Try a JPEG or PNG version of it."
+        : `${imageCount} images couldn't be read. Try JPEG or PNG versions of them.`,
+    );
+  }
+}
+
+/**
+ * The only way for an image to enter app storage: re-encodes `sourceUri` without its metadata,
+ * writes it under a new object key and commits `insertReference`.
+ */
+export async function storeImageFile(
+  { database, fileStorage, imageEncoder, generateId }: ImageFileDependencies,
+  sourceUri: string,
+  insertReference: (transaction: Transaction, file: ImageFile) => Promise<void>,
+): Promise<void> {
+  const { bytes, width, height } = await imageEncoder
+    .encodeJpeg(sourceUri, MAX_IMAGE_DIMENSION)
+    .catch(() => Promise.reject(new UnreadableImageError()));
+  const objectKey = `${generateId()}.jpg`;
+  await fileStorage.writeFile(objectKey, bytes).catch((cause: unknown) => {
+    throw new UserError("Couldn't save the image. Check that this device has free storage.", {
+      cause,
+    });
+  });
+  try {
+    await database.runTransaction((transaction) =>
+      insertReference(transaction, { objectKey, width, height }),
+    );
+  } catch (error) {
+    // No row has ever referenced `objectKey`. All other files are left to MediaGarbageCollector.
+    await fileStorage.deleteFile(objectKey);
+    throw error;
+  }
+}

@@ -1,0 +1,110 @@
+import type { ClipboardReader } from "@joinery/platform/clipboardReader";
+import type { Clock } from "@joinery/platform/clock";
+import type { Cryptography } from "@joinery/platform/cryptography";
+import { v7 as createTimeOrderedUuid } from "uuid";
+import type { StoreApi } from "zustand/vanilla";
+import { truncateText } from "../common/truncateText";
+import type { ImageService } from "../images/ImageService";
+import { type ImageFileDependencies, storeImageFile } from "../images/storeImageFile";
+import type { ItemService, UndoAction } from "../items/ItemService";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import type { ProjectService } from "../projects/ProjectService";
+import type { Capture, CaptureSource } from "./capture";
+import { readClipboardSource } from "./readClipboardSource";
+import { WarehouseRepository, type WarehouseState } from "./WarehouseRepository";
+import { getRowContent } from "./warehouseQueries";
+
+const MAX_DERIVED_TITLE_LENGTH = 40;
+
+interface WarehouseServiceDependencies extends ImageFileDependencies {
+  clipboardReader: ClipboardReader;
+  clock: Clock;
+  cryptography: Cryptography;
+  projectCatalog: ProjectCatalog;
+  projects: ProjectService;
+  items: ItemService;
+  images: ImageService;
+}
+
+function deriveTitle(text: string): string {
+  const [firstLine = ""] = text.trimStart().split(/[\r\n]/, 1);
+  return truncateText(firstLine, MAX_DERIVED_TITLE_LENGTH);
+}
+
+export class WarehouseService {
+  private readonly repository = new WarehouseRepository();
+  readonly store: StoreApi<WarehouseState> = this.repository.store;
+  /** Orders the ids of captures within one millisecond. */
+  private sequence = 0;
+
+  constructor(private readonly dependencies: WarehouseServiceDependencies) {}
+
+  loadNextPage(): Promise<void> {
+    return this.dependencies.database.runQuery((connection) =>
+      this.repository.loadNextPage(connection),
+    );
+  }
+
+  async readText(entryId: string): Promise<string> {
+    const { text } = await this.dependencies.database.runQuery((connection) =>
+      this.repository.readRow(connection, entryId),
+    );
+    return text ?? "";
+  }
+
+  createCapture(source: CaptureSource): Capture {
+    const { clock, cryptography } = this.dependencies;
+    const timeMs = clock.getTimeMs();
+    this.sequence += 1;
+    const id = createTimeOrderedUuid({
+      msecs: timeMs,
+      seq: this.sequence,
+      random: cryptography.generateRandomBytes(16),
+    });
+    return { id, capturedAt: new Date(timeMs).toISOString(), source };
+  }
+
+  storeCapture({ source, ...identity }: Capture): Promise<void> {
+    if (source.kind === "text") {
+      return this.dependencies.database.runTransaction((transaction) =>
+        this.repository.insertRow(transaction, { ...identity, ...source }),
+      );
+    }
+    return storeImageFile(this.dependencies, source.uri, (transaction, file) =>
+      this.repository.insertRow(transaction, { ...identity, ...file, kind: "image" }),
+    );
+  }
+
+  async pasteFromClipboard(): Promise<void> {
+    const source = await readClipboardSource(this.dependencies.clipboardReader);
+    await this.storeCapture(this.createCapture(source));
+  }
+
+  /**
+   * Moves the entry into `targetProjectId`, or into a new project when that is null, and returns
+   * the project's id. It is one transaction, so a refusal leaves the entry and creates no project.
+   */
+  moveEntry(entryId: string, targetProjectId: string | null): Promise<string> {
+    const { database, projectCatalog, projects, items, images } = this.dependencies;
+    return database.runTransaction(async (transaction) => {
+      if (targetProjectId) projectCatalog.assertProjectEditable(targetProjectId);
+      const row = await this.repository.deleteRow(transaction, entryId);
+      const projectId =
+        targetProjectId ?? (await projects.insertProject(transaction, deriveTitle(row.text ?? "")));
+      const content = getRowContent(row);
+      if (content.kind === "text") await items.appendItems(transaction, projectId, [content.text]);
+      else await images.appendImage(transaction, projectId, content.file);
+      return projectId;
+    });
+  }
+
+  /** Keeps an image's file for Undo. */
+  async deleteEntry(entryId: string): Promise<UndoAction> {
+    const { database } = this.dependencies;
+    const row = await database.runTransaction((transaction) =>
+      this.repository.deleteRow(transaction, entryId),
+    );
+    return () =>
+      database.runTransaction((transaction) => this.repository.insertRow(transaction, row));
+  }
+}
