@@ -13,4 +13,9 @@ export interface ImageEncoder {
    * source cannot be decoded.
    */
   encodeJpeg(sourceUri: string, maxDimension: number): Promise<EncodedImage>;
+  /** Like `encodeJpeg`, but uses PNG for a transparent background, which JPEG would turn black. */
+  encodeImage(
+    sourceUri: string,
+    maxDimension: number,
+  ): Promise<EncodedImage & { extension: "jpg" | "png" }>;
 }

@@ -37,10 +37,10 @@ export async function storeImageFile(
   sourceUri: string,
   insertReference: (transaction: Transaction, file: ImageFile) => Promise<void>,
 ): Promise<void> {
-  const { bytes, width, height } = await imageEncoder
-    .encodeJpeg(sourceUri, MAX_IMAGE_DIMENSION)
+  const { bytes, width, height, extension } = await imageEncoder
+    .encodeImage(sourceUri, MAX_IMAGE_DIMENSION)
     .catch(() => Promise.reject(new UnreadableImageError()));
-  const objectKey = `${generateId()}.jpg`;
+  const objectKey = `${generateId()}.${extension}`;
   await fileStorage.writeFile(objectKey, bytes).catch((cause: unknown) => {
     throw new UserError("Couldn't save the image. Check that this device has free storage.", {
       cause,

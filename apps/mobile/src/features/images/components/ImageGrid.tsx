@@ -38,7 +38,9 @@ export function ImageGrid({ images, isAdding }: ImageGridProps): ReactNode {
             <Pressable
               role="button"
               aria-label={`View image ${index + 1}`}
-              onPress={() => router.navigate(`/projects/${image.projectId}/images/${image.id}`)}
+              onPress={() =>
+                router.navigate(`/projects/${image.projectId}/image?imageId=${image.id}`)
+              }
               onLongPress={() => openImageMenu(image, label)}
               className={`${TILE_CLASSES} active:opacity-70`}
             >

@@ -1,16 +1,19 @@
-import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import type { ProjectImage } from "@joinery/core/images/ImageService";
+import { useMutation } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import { NotFoundScreen } from "@/features/shell/components/NotFoundScreen";
 import { goBack } from "@/lib/navigation";
-import { runAction } from "@/lib/runAction";
+import { reportActionError } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { deleteImage } from "../deleteImage";
 import { useProjectImages } from "../hooks/useProjectImages";
@@ -18,7 +21,6 @@ import { ImageLoadStatus } from "./ImageLoadStatus";
 import { StoredImage } from "./StoredImage";
 import { ZoomableView } from "./ZoomableView";
 
-/** Shows one image, and returns to the grid when it is deleted here or on another device. */
 export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
   const services = useServices();
   const { imageId } = useLocalSearchParams<{ imageId: string }>();
@@ -26,20 +28,24 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
   const images = query.data ?? [];
   const index = images.findIndex(({ id }) => id === imageId);
   const image = images[index];
-  const isMissing = query.isSuccess && !image;
   const gridHref = `/projects/${project.id}/images`;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isMissing) goBack(gridHref);
-    }, [isMissing, gridHref]),
-  );
+  const deletion = useMutation({
+    mutationFn: (deletedImage: ProjectImage) => deleteImage(services.images, deletedImage),
+    onError: reportActionError,
+  });
 
   function showAdjacentImage(step: number): void {
     const adjacentImage = images[index + step];
     if (adjacentImage) router.setParams({ imageId: adjacentImage.id });
   }
 
+  if (!image && query.isSuccess && deletion.isIdle)
+    return (
+      <NotFoundScreen
+        title="Image not found"
+        description="It may have been deleted on another device."
+      />
+    );
   if (!image) {
     return (
       <Screen title="Image" parentHref={gridHref}>
@@ -71,7 +77,8 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
             className="shrink"
             icon={TrashIcon}
             label="Delete"
-            onPress={() => runAction(() => deleteImage(services.images, image))}
+            isBusy={deletion.isPending || deletion.isSuccess}
+            onPress={() => deletion.mutate(image, { onSuccess: () => goBack(gridHref) })}
           />
           <IconButton
             variant="outlined"

@@ -10,8 +10,9 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { StoredImage } from "@/features/images/components/StoredImage";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
-import { runAction, showUndoToast } from "@/lib/runAction";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { deleteEntry } from "../deleteEntry";
 import { EntrySheet } from "./EntrySheet";
 import { MoveEntrySheet } from "./MoveEntrySheet";
 
@@ -31,11 +32,6 @@ export const EntryRow = memo(function EntryRow({
 }: EntryRowProps): ReactNode {
   const { warehouse } = useServices();
   const name = entry.kind === "text" ? truncateText(entry.excerpt, MAX_NAME_LENGTH) : "image";
-
-  async function deleteEntry(): Promise<void> {
-    const message = entry.kind === "text" ? "Text deleted" : "Image deleted";
-    showUndoToast(message, await warehouse.deleteEntry(entry.id));
-  }
 
   return (
     <CardSegment {...segmentProps}>
@@ -69,7 +65,7 @@ export const EntryRow = memo(function EntryRow({
           icon={TrashIcon}
           tone="secondary"
           label={`Delete ${name}`}
-          onPress={() => runAction(deleteEntry)}
+          onPress={() => runAction(() => deleteEntry(warehouse, entry.id))}
         />
       </View>
     </CardSegment>

@@ -1,0 +1,17 @@
+import type { UndoAction } from "@joinery/core/items/ItemService";
+import type { WarehouseService } from "@joinery/core/warehouse/WarehouseService";
+import { useToastStore } from "@/components/toast/toastStore";
+import { showUndoToast } from "@/lib/runAction";
+
+let lastDeletion: { toast: unknown; undoActions: UndoAction[] } | undefined;
+
+/** Joins the Undo on display, because a double tap also hits the row that moves up. */
+export async function deleteEntry(warehouse: WarehouseService, entryId: string): Promise<void> {
+  const undoActions = [await warehouse.deleteEntry(entryId)];
+  if (lastDeletion?.toast === useToastStore.getState().toast)
+    undoActions.push(...lastDeletion.undoActions);
+  const message =
+    undoActions.length > 1 ? `${undoActions.length} entries deleted` : "Entry deleted";
+  showUndoToast(message, () => Promise.all(undoActions.map((undo) => undo())));
+  lastDeletion = { toast: useToastStore.getState().toast, undoActions };
+}

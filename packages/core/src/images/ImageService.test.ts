@@ -1,0 +1,151 @@
+import { grantPremium } from "@joinery/test/support/createTestDevice";
+import {
+  createPhotoUris,
+  launchCaptureApp,
+  UNREADABLE_URI,
+} from "@joinery/test/support/launchCaptureApp";
+import { assert, describe, expect, it, vi } from "vitest";
+import { findUnreferencedKeys } from "../sync/media/mediaReferences";
+
+const LIMIT_ERROR = { message: "Limit 20 images per project" };
+
+async function launchWithImages(imageCount: number) {
+  const app = await launchCaptureApp();
+  const projectId = await app.projects.createProject("Test");
+  await app.images.addPhotos(projectId, createPhotoUris(imageCount));
+  const [firstImage] = await app.images.readImages(projectId);
+  assert(firstImage);
+  return { app, projectId, firstImage };
+}
+
+describe("adding", () => {
+  it("keeps the chosen order when the clock does not advance", async () => {
+    const { app, projectId } = await launchWithImages(1);
+    vi.spyOn(app.clock, "getTimeMs").mockReturnValue(0);
+    await app.images.addPhotos(projectId, createPhotoUris(20).slice(1));
+    expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(20));
+  });
+
+  it("counts down the pending photos", async () => {
+    const { app, projectId } = await launchWithImages(1);
+    const pendingCounts = new Set();
+    app.images.pendingCountStore.subscribe((counts) => pendingCounts.add(counts[projectId]));
+    await app.images.addPhotos(projectId, createPhotoUris(3));
+    expect([...pendingCounts]).toEqual([3, 2, 1, 0]);
+  });
+
+  it("skips unreadable photos and reports their count", async () => {
+    const { app, projectId } = await launchWithImages(1);
+    await expect(
+      app.images.addPhotos(projectId, [UNREADABLE_URI, "file:///b.jpg", UNREADABLE_URI]),
+    ).rejects.toThrow("2 images couldn't be read");
+    expect((await app.readImageSources(projectId)).slice(1)).toEqual(["file:///b.jpg"]);
+  });
+
+  it.each(["file", "commit"])("leaves no record or file when the %s fails", async (input) => {
+    const { app, projectId } = await launchWithImages(1);
+    if (input === "commit") app.failCommits();
+    else vi.spyOn(app.fileStorage, "writeFile").mockRejectedValue(new Error("ENOSPC"));
+    await expect(app.images.addPhotos(projectId, createPhotoUris(2))).rejects.toThrow("storage");
+    expect(await app.images.readImages(projectId)).toHaveLength(1);
+    expect(await app.fileStorage.listFiles()).toHaveLength(1);
+    expect(app.images.pendingCountStore.getState()[projectId]).toBe(0);
+  });
+});
+
+describe("limit", () => {
+  it("offers the picker the remaining count, and does not open it when full", async () => {
+    const { app, projectId } = await launchWithImages(17);
+    app.photoPicker.pickPhotos.mockResolvedValue(createPhotoUris(3));
+    await app.images.addFromLibrary(projectId);
+    await expect(app.images.addFromLibrary(projectId)).rejects.toMatchObject(LIMIT_ERROR);
+    expect(app.photoPicker.pickPhotos.mock.calls).toEqual([[3]]);
+  });
+
+  it.each([
+    { input: [5], expected: 1 },
+    { input: [1, 1, 1, 1], expected: 2 },
+    { input: [3, 3], expected: 2 },
+  ])("fills the last two slots from concurrent batches of $input", async ({ input, expected }) => {
+    const { app, projectId } = await launchWithImages(18);
+    const results = await Promise.allSettled(
+      input.map((count) => app.images.addPhotos(projectId, createPhotoUris(count))),
+    );
+    expect(results.filter(({ status }) => status === "rejected")).toMatchObject(
+      Array(expected).fill({ reason: LIMIT_ERROR }),
+    );
+    expect(await app.images.readImages(projectId)).toHaveLength(20);
+    expect(await app.fileStorage.listFiles()).toHaveLength(20);
+  });
+
+  it("refuses Undo after another image took the slot", async () => {
+    const { app, projectId, firstImage } = await launchWithImages(20);
+    const undo = await app.images.deleteImage(firstImage);
+    await app.images.addPhotos(projectId, ["file:///new.jpg"]);
+    await expect(undo()).rejects.toMatchObject(LIMIT_ERROR);
+    expect(await app.images.readImages(projectId)).toHaveLength(20);
+  });
+
+  it("lists synced images beyond the limit", async () => {
+    const { app, projectId, firstImage } = await launchWithImages(20);
+    await app.database.runTransaction((transaction) =>
+      app.records.upsertRecords(transaction, [{ ...firstImage, id: app.generateId() }], "remote"),
+    );
+    expect(await app.images.readImages(projectId)).toHaveLength(21);
+    await app.images.deleteImage(firstImage);
+    await expect(app.images.addFromLibrary(projectId)).rejects.toMatchObject(LIMIT_ERROR);
+  });
+});
+
+describe("deleting", () => {
+  it("restores the image at its index on Undo", async () => {
+    const { app, projectId, firstImage } = await launchWithImages(3);
+    const undo = await app.images.deleteImage(firstImage);
+    expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(3).slice(1));
+    await undo();
+    expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(3));
+  });
+
+  it("keeps a file referenced until its last duplicate is deleted", async () => {
+    const { app, projectId, firstImage } = await launchWithImages(1);
+    const findGarbage = () =>
+      app.database.runQuery((connection) =>
+        findUnreferencedKeys(connection, [firstImage.objectKey]),
+      );
+    const copyId = await app.projects.duplicateProject(projectId);
+    await app.images.deleteImage(firstImage);
+    expect(await app.readImageSources(copyId)).toEqual(createPhotoUris(1));
+    expect(await findGarbage()).toEqual([]);
+    await app.projects.deleteProject(copyId);
+    expect(await findGarbage()).toEqual([firstImage.objectKey]);
+  });
+});
+
+describe("project access", () => {
+  it("lets a read-only project show its images and refuses every change", async () => {
+    const { app, projectId, firstImage } = await launchWithImages(2);
+    const undo = await app.images.deleteImage(firstImage);
+    grantPremium(app);
+    vi.spyOn(app.clock, "getTimeMs").mockReturnValue(0);
+    for (const title of ["A", "B", "C"]) await app.projects.createProject(title);
+    app.planPolicy.store.setState({ plan: "free" });
+    for (const change of [
+      undo,
+      () => app.images.addFromLibrary(projectId),
+      () => app.images.addPhotos(projectId, createPhotoUris(1)),
+      () => app.images.deleteImage(firstImage),
+    ])
+      await expect(change()).rejects.toMatchObject({ reason: "readOnlyProject" });
+    expect(await app.images.readImages(projectId)).toHaveLength(1);
+  });
+
+  it("adds nothing to a project that is deleted during encoding", async () => {
+    const { app, projectId } = await launchWithImages(1);
+    const addition = app.images.addPhotos(projectId, createPhotoUris(2));
+    await app.projects.deleteProject(projectId);
+    await expect(addition).rejects.toThrow("no longer available");
+    expect(
+      await app.sqlDatabase.executeStatement("SELECT id FROM project_images WHERE NOT deleted"),
+    ).toEqual([]);
+  });
+});
