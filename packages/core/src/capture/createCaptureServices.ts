@@ -29,8 +29,8 @@ export async function createCaptureServices(
 ): Promise<CaptureServices> {
   const logger = createLogger(context.logSink, "capture");
   const loadJournal = createShareJournalLoader(context.settingsStorage, logger);
-  const images = new ImageService(context);
-  const warehouse = new WarehouseService({ ...context, images });
+  const images = new ImageService({ ...context, logger });
+  const warehouse = new WarehouseService({ ...context, images, logger });
   const captureQueue = new CaptureQueue({ ...context, warehouse, loadJournal, logger });
   const incomingShares = new IncomingShareService({ ...context, captureQueue, loadJournal });
   return { images, warehouse, captureQueue, incomingShares };

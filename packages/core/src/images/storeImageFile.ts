@@ -1,5 +1,6 @@
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { ImageEncoder } from "@joinery/platform/imageEncoder";
+import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 
@@ -15,6 +16,7 @@ export interface ImageFileDependencies {
   database: Database;
   fileStorage: FileStorage;
   imageEncoder: ImageEncoder;
+  logger: Logger;
   generateId(): string;
 }
 
@@ -33,13 +35,16 @@ export class UnreadableImageError extends UserError {
  * writes it under a new object key and commits `insertReference`.
  */
 export async function storeImageFile(
-  { database, fileStorage, imageEncoder, generateId }: ImageFileDependencies,
+  { database, fileStorage, imageEncoder, logger, generateId }: ImageFileDependencies,
   sourceUri: string,
   insertReference: (transaction: Transaction, file: ImageFile) => Promise<void>,
 ): Promise<void> {
   const { bytes, width, height, extension } = await imageEncoder
     .encodeImage(sourceUri, MAX_IMAGE_DIMENSION)
-    .catch(() => Promise.reject(new UnreadableImageError()));
+    .catch((error: unknown) => {
+      logger.warn("Encoding an image failed", error);
+      throw new UnreadableImageError();
+    });
   const objectKey = `${generateId()}.${extension}`;
   await fileStorage.writeFile(objectKey, bytes).catch((cause: unknown) => {
     throw new UserError("Couldn't save the image. Check that this device has free storage.", {

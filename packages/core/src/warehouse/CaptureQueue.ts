@@ -4,8 +4,11 @@ import type { Logger } from "../common/createLogger";
 import { Mutex } from "../common/Mutex";
 import { getUserMessage } from "../common/UserError";
 import type { Capture, CaptureSource } from "./capture";
-import type { ShareJournalLoader } from "./shareJournal";
+import type { PendingCapture, ShareJournalLoader } from "./shareJournal";
 import type { WarehouseService } from "./WarehouseService";
+
+/** Keeps an image that exhausts memory from crashing every launch. */
+const MAX_UNFINISHED_ATTEMPT_COUNT = 2;
 
 interface CaptureQueueState {
   /** The number of captures that the current run has yet to attempt. */
@@ -47,22 +50,23 @@ export class CaptureQueue {
 
   /** Attempts each queued capture once. */
   storePendingCaptures(): Promise<void> {
-    const { warehouse, loadJournal, logger } = this.dependencies;
+    const { loadJournal } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       const { pendingCaptures } = (await loadJournal()).getState();
       const failures: CaptureQueueState["failures"][number][] = [];
       for (const [index, capture] of pendingCaptures.entries()) {
         this.store.setState({ remainingCount: pendingCaptures.length - index });
-        try {
-          await warehouse.storeCapture(capture);
-          await this.dequeueCapture(capture);
-        } catch (error) {
-          logger.warn("Storing a capture failed", error);
-          failures.push({ capture, message: getUserMessage(error) });
-        }
+        const message = await this.attemptCapture(capture);
+        if (message) failures.push({ capture, message });
       }
       this.store.setState({ remainingCount: 0, failures });
     });
+  }
+
+  async retryFailedCaptures(): Promise<void> {
+    for (const { capture } of this.store.getState().failures)
+      await this.setUnfinishedAttemptCount(capture, 0);
+    await this.storePendingCaptures();
   }
 
   discardFailedCaptures(): Promise<void> {
@@ -70,6 +74,37 @@ export class CaptureQueue {
       for (const { capture } of this.store.getState().failures) await this.dequeueCapture(capture);
       this.store.setState({ failures: [] });
     });
+  }
+
+  /** Resolves to null when `capture` is stored, otherwise to the reason for the user. */
+  private async attemptCapture({
+    unfinishedAttemptCount = 0,
+    ...capture
+  }: PendingCapture): Promise<string | null> {
+    const { warehouse, logger } = this.dependencies;
+    if (unfinishedAttemptCount >= MAX_UNFINISHED_ATTEMPT_COUNT)
+      return "Joinery closed while saving. What you shared may be too large for this device.";
+    await this.setUnfinishedAttemptCount(capture, unfinishedAttemptCount + 1);
+    try {
+      await warehouse.storeCapture(capture);
+    } catch (error) {
+      logger.warn("Storing a capture failed", error);
+      await this.setUnfinishedAttemptCount(capture, 0);
+      return getUserMessage(error);
+    }
+    await this.dequeueCapture(capture);
+    return null;
+  }
+
+  private async setUnfinishedAttemptCount(
+    { id }: Capture,
+    unfinishedAttemptCount: number,
+  ): Promise<void> {
+    (await this.dependencies.loadJournal()).setState(({ pendingCaptures }) => ({
+      pendingCaptures: pendingCaptures.map((capture) =>
+        capture.id === id ? { ...capture, unfinishedAttemptCount } : capture,
+      ),
+    }));
   }
 
   private async dequeueCapture({ id, source }: Capture): Promise<void> {

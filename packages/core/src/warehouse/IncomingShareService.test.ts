@@ -73,7 +73,7 @@ describe("when storing fails", () => {
     expect(app.shareReceiver.releaseFile).not.toHaveBeenCalled();
     expect(app.shareReceiver.resetIntent).not.toHaveBeenCalled();
     restoreCommits();
-    if (input === "retry") await app.captureQueue.storePendingCaptures();
+    if (input === "retry") await app.captureQueue.retryFailedCaptures();
     if (input === "foreground") app.setForeground(true);
     if (input === "relaunch") app = await launchReceiver(app.device);
     await waitUntilIdle();
@@ -87,7 +87,7 @@ describe("when storing fails", () => {
     vi.spyOn(app.settingsStorage, "setItem").mockRejectedValue(new Error("ENOSPC"));
     await app.deliverShare({ texts: ["A"] });
     restoreCommits();
-    await app.captureQueue.storePendingCaptures();
+    await app.captureQueue.retryFailedCaptures();
     expect(await app.readWarehouse()).toEqual(["A"]);
   });
 
@@ -114,6 +114,20 @@ describe("when the process ends", () => {
     expect(await app.readWarehouse()).toHaveLength(1);
     const nextApp = await launchReceiver(app.device);
     expect(await nextApp.readWarehouse()).toEqual(createPhotoUris(3).reverse());
+  });
+
+  it("leaves an image that ended two launches for the user to retry", async () => {
+    const device = createTestDevice();
+    const writeFile = vi.spyOn(device.fileStorage, "writeFile");
+    writeFile.mockReturnValue(new Promise(() => {}));
+    await (await launchReceiver(device)).deliverShare({ imageUris: [IMAGE_URI] });
+    await launchReceiver(device);
+    writeFile.mockRestore();
+    const app = await launchReceiver(device);
+    await app.deliverShare({ texts: ["A"] });
+    expect(await app.readWarehouse()).toEqual(["A"]);
+    await app.captureQueue.retryFailedCaptures();
+    expect(await app.readWarehouse()).toContain(IMAGE_URI);
   });
 
   it("does not repeat an entry that committed before the journal was updated", async () => {

@@ -4,7 +4,7 @@ import {
   createPhotoUris,
   launchCaptureApp,
 } from "@joinery/test/support/launchCaptureApp";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import type { CaptureSource } from "./capture";
 

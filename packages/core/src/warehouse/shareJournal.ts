@@ -5,9 +5,16 @@ import type { Logger } from "../common/createLogger";
 import { createPersistedStore } from "../settings/createPersistedStore";
 import { captureSchema } from "./capture";
 
+const pendingCaptureSchema = captureSchema.extend({
+  /** Attempts that began and did not end, because the process did. */
+  unfinishedAttemptCount: z.int().optional(),
+});
+
+export type PendingCapture = z.output<typeof pendingCaptureSchema>;
+
 const shareJournalSchema = z.object({
   /** Shared content that is not in the warehouse yet, oldest first. */
-  pendingCaptures: z.array(captureSchema).catch([]),
+  pendingCaptures: z.array(pendingCaptureSchema).catch([]),
   /** The hash of the last `IncomingShare.launchKey`. */
   launchKeyHash: z.string().catch(""),
 });

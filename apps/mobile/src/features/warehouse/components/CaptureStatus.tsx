@@ -43,7 +43,7 @@ export function CaptureStatus(): ReactNode {
           variant="text"
           isSmall
           label="Try again"
-          onPress={() => captureQueue.storePendingCaptures()}
+          onPress={() => captureQueue.retryFailedCaptures()}
         />
       </View>
     </View>
