@@ -18,6 +18,11 @@ export interface StorePurchase {
   expiresAtMs?: number;
 }
 
+interface PurchaseRequest extends Pick<StoreOffer, "productId" | "offerToken"> {
+  /** The subscription that a plan change ends. */
+  replacedPurchase: Pick<StorePurchase, "productId" | "token"> | null;
+}
+
 export interface PurchaseFlowResult {
   status: "completed" | "pending" | "canceled";
   purchases: StorePurchase[];
@@ -26,12 +31,7 @@ export interface PurchaseFlowResult {
 /** StoreKit 2 and Google Play Billing, as the store-billing module forwards them. */
 export interface NativeStore {
   queryOffers(productIds: string[]): Promise<StoreOffer[]>;
-  /** `replacedToken` names the subscription that a plan change ends. */
-  launchPurchase(
-    productId: string,
-    offerToken: string,
-    replacedToken: string | null,
-  ): Promise<PurchaseFlowResult>;
+  launchPurchase(request: PurchaseRequest): Promise<PurchaseFlowResult>;
   queryPurchases(): Promise<StorePurchase[]>;
   acknowledgePurchase(token: string): Promise<void>;
   /** Refreshes the store's cache of purchases. Resolves to false when the user cancels. */

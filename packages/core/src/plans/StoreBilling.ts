@@ -66,11 +66,11 @@ export class StoreBilling implements Billing {
 
     const offer = (await this.getPlans()).find((other) => other.plan === plan);
     if (!offer) throw new Error(`The store has no offer: plan=${plan}`);
-    const { status, purchases } = await this.getStore().launchPurchase(
-      offer.productId,
-      offer.offerToken,
-      activePurchase?.token ?? null,
-    );
+    const { status, purchases } = await this.getStore().launchPurchase({
+      productId: offer.productId,
+      offerToken: offer.offerToken,
+      replacedPurchase: activePurchase ?? null,
+    });
     if (status !== "completed") return { status };
     await this.acknowledgePurchases(purchases);
     const result = resolveResult(purchases);
