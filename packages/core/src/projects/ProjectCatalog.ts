@@ -80,8 +80,8 @@ export class ProjectCatalog {
   }
 
   /** Hidden projects count toward the limit. */
-  assertCanCreateProject(): void {
-    if (this.liveProjects.size >= FREE_PROJECT_LIMIT)
+  assertCanCreateProject(projectCount = this.liveProjects.size): void {
+    if (projectCount >= FREE_PROJECT_LIMIT)
       this.dependencies.planPolicy.assertPremium("projectLimit");
   }
 

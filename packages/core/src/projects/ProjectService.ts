@@ -1,8 +1,10 @@
 import { MAX_DELIMITER_LENGTH, MAX_TITLE_LENGTH } from "@joinery/shared/limits";
 import type { Project } from "@joinery/shared/records";
+import { not } from "drizzle-orm";
 import type { EventEmitter } from "../common/EventEmitter";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
+import { projectsTable } from "../database/schema";
 import { DEFAULT_DELIMITER } from "../output/delimiters";
 import type { PlanPolicy } from "../plans/PlanPolicy";
 import type { RecordWrite } from "../records/applyWrite";
@@ -52,7 +54,9 @@ export class ProjectService {
     overrides: ProjectFields = {},
   ): Promise<string> {
     const { recordWriter, projectCatalog, correctedClock, generateId } = this.dependencies;
-    projectCatalog.assertCanCreateProject();
+    // The catalog does not know the projects that this transaction has inserted.
+    const projectCount = await transaction.orm.$count(projectsTable, not(projectsTable.deleted));
+    projectCatalog.assertCanCreateProject(projectCount);
     const id = generateId();
     const defaults = {
       isHidden: false,
@@ -144,7 +148,8 @@ export class ProjectService {
     });
   }
 
-  readSummary(projectId: string): Promise<ProjectSummary> {
+  async readSummary(projectId: string): Promise<ProjectSummary> {
+    this.dependencies.projectCatalog.getProject(projectId);
     return this.dependencies.database.runQuery((connection) =>
       readProjectSummary(connection, projectId),
     );
