@@ -1,27 +1,35 @@
 import { createLogger } from "@joinery/core/common/createLogger";
 import { getUserMessage, UserError } from "@joinery/core/common/UserError";
 import { PaywallError } from "@joinery/core/plans/PaywallError";
-import { router } from "expo-router";
 import { showToast } from "@/components/toast/toastStore";
+import { navigateWithContinuation } from "./continuation";
 
 const logger = createLogger(console, "action");
+
+function openPaywall({ reason }: PaywallError, continuation?: () => unknown): void {
+  navigateWithContinuation("/paywall", { reason }, continuation);
+}
 
 /** Opens the Paywall for a plan limit, and shows any other error as a toast. */
 export function reportActionError(error: unknown): void {
   if (error instanceof PaywallError) {
-    router.navigate({ pathname: "/paywall", params: { reason: error.reason } });
+    openPaywall(error);
     return;
   }
   if (!(error instanceof UserError) || error.cause) logger.error("User action failed", error);
   showToast({ message: getUserMessage(error), isError: true });
 }
 
-/** Runs a user action from an event handler, so that no failure goes unreported. */
+/**
+ * Runs a user action from an event handler, so that no failure goes unreported. An action that
+ * reaches a plan limit runs again after a purchase.
+ */
 export async function runAction(action: () => unknown): Promise<void> {
   try {
     await action();
   } catch (error) {
-    reportActionError(error);
+    if (error instanceof PaywallError) openPaywall(error, () => runAction(action));
+    else reportActionError(error);
   }
 }
 
