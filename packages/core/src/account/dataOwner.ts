@@ -1,7 +1,5 @@
-import { UserError } from "../common/UserError";
 import type { Connection, Transaction } from "../database/Database";
 import { syncStateTable } from "../database/schema";
-import { SESSION_ENDED_MESSAGE, type Session } from "./session";
 
 /** The account that the local records belong to. */
 export interface DataOwner {
@@ -22,13 +20,4 @@ export async function replaceDataOwner(
   await orm.delete(syncStateTable);
   if (owner)
     await orm.insert(syncStateTable).values({ accountId: owner.accountId, email: owner.email });
-}
-
-export async function assertSessionOwnsData(
-  connection: Connection,
-  session: Session,
-): Promise<void> {
-  const owner = await readDataOwner(connection);
-  if (session.signal.aborted || owner?.accountId !== session.accountId)
-    throw new UserError(SESSION_ENDED_MESSAGE);
 }

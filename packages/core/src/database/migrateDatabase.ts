@@ -2,6 +2,16 @@ import { UserError } from "../common/UserError";
 import type { Database } from "./Database";
 import migrations from "./migrations/bundle.json";
 
+const CONNECTION_PRAGMAS = [
+  "journal_mode = WAL",
+  "synchronous = FULL",
+  // A multi-row statement would otherwise write its statement journal to a temporary file.
+  "temp_store = MEMORY",
+  // 16 MB each: a bulk write of random ids touches most pages of the primary key's index.
+  "cache_size = -16000",
+  "wal_autocheckpoint = 4000",
+];
+
 /** Returns the number of applied migrations, which is 0 for a new database. */
 export async function readSchemaVersion(database: Database): Promise<number> {
   const rows = await database.runQuery((connection) =>
@@ -18,8 +28,7 @@ export async function migrateDatabase(database: Database, schemaVersion: number)
     );
   }
   await database.runQuery(async (connection) => {
-    await connection.executeStatement("PRAGMA journal_mode = WAL");
-    await connection.executeStatement("PRAGMA synchronous = FULL");
+    for (const pragma of CONNECTION_PRAGMAS) await connection.executeStatement(`PRAGMA ${pragma}`);
   });
   if (schemaVersion === migrations.length) return;
   await database.runTransaction(async (transaction) => {

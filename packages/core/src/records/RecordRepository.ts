@@ -1,10 +1,10 @@
 import type { SqlValue } from "@joinery/platform/sqlDatabase";
 import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
-import { getTableColumns, getTableName } from "drizzle-orm";
 import { EventEmitter } from "../common/EventEmitter";
 import { splitIntoBatches } from "../common/splitIntoBatches";
 import type { Connection, Transaction } from "../database/Database";
 import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "./entityRegistry";
+import { RowMapper, type WriteMode } from "./RowMapper";
 
 export interface RecordChangeEvent {
   records: readonly SyncRecord[];
@@ -13,10 +13,11 @@ export interface RecordChangeEvent {
 
 const ROWS_PER_STATEMENT = 100;
 
-/**
- * Reads and writes whole records of any synced entity. The statements are built from the Drizzle
- * schema and run directly, because the query builder's cost per value dominates bulk operations.
- */
+const ROW_MAPPERS = Object.fromEntries(
+  ENTITY_TYPES.map((entityType) => [entityType, new RowMapper(entityType)]),
+) as { [Type in EntityType]: RowMapper<Type> };
+
+/** Reads and writes whole records of any synced entity. */
 export class RecordRepository {
   /** Emits after each commit that wrote records. */
   readonly changes = new EventEmitter<RecordChangeEvent>();
@@ -28,25 +29,10 @@ export class RecordRepository {
     condition: string,
     parameters: SqlValue[] = [],
   ): Promise<RecordOf<Type>[]> {
-    const { table, derivedColumns } = ENTITY_REGISTRY[entityType];
-    const columns = Object.entries(getTableColumns(table))
-      .filter(([field]) => !derivedColumns?.[field])
-      .map(([field, { name, dataType }], index) => ({
-        field,
-        name,
-        index,
-        isBoolean: dataType === "boolean",
-      }));
-    const rows = await connection.executeStatement(
-      `SELECT ${columns.map(({ name }) => name).join()} FROM ${getTableName(table)} WHERE ${condition}`,
-      parameters,
-    );
-    return rows.map((row) => {
-      const record: Record<string, unknown> = { entityType };
-      for (const { field, index, isBoolean } of columns)
-        record[field] = isBoolean ? row[index] === 1 : row[index];
-      return record as RecordOf<Type>;
-    });
+    const mapper: RowMapper<Type> = ROW_MAPPERS[entityType];
+    const statement = `${mapper.selectStatement} WHERE ${condition}`;
+    const rows = await connection.executeStatement(statement, parameters);
+    return rows.map((row) => mapper.convertRow(row));
   }
 
   /** Includes tombstones. */
@@ -71,6 +57,19 @@ export class RecordRepository {
     return new Map(records.map((record) => [record.id, record]));
   }
 
+  /** Pairs each of `keys` that has a stored record with it, in the order of `keys`. */
+  async joinRecords<Key extends Pick<SyncRecord, "entityType" | "id">>(
+    connection: Connection,
+    keys: readonly Key[],
+  ): Promise<[Key, SyncRecord][]> {
+    const recordMaps = new Map<EntityType, Map<string, SyncRecord>>();
+    for (const [entityType, group] of groupByEntityType(keys))
+      recordMaps.set(entityType, await this.findRecordMap(connection, entityType, group));
+    return keys
+      .map((key) => [key, recordMaps.get(key.entityType)?.get(key.id)])
+      .filter((pair): pair is [Key, SyncRecord] => pair[1] !== undefined);
+  }
+
   findLiveProjectRecords<Type extends "item" | "projectImage">(
     connection: Connection,
     entityType: Type,
@@ -79,16 +78,28 @@ export class RecordRepository {
     return this.findRecords(connection, entityType, "project_id = ? AND NOT deleted", [projectId]);
   }
 
-  /** Stores `records` unchanged. Only `RecordWriter` and the sync engine call this. */
+  /** Stores each `current` version unchanged. Only `RecordWriter` and the sync engine call this. */
+  async storeVersions(
+    transaction: Transaction,
+    versions: readonly { previous: SyncRecord | undefined; current: SyncRecord }[],
+    origin: RecordChangeEvent["origin"],
+  ): Promise<void> {
+    const recordsByMode: Record<WriteMode, SyncRecord[]> = { insert: [], upsert: [] };
+    for (const { previous, current } of versions)
+      recordsByMode[previous ? "upsert" : "insert"].push(current);
+    await writeRows(transaction, "insert", recordsByMode.insert);
+    await writeRows(transaction, "upsert", recordsByMode.upsert);
+    this.emitAfterCommit(transaction, { records: versions.map(({ current }) => current), origin });
+  }
+
+  /** Like `storeVersions`, for a caller that has not read the rows. */
   async upsertRecords(
     transaction: Transaction,
     records: readonly SyncRecord[],
     origin: RecordChangeEvent["origin"],
   ): Promise<void> {
-    if (records.length === 0) return;
-    for (const [entityType, group] of groupByEntityType(records))
-      await upsertRows(transaction, entityType, group);
-    transaction.runAfterCommit(() => this.changes.emit({ records, origin }));
+    await writeRows(transaction, "upsert", records);
+    this.emitAfterCommit(transaction, { records, origin });
   }
 
   /** Deletes every row, leaving no tombstone. `changes` reports each live record as deleted. */
@@ -99,39 +110,24 @@ export class RecordRepository {
         records.push({ ...record, deleted: true });
       await transaction.orm.delete(ENTITY_REGISTRY[entityType].table);
     }
-    transaction.runAfterCommit(() => this.changes.emit({ records, origin: "remote" }));
+    this.emitAfterCommit(transaction, { records, origin: "remote" });
+  }
+
+  private emitAfterCommit(transaction: Transaction, event: RecordChangeEvent): void {
+    if (event.records.length > 0) transaction.runAfterCommit(() => this.changes.emit(event));
   }
 }
 
-async function upsertRows<Type extends EntityType>(
+async function writeRows(
   transaction: Transaction,
-  entityType: Type,
-  records: readonly RecordOf<Type>[],
+  mode: WriteMode,
+  records: readonly SyncRecord[],
 ): Promise<void> {
-  const { table, derivedColumns } = ENTITY_REGISTRY[entityType];
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => column.name);
-  const assignments = names
-    .filter((name) => name !== "id")
-    .map((name) => `${name}=excluded.${name}`);
-  const rowMarkers = `(${names.map(() => "?").join()})`;
-  const valueGetters = columns.map(
-    ([field]) =>
-      derivedColumns?.[field] ??
-      ((record: Record<string, SqlValue | boolean>) => record[field] ?? null),
-  );
-  for (const batch of splitIntoBatches(records, ROWS_PER_STATEMENT)) {
-    const parameters: SqlValue[] = [];
-    for (const record of batch) {
-      for (const getValue of valueGetters) {
-        const value = getValue(record);
-        parameters.push(typeof value === "boolean" ? Number(value) : value);
-      }
+  for (const [entityType, group] of groupByEntityType(records)) {
+    const mapper = ROW_MAPPERS[entityType] as RowMapper<EntityType>;
+    for (const batch of splitIntoBatches(group, ROWS_PER_STATEMENT)) {
+      const statement = mapper.createWriteStatement(mode, batch.length);
+      await transaction.executeStatement(statement, mapper.createParameters(batch));
     }
-    await transaction.executeStatement(
-      `INSERT INTO ${getTableName(table)} (${names.join()}) VALUES ${batch.map(() => rowMarkers).join()}
-       ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-      parameters,
-    );
   }
 }

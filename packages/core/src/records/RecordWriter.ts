@@ -41,7 +41,7 @@ export class RecordWriter {
       }
     }
     const changedRecords = savedRecords.map(({ current }) => current);
-    await this.records.upsertRecords(transaction, changedRecords, "local");
+    await this.records.storeVersions(transaction, savedRecords, "local");
     await enqueueRecords(transaction, changedRecords);
     await enqueueTransfers(transaction, "upload", getAddedObjectKeys(savedRecords));
     return savedRecords as SavedRecord<Write["entityType"]>[];

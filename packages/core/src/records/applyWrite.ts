@@ -1,6 +1,10 @@
-import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
+import {
+  type EntityType,
+  type RecordOf,
+  type SyncRecord,
+  USER_TEXT_FIELDS,
+} from "@joinery/shared/records";
 import { removeUnstorableCharacters } from "@joinery/shared/storableText";
-import { ENTITY_REGISTRY } from "./entityRegistry";
 
 export type RecordFields<Type extends EntityType> = Omit<
   RecordOf<Type>,
@@ -29,10 +33,7 @@ function createPatch(write: RecordWrite, previous: SyncRecord | undefined): Patc
   if (write.operation === "create") return { ...write.fields, deleted: false };
   if (!previous) return null;
   if (write.operation === "delete") {
-    const emptyFields = ENTITY_REGISTRY[write.entityType].userTextFields.map((field) => [
-      field,
-      "",
-    ]);
+    const emptyFields = USER_TEXT_FIELDS[write.entityType].map((field) => [field, ""]);
     return { ...Object.fromEntries(emptyFields), deleted: true };
   }
   const isApplicable =
@@ -48,7 +49,7 @@ export function applyWrite(
 ): SyncRecord | null {
   const patch = createPatch(write, previous);
   if (!patch) return null;
-  for (const field of ENTITY_REGISTRY[write.entityType].userTextFields) {
+  for (const field of USER_TEXT_FIELDS[write.entityType]) {
     const value = patch[field];
     if (typeof value === "string") patch[field] = removeUnstorableCharacters(value);
   }

@@ -18,12 +18,15 @@ export class RetryBackoff {
   /** Emits the delay until the next retry, or null when none is needed. */
   readonly retryDelays = new EventEmitter<number | null>();
   private failureCount = 0;
-  private deadlinesMs: Partial<Record<SyncTrigger, number>> = {};
+  private failureTimeMs = 0;
+  private delaysMs: Partial<Record<SyncTrigger, number>> = {};
 
   constructor(private readonly clock: Clock) {}
 
   isTriggerAllowed(trigger: SyncTrigger): boolean {
-    return this.clock.getTimeMs() >= (this.deadlinesMs[trigger] ?? 0);
+    const elapsedMs = this.clock.getTimeMs() - this.failureTimeMs;
+    // A clock that was set back must not extend the delay.
+    return elapsedMs < 0 || elapsedMs >= (this.delaysMs[trigger] ?? 0);
   }
 
   /** The delay is 5–10 s after one failure and doubles up to 2.5–5 min. */
@@ -32,14 +35,14 @@ export class RetryBackoff {
     const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.failureCount);
     const serverDelayMs = Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
     const delayMs = Math.max(serverDelayMs, Math.round((maxDelayMs * (1 + Math.random())) / 2));
-    const timeMs = this.clock.getTimeMs();
-    this.deadlinesMs = { resume: timeMs + serverDelayMs, scheduled: timeMs + delayMs };
+    this.failureTimeMs = this.clock.getTimeMs();
+    this.delaysMs = { resume: serverDelayMs, scheduled: delayMs };
     this.retryDelays.emit(delayMs);
   }
 
   resetFailures(): void {
     this.failureCount = 0;
-    this.deadlinesMs = {};
+    this.delaysMs = {};
     this.retryDelays.emit(null);
   }
 }

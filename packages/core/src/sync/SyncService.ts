@@ -5,14 +5,11 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { SessionManager } from "../account/SessionManager";
 import { SESSION_ENDED_MESSAGE, type Session } from "../account/session";
 import type { Logger } from "../common/createLogger";
-import type { Database } from "../database/Database";
-import type { CorrectedClock } from "../records/CorrectedClock";
-import type { RecordRepository } from "../records/RecordRepository";
 import { CoalescingTask } from "./CoalescingTask";
 import type { MediaTransferService } from "./media/MediaTransferService";
 import type { RetryBackoff, SyncTrigger } from "./RetryBackoff";
 import { EMPTY_QUEUE_SUMMARY, type QueueSummary, readQueueSummary } from "./readQueueSummary";
-import type { SyncEngine } from "./SyncEngine";
+import { SyncRun, type SyncRunDependencies } from "./SyncRun";
 import { describeRequestError, describeTransferError } from "./syncMessages";
 import type { SyncMetadata } from "./syncMetadata";
 import { clearRejections } from "./syncQueue";
@@ -26,16 +23,12 @@ export interface SyncState extends QueueSummary {
   mediaError: string | null;
 }
 
-interface SyncServiceDependencies {
-  database: Database;
-  records: RecordRepository;
+interface SyncServiceDependencies extends SyncRunDependencies {
   sessions: SessionManager;
-  engine: SyncEngine;
   mediaTransfers: MediaTransferService;
   backoff: RetryBackoff;
   metadataStore: StoreApi<SyncMetadata>;
   clock: Clock;
-  correctedClock: CorrectedClock;
   networkStatus: NetworkStatus;
   logger: Logger;
 }
@@ -105,12 +98,12 @@ export class SyncService {
   }
 
   private async runEngine(session: Session, isManual: boolean): Promise<void> {
-    const { engine, backoff, metadataStore, clock, correctedClock, networkStatus } =
-      this.dependencies;
+    const { backoff, metadataStore, clock, correctedClock, networkStatus } = this.dependencies;
     this.store.setState({ status: "syncing" });
     try {
       if (isManual || this.isFirstRun) await this.retryRejections();
-      await engine.syncRecords(session, () => void this.summaryTask.requestRun());
+      const run = new SyncRun(this.dependencies, session);
+      await run.syncRecords(() => void this.summaryTask.requestRun());
       backoff.resetFailures();
       metadataStore.setState({
         lastSyncAt: new Date(clock.getTimeMs()).toISOString(),

@@ -72,7 +72,7 @@ export async function applyRemoteRecords(
 ): Promise<void> {
   const plan = await planMerge(transaction, records, remoteRecords);
   const changedRecords = plan.writes.map(({ current }) => current);
-  await records.upsertRecords(transaction, changedRecords, "remote");
+  await records.storeVersions(transaction, plan.writes, "remote");
   await dequeueRecords(transaction, plan.supersededRecords);
   await enqueueRecords(transaction, plan.repairs);
   await enqueueTransfers(transaction, "download", getAddedObjectKeys(plan.writes));

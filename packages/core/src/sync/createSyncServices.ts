@@ -11,7 +11,7 @@ import { MediaGarbageCollector } from "./media/MediaGarbageCollector";
 import { MediaTransferService } from "./media/MediaTransferService";
 import { RetryBackoff } from "./RetryBackoff";
 import { ReplacedTextService } from "./replacedTexts/ReplacedTextService";
-import { SyncEngine } from "./SyncEngine";
+import { SyncRequestSender } from "./SyncRequestSender";
 import { SyncService } from "./SyncService";
 import { startSyncTriggers } from "./startSyncTriggers";
 import { syncMetadataSchema } from "./syncMetadata";
@@ -44,7 +44,10 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
   const replacedTexts = new ReplacedTextService(dependencies);
   const sync = new SyncService({
     ...dependencies,
-    engine: new SyncEngine({ ...dependencies, syncClient: new SyncClient(httpClient) }),
+    requestSender: new SyncRequestSender({
+      ...dependencies,
+      syncClient: new SyncClient(httpClient),
+    }),
     mediaTransfers: new MediaTransferService({
       ...dependencies,
       mediaClient: new MediaClient(httpClient),

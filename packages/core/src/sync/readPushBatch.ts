@@ -2,7 +2,6 @@ import { MAX_SYNC_BODY_BYTES } from "@joinery/shared/limits";
 import type { SyncRecord } from "@joinery/shared/records";
 import { splitIntoBatches } from "../common/splitIntoBatches";
 import type { Connection } from "../database/Database";
-import { groupByEntityType } from "../records/entityRegistry";
 import type { RecordRepository } from "../records/RecordRepository";
 import { readSendableEntries } from "./syncQueue";
 
@@ -14,27 +13,25 @@ const RECORDS_PER_READ = 100;
 export interface PushEntry {
   sequence: number;
   record: SyncRecord;
+  json: string;
 }
 
-/** Returns the oldest queued records: at most `maxCount`, and no more than fit in one request. */
+/** Returns at most `maxCount` queued records after `afterSequence`, as far as one request holds. */
 export async function readPushBatch(
   connection: Connection,
   records: RecordRepository,
+  afterSequence: number,
   maxCount: number,
 ): Promise<PushEntry[]> {
-  const queueEntries = await readSendableEntries(connection, 0, maxCount);
+  const queueEntries = await readSendableEntries(connection, afterSequence, maxCount);
   const batch: PushEntry[] = [];
   let jsonLength = 0;
-  for (const [entityType, group] of groupByEntityType(queueEntries)) {
-    for (const entries of splitIntoBatches(group, RECORDS_PER_READ)) {
-      const recordsById = await records.findRecordMap(connection, entityType, entries);
-      for (const { sequence, id } of entries) {
-        const record = recordsById.get(id);
-        if (!record) continue;
-        jsonLength += JSON.stringify(record).length;
-        if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) return batch;
-        batch.push({ sequence, record });
-      }
+  for (const entries of splitIntoBatches(queueEntries, RECORDS_PER_READ)) {
+    for (const [{ sequence }, record] of await records.joinRecords(connection, entries)) {
+      const json = JSON.stringify(record);
+      jsonLength += json.length;
+      if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) return batch;
+      batch.push({ sequence, record, json });
     }
   }
   return batch;

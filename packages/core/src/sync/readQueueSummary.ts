@@ -1,6 +1,5 @@
 import type { EntityType, SyncRecord } from "@joinery/shared/records";
 import type { Connection } from "../database/Database";
-import { groupByEntityType } from "../records/entityRegistry";
 import type { RecordRepository } from "../records/RecordRepository";
 import { countTransfers } from "./media/mediaQueue";
 import { describeRejection } from "./syncMessages";
@@ -30,9 +29,9 @@ export const EMPTY_QUEUE_SUMMARY: QueueSummary = {
   rejectedRecords: [],
 };
 
-function getProjectId(record: SyncRecord | undefined): string | null {
-  if (record?.entityType === "project") return record.id;
-  return record && "projectId" in record ? record.projectId : null;
+function getProjectId(record: SyncRecord): string | null {
+  if (record.entityType === "project") return record.id;
+  return "projectId" in record ? record.projectId : null;
 }
 
 export async function readQueueSummary(
@@ -43,15 +42,13 @@ export async function readQueueSummary(
   const { uploadCount, downloadCount } = await countTransfers(connection);
   const entries =
     recordCount > 0 ? await readRejectedEntries(connection, MAX_LISTED_REJECTION_COUNT) : [];
-  const rejectedRecords: RejectedRecord[] = [];
-  for (const [entityType, group] of groupByEntityType(entries)) {
-    const recordsById = await records.findRecordMap(connection, entityType, group);
-    for (const entry of group) {
-      const projectId = getProjectId(recordsById.get(entry.id));
-      const message = describeRejection(entityType, entry.reason);
-      rejectedRecords.push({ ...entry, projectId, message });
-    }
-  }
+  const rejectedRecords = (await records.joinRecords(connection, entries)).map(
+    ([entry, record]) => ({
+      ...entry,
+      projectId: getProjectId(record),
+      message: describeRejection(entry.entityType, entry.reason),
+    }),
+  );
   return {
     waitingCount: recordCount + uploadCount,
     pendingDownloadCount: downloadCount,

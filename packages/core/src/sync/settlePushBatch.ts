@@ -1,15 +1,41 @@
 import type { SyncRecord } from "@joinery/shared/records";
-import type { SyncResponse } from "@joinery/shared/syncPayloads";
+import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads";
+import { groupByKey } from "../common/groupByKey";
 import type { Transaction } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { PushEntry } from "./readPushBatch";
 import { findOrphanedItems, saveReplacedTexts } from "./replacedTexts/replacedTextWrites";
 import {
   dequeueSequences,
+  enqueueRecords,
   findQueuedSequences,
   markEntriesRejected,
-  type RejectionReason,
 } from "./syncQueue";
+
+export interface ResponseContext {
+  transaction: Transaction;
+  records: RecordRepository;
+  /** The corrected time. */
+  timestamp: string;
+  /** The records whose timestamps this run has already corrected. */
+  correctedRecordIds: Set<string>;
+}
+
+type PushOutcome = RejectedChange["reason"] | "accepted";
+
+function groupByOutcome(
+  batch: readonly PushEntry[],
+  rejectedChanges: readonly RejectedChange[],
+): Map<PushOutcome, readonly PushEntry[]> {
+  if (rejectedChanges.length === 0) return new Map([["accepted", batch]]);
+  const reasons = new Map(
+    rejectedChanges.map(({ entityType, id, reason }) => [`${entityType}/${id}`, reason]),
+  );
+  return groupByKey(
+    batch,
+    ({ record }) => reasons.get(`${record.entityType}/${record.id}`) ?? "accepted",
+  );
+}
 
 function correctTimestamps(record: SyncRecord, timestamp: string): SyncRecord {
   const corrected = { ...record, updatedAt: timestamp };
@@ -18,57 +44,44 @@ function correctTimestamps(record: SyncRecord, timestamp: string): SyncRecord {
   return corrected;
 }
 
-/** Skips a record that was written after it was sent, since the sent copy is stale. */
+/**
+ * Skips a record that was written after it was sent, since the sent copy is stale. A second
+ * rejection waits for the next run: against a stored version that is itself in the future, the
+ * correction and the text repair write would undo each other without end.
+ */
 async function correctFutureRecords(
-  transaction: Transaction,
-  records: RecordRepository,
+  { transaction, records, timestamp, correctedRecordIds }: ResponseContext,
   entries: readonly PushEntry[],
-  timestamp: string,
 ): Promise<void> {
-  if (entries.length === 0) return;
   const sequences = entries.map(({ sequence }) => sequence);
   const unchangedSequences = await findQueuedSequences(transaction, sequences);
   const correctedRecords = entries
     .filter(({ sequence }) => unchangedSequences.has(sequence))
+    .filter(({ record }) => !correctedRecordIds.has(record.id))
     .map(({ record }) => correctTimestamps(record, timestamp));
+  for (const { id } of correctedRecords) correctedRecordIds.add(id);
   await records.upsertRecords(transaction, correctedRecords, "remote");
+  await enqueueRecords(transaction, correctedRecords);
 }
 
-/** Updates the queue with the server's answer to `batch`. `timestamp` is the corrected time. */
+/** Updates the queue with the server's answer to `batch`. */
 export async function settlePushBatch(
-  transaction: Transaction,
-  records: RecordRepository,
+  context: ResponseContext,
   batch: readonly PushEntry[],
   { rejectedChanges, hasMore }: SyncResponse,
-  timestamp: string,
 ): Promise<void> {
-  if (batch.length === 0) return;
-  const reasons = new Map(
-    rejectedChanges.map(({ entityType, id, reason }) => [`${entityType}/${id}`, reason]),
-  );
-  const acceptedSequences: number[] = [];
-  const futureEntries: PushEntry[] = [];
-  const rejectedSequences = new Map<RejectionReason, number[]>(
-    rejectedChanges.map(({ reason }) => [reason, []]),
-  );
-  for (const entry of batch) {
-    const { record, sequence } = entry;
-    const reason = reasons.get(`${record.entityType}/${record.id}`);
-    if (!reason) acceptedSequences.push(sequence);
-    // A correction that does not move `updatedAt` back would be rejected again, without end.
-    else if (reason === "future_timestamp" && timestamp < record.updatedAt)
-      futureEntries.push(entry);
-    else rejectedSequences.get(reason)?.push(sequence);
+  const { transaction, timestamp } = context;
+  const getRecord = ({ record }: PushEntry): SyncRecord => record;
+  for (const [outcome, entries] of groupByOutcome(batch, rejectedChanges)) {
+    const sequences = entries.map(({ sequence }) => sequence);
+    if (outcome === "future_timestamp") await correctFutureRecords(context, entries);
+    else if (outcome !== "accepted") await markEntriesRejected(transaction, sequences, outcome);
+    // The cursor does not cover this batch yet, so a server restore could lose it undetected.
+    else if (hasMore) await enqueueRecords(transaction, entries.map(getRecord));
+    else await dequeueSequences(transaction, sequences);
   }
 
-  // With `hasMore` the cursor does not cover this batch, so a server restore could lose it unnoticed.
-  if (!hasMore) await dequeueSequences(transaction, acceptedSequences);
-  await correctFutureRecords(transaction, records, futureEntries, timestamp);
-  for (const [reason, sequences] of rejectedSequences)
-    await markEntriesRejected(transaction, sequences, reason);
-
   // An edit can commit just after sync deleted its project.
-  const sentRecords = batch.map(({ record }) => record);
-  const orphanedItems = await findOrphanedItems(transaction, sentRecords);
+  const orphanedItems = await findOrphanedItems(transaction, batch.map(getRecord));
   await saveReplacedTexts(transaction, orphanedItems, timestamp);
 }

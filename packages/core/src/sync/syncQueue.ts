@@ -1,20 +1,22 @@
-import type { EntityType, SyncRecord } from "@joinery/shared/records";
-import { count, getTableName, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
+import type { SyncRecord } from "@joinery/shared/records";
+import { getTableName } from "drizzle-orm";
 import type { Connection, Transaction } from "../database/Database";
-import { syncQueueTable } from "../database/schema";
-import { selectJsonValues } from "../database/selectJsonValues";
+import type { syncQueueTable } from "../database/schema";
 import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "../records/entityRegistry";
 
 export type RejectionReason = NonNullable<typeof syncQueueTable.$inferSelect.rejectionReason>;
-export type RecordKey = Pick<SyncRecord, "entityType" | "id">;
+type RecordKey = Pick<SyncRecord, "entityType" | "id">;
 
-export interface QueueEntry extends RecordKey {
+interface QueueEntry extends RecordKey {
   sequence: number;
 }
 
-function matchSequences(sequences: readonly number[]): SQL {
-  return inArray(syncQueueTable.sequence, selectJsonValues(sequences));
+interface RejectedEntry extends RecordKey {
+  reason: RejectionReason;
 }
+
+/** Its parameter is a JSON array of sequences. */
+const SEQUENCE_CONDITION = "sequence IN (SELECT value FROM json_each(?))";
 
 /** Runs `statement` once per entity type, with the type and a JSON array of ids as parameters. */
 async function executeForKeys(
@@ -63,66 +65,70 @@ export function dequeueRecords(
 
 /** A record that was written after its entry was read has another sequence, so it stays queued. */
 export async function dequeueSequences(
-  { orm }: Transaction,
+  transaction: Transaction,
   sequences: readonly number[],
 ): Promise<void> {
-  await orm.delete(syncQueueTable).where(matchSequences(sequences));
+  await transaction.executeStatement(`DELETE FROM sync_queue WHERE ${SEQUENCE_CONDITION}`, [
+    JSON.stringify(sequences),
+  ]);
 }
 
 /** Returns those of `sequences` whose records are unchanged since the entries were read. */
 export async function findQueuedSequences(
-  { orm }: Connection,
+  connection: Connection,
   sequences: readonly number[],
 ): Promise<Set<number>> {
-  const rows = await orm
-    .select({ sequence: syncQueueTable.sequence })
-    .from(syncQueueTable)
-    .where(matchSequences(sequences));
-  return new Set(rows.map(({ sequence }) => sequence));
+  const rows = await connection.executeStatement(
+    `SELECT sequence FROM sync_queue WHERE ${SEQUENCE_CONDITION}`,
+    [JSON.stringify(sequences)],
+  );
+  return new Set(rows.flat() as number[]);
 }
 
 /** Returns the oldest entries after `afterSequence` that the server has not rejected. */
 export async function readSendableEntries(
-  { orm }: Connection,
+  connection: Connection,
   afterSequence: number,
   limit: number,
 ): Promise<QueueEntry[]> {
-  const rows = await orm.values<[number, EntityType, string]>(
-    sql`SELECT sequence, entity_type, record_id FROM sync_queue
-        WHERE sequence > ${afterSequence} AND rejection_reason IS NULL
-        ORDER BY sequence LIMIT ${limit}`,
+  const rows = await connection.executeStatement(
+    `SELECT sequence, entity_type, record_id FROM sync_queue
+     WHERE sequence > ? AND rejection_reason IS NULL ORDER BY sequence LIMIT ?`,
+    [afterSequence, limit],
   );
-  return rows.map(([sequence, entityType, id]) => ({ sequence, entityType, id }));
+  return rows.map(([sequence, entityType, id]) => ({ sequence, entityType, id }) as QueueEntry);
 }
 
 export async function markEntriesRejected(
-  { orm }: Transaction,
+  transaction: Transaction,
   sequences: readonly number[],
-  rejectionReason: RejectionReason,
+  reason: RejectionReason,
 ): Promise<void> {
-  await orm.update(syncQueueTable).set({ rejectionReason }).where(matchSequences(sequences));
+  await transaction.executeStatement(
+    `UPDATE sync_queue SET rejection_reason = ? WHERE ${SEQUENCE_CONDITION}`,
+    [reason, JSON.stringify(sequences)],
+  );
 }
 
-export async function clearRejections({ orm }: Connection): Promise<void> {
-  await orm
-    .update(syncQueueTable)
-    .set({ rejectionReason: null })
-    .where(isNotNull(syncQueueTable.rejectionReason));
+export async function clearRejections(connection: Connection): Promise<void> {
+  await connection.executeStatement(
+    "UPDATE sync_queue SET rejection_reason = NULL WHERE rejection_reason IS NOT NULL",
+  );
 }
 
-export function readRejectedEntries(
-  { orm }: Connection,
+export async function readRejectedEntries(
+  connection: Connection,
   limit: number,
-): Promise<(RecordKey & { reason: RejectionReason })[]> {
-  const { entityType, recordId, rejectionReason } = syncQueueTable;
-  return orm
-    .select({ entityType, id: recordId, reason: sql<RejectionReason>`${rejectionReason}` })
-    .from(syncQueueTable)
-    .where(isNotNull(rejectionReason))
-    .limit(limit);
+): Promise<RejectedEntry[]> {
+  const rows = await connection.executeStatement(
+    `SELECT entity_type, record_id, rejection_reason FROM sync_queue
+     WHERE rejection_reason IS NOT NULL LIMIT ?`,
+    [limit],
+  );
+  return rows.map(([entityType, id, reason]) => ({ entityType, id, reason }) as RejectedEntry);
 }
 
-export async function countQueuedRecords({ orm }: Connection): Promise<number> {
-  const [row] = await orm.select({ recordCount: count() }).from(syncQueueTable);
-  return row?.recordCount ?? 0;
+export async function countQueuedRecords(connection: Connection): Promise<number> {
+  const [row] = await connection.executeStatement("SELECT count(*) FROM sync_queue");
+  return Number(row?.[0]);
 }

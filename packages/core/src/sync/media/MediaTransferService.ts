@@ -1,7 +1,7 @@
 import { ApiError } from "@joinery/api-client/ApiError";
 import type { MediaClient } from "@joinery/api-client/MediaClient";
 import type { FileStorage } from "@joinery/platform/fileStorage";
-import { assertSessionOwnsData } from "../../account/dataOwner";
+import { SessionDatabase } from "../../account/SessionDatabase";
 import type { Session } from "../../account/session";
 import type { EventEmitter } from "../../common/EventEmitter";
 import type { Database } from "../../database/Database";
@@ -35,16 +35,15 @@ export class MediaTransferService {
 
   /** Attempts each queued transfer once. Failed ones stay queued, and the first error is thrown. */
   async transferQueuedObjects(session: Session, onProgress: () => void): Promise<void> {
-    const { database } = this.dependencies;
+    const database = new SessionDatabase(this.dependencies.database, session);
     const errors: unknown[] = [];
     for (const transfer of await database.runQuery(readTransfers)) {
-      if (session.signal.aborted) return;
+      await database.assertOwnership();
       try {
         if (transfer.isReferenced && !(await this.transferObject(transfer, session))) continue;
-        await database.runTransaction(async (transaction) => {
-          await assertSessionOwnsData(transaction, session);
-          await dequeueTransfer(transaction, transfer.sequence);
-        });
+        await database.runTransaction((transaction) =>
+          dequeueTransfer(transaction, transfer.sequence),
+        );
         onProgress();
       } catch (error) {
         if (error instanceof ApiError && isConnectionFailure(error)) throw error;
@@ -61,10 +60,9 @@ export class MediaTransferService {
     { sequence, objectKey, direction }: MediaTransfer,
     session: Session,
   ): Promise<boolean> {
-    const { database, fileStorage, mediaClient, mediaDownloads } = this.dependencies;
+    const { fileStorage, mediaClient, mediaDownloads } = this.dependencies;
     const rejection = this.rejections.get(sequence);
     if (rejection) throw rejection;
-    await database.runQuery((connection) => assertSessionOwnsData(connection, session));
     const localBytes = await fileStorage.readFile(objectKey);
     if (localBytes) {
       if (direction === "upload") await mediaClient.uploadObject(objectKey, localBytes, session);

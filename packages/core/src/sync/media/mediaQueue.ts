@@ -49,7 +49,10 @@ export async function dequeueTransfer({ orm }: Transaction, sequence: number): P
 export async function countTransfers(
   connection: Connection,
 ): Promise<{ uploadCount: number; downloadCount: number }> {
-  const transfers = (await readTransfers(connection)).filter(({ isReferenced }) => isReferenced);
-  const uploadCount = transfers.filter(({ direction }) => direction === "upload").length;
-  return { uploadCount, downloadCount: transfers.length - uploadCount };
+  // The unary plus makes the queue the outer loop, so that an empty queue reads no records.
+  const [row] = await connection.executeStatement(
+    `SELECT total(direction = 'upload'), total(direction = 'download')
+     FROM media_transfers WHERE +object_key IN (${SELECT_LIVE_OBJECT_KEYS})`,
+  );
+  return { uploadCount: Number(row?.[0]), downloadCount: Number(row?.[1]) };
 }

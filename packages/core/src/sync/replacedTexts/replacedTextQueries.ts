@@ -1,12 +1,7 @@
 import type { Project } from "@joinery/shared/records";
-import { desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { desc, eq, type SQL } from "drizzle-orm";
 import type { Connection } from "../../database/Database";
-import {
-  itemsTable,
-  projectsTable,
-  replacedProjectsTable,
-  replacedTextsTable,
-} from "../../database/schema";
+import { projectsTable, replacedProjectsTable, replacedTextsTable } from "../../database/schema";
 import { DEFAULT_DELIMITER } from "../../output/delimiters";
 import { DEFAULT_PROJECT_TITLE } from "../../projects/ProjectService";
 
@@ -36,6 +31,18 @@ async function readSourceProjects({ orm }: Connection): Promise<Map<string, Sour
   );
 }
 
+/** A move deletes the item and creates a copy, so only the text identifies a moved item. */
+async function findItemsMovedToHiddenProjects(connection: Connection): Promise<Set<unknown>> {
+  const rows = await connection.executeStatement(
+    `SELECT item_id FROM replaced_texts WHERE text IN (
+       SELECT text FROM items WHERE project_id IN (SELECT id FROM projects WHERE is_hidden)
+       UNION ALL
+       SELECT text FROM replaced_texts WHERE project_id IN (SELECT id FROM projects WHERE is_hidden)
+     )`,
+  );
+  return new Set(rows.flat());
+}
+
 /**
  * Returns the entries that match `condition`, newest first. Unless `isUnlocked`, it leaves out
  * those from a hidden project and those whose item has since moved to one.
@@ -46,15 +53,15 @@ export async function readReplacedTexts(
   isUnlocked: boolean,
 ): Promise<ReplacedTextEntry[]> {
   const projects = await readSourceProjects(connection);
+  const movedItemIds = isUnlocked ? new Set() : await findItemsMovedToHiddenProjects(connection);
   const rows = await connection.orm
-    .select({ ...getTableColumns(replacedTextsTable), itemProjectId: itemsTable.projectId })
+    .select()
     .from(replacedTextsTable)
-    .innerJoin(itemsTable, eq(itemsTable.id, replacedTextsTable.itemId))
     .where(condition)
     .orderBy(desc(replacedTextsTable.replacedAt), desc(replacedTextsTable.id));
-  return rows.flatMap(({ itemProjectId, ...entry }) => {
+  return rows.flatMap((entry) => {
     const project = projects.get(entry.projectId);
-    const isHidden = project?.isHidden || (projects.get(itemProjectId)?.isHidden ?? true);
+    const isHidden = project?.isHidden || movedItemIds.has(entry.itemId);
     return project && (isUnlocked || !isHidden) ? [{ ...entry, project }] : [];
   });
 }
