@@ -22,6 +22,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template requests it, and the app draws over no other app.
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: {
       foregroundImage: resolveAsset("adaptive-icon.png"),
       monochromeImage: resolveAsset("adaptive-icon.png"),

@@ -3,8 +3,7 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { TABLET_VIEWPORT } from "./support/browserOptions";
 import { test } from "./support/fixtures";
-
-const getDocument = ({ page }: AppDriver) => page.getByRole("region", { name: "Preview text" });
+import { getDocument } from "./support/speechActions";
 
 /** Moves two fingers from `startGap` to `endGap` points apart. */
 async function pinchText({ page }: AppDriver, startGap: number, endGap: number) {

@@ -1,3 +1,4 @@
+// The JetBrains Mono files have an empty `calt` feature, so that `->` and `!=` appear as typed.
 export const FONT_ASSETS = {
   "Inter-Regular": require("../../assets/fonts/Inter-Regular.ttf"),
   "Inter-Medium": require("../../assets/fonts/Inter-Medium.ttf"),

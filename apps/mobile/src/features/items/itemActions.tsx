@@ -17,6 +17,7 @@ import type { IconComponent } from "@/components/Icon";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { copyText } from "@/features/output/copyText";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import { readItemAloud } from "@/features/speech/readItemAloud";
 import { showUndoToast } from "@/lib/runAction";
 import { ItemColorSheet } from "./components/ItemColorSheet";
 import { ItemEditorSheet } from "./components/ItemEditorSheet";
@@ -70,8 +71,7 @@ export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
   readAloud: {
     label: "Read aloud",
     icon: SpeakerHighIcon,
-    perform: (_services, item) =>
-      router.push(`/projects/${item.projectId}/preview?itemId=${item.id}`),
+    perform: readItemAloud,
   },
   moveToTop: {
     label: "Move to top",

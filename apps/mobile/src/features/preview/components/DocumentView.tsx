@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { FlatList, type ListRenderItem, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReadAlong } from "@/features/speech/hooks/useReadAlong";
 import { BlockLayout } from "../BlockLayout";
 import { useDocumentScroll } from "../hooks/useDocumentScroll";
 import { usePinchZoom } from "../hooks/usePinchZoom";
@@ -16,7 +17,7 @@ const CHARACTER_WIDTH_RATIO = 0.6;
 
 const getBlockKey = (_block: PreviewBlock, index: number): string => String(index);
 
-export interface DocumentViewProps {
+interface DocumentViewProps {
   previewDocument: PreviewDocument;
 }
 
@@ -35,7 +36,8 @@ export function DocumentView({ previewDocument }: DocumentViewProps): ReactNode 
     charactersPerLine: textWidth / (appearance.fontSize * fontScale * CHARACTER_WIDTH_RATIO),
   });
   const [initialBlockCount] = useState(() => layout.findAnchorAtY(height).blockIndex + 1);
-  const { listProps } = useDocumentScroll(layout, appearance);
+  const { listProps, followPosition } = useDocumentScroll(layout, appearance);
+  const readFromPosition = useReadAlong(previewDocument, followPosition);
 
   const renderBlock = useCallback<ListRenderItem<PreviewBlock>>(
     ({ item, index }) => (
@@ -44,9 +46,10 @@ export function DocumentView({ previewDocument }: DocumentViewProps): ReactNode 
         blockIndex={index}
         appearance={appearance}
         onHeightChange={layout.setBlockHeight}
+        onPositionPress={readFromPosition}
       />
     ),
-    [appearance, layout],
+    [appearance, layout, readFromPosition],
   );
 
   return (

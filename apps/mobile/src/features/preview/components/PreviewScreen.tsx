@@ -9,9 +9,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
-import { Screen } from "@/components/Screen";
+import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
+import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import { ReadAloudBar } from "@/features/speech/components/ReadAloudBar";
 import { goBack } from "@/lib/navigation";
 import { useFullscreen } from "../hooks/useFullscreen";
 import { usePreviewDocument } from "../hooks/usePreviewDocument";
@@ -59,10 +61,12 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
       )}
       {previewDocument && (
         <>
+          {!isFullscreen && <RemainingCopiesLabel className={`${COLUMN_CLASSES} text-right`} />}
           {!isFullscreen && <PreviewToolbar project={project} hasStyleChoice={!itemId} />}
           <FontGate key={previewDocument.style}>
             <DocumentView previewDocument={previewDocument} />
           </FontGate>
+          {!isFullscreen && <ReadAloudBar previewDocument={previewDocument} />}
         </>
       )}
       {isFullscreen && (

@@ -1,16 +1,18 @@
 import type { DocumentPosition, PreviewBlock } from "@joinery/core/preview/previewDocument";
 import { type RefObject, useLayoutEffect, useMemo, useRef } from "react";
 import type { FlatList, ScrollViewProps } from "react-native";
-import type { BlockLayout, ScrollAnchor } from "../BlockLayout";
+import type { BlockLayout } from "../BlockLayout";
 import type { PreviewAppearance } from "./usePreviewAppearance";
 
 const FOLLOW_SUSPENSION_MS = 4_000;
-/** Covers a scroll animation, or the measurements that follow a change of appearance. */
-const SETTLE_DURATION_MS = 400;
+const SCROLL_ANIMATION_MS = 400;
+/** Covers the measurements that follow a jump or a change of appearance. */
+const ANCHOR_DURATION_MS = 2_000;
 // Fractions of the viewport's height.
 const FOLLOW_MIN_FRACTION = 0.08;
 const FOLLOW_TARGET_FRACTION = 0.3;
 const FOLLOW_MAX_FRACTION = 0.7;
+const MAX_ANIMATED_FRACTION = 1.5;
 
 interface DocumentScroll {
   listProps: ScrollViewProps & { ref: RefObject<FlatList<PreviewBlock> | null>; onWheel(): void };
@@ -26,8 +28,12 @@ export function useDocumentScroll(
   const listRef = useRef<FlatList<PreviewBlock>>(null);
   const { current: state } = useRef({
     scrollY: 0,
+    targetScrollY: 0,
     viewportHeight: 0,
-    topAnchor: { blockIndex: 0, fraction: 0 } satisfies ScrollAnchor,
+    hasContent: false,
+    /** Waits for the list's first layout. */
+    pendingPosition: null as DocumentPosition | null,
+    anchor: { blockIndex: 0, fraction: 0, viewportY: 0 },
     anchoredUntilMs: 0,
     suspendedUntilMs: 0,
     animatingUntilMs: 0,
@@ -35,15 +41,35 @@ export function useDocumentScroll(
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a change of `appearance` is the trigger.
   useLayoutEffect(() => {
-    if (state.scrollY > 0) state.anchoredUntilMs = Date.now() + SETTLE_DURATION_MS;
+    if (state.scrollY > 0) state.anchoredUntilMs = Date.now() + ANCHOR_DURATION_MS;
   }, [appearance]);
 
   return useMemo(() => {
-    const scrollToY = (y: number, animated: boolean): void =>
-      listRef.current?.scrollToOffset({ offset: Math.max(y, 0), animated });
+    const scrollToAnchor = (animated: boolean): void => {
+      state.targetScrollY = Math.max(layout.getAnchorY(state.anchor) - state.anchor.viewportY, 0);
+      listRef.current?.scrollToOffset({ offset: state.targetScrollY, animated });
+    };
     const suspendFollowing = (): void => {
       state.suspendedUntilMs = Date.now() + FOLLOW_SUSPENSION_MS;
       state.anchoredUntilMs = 0;
+    };
+    const followPosition = (position: DocumentPosition): void => {
+      const { viewportHeight } = state;
+      const scrollY = Date.now() < state.animatingUntilMs ? state.targetScrollY : state.scrollY;
+      state.pendingPosition = viewportHeight > 0 && state.hasContent ? null : position;
+      if (state.pendingPosition || Date.now() < state.suspendedUntilMs) return;
+      const anchor = layout.findAnchorAtPosition(position);
+      const fraction = (layout.getAnchorY(anchor) - scrollY) / viewportHeight;
+      if (fraction >= FOLLOW_MIN_FRACTION && fraction <= FOLLOW_MAX_FRACTION) return;
+      const isNear = Math.abs(fraction) < MAX_ANIMATED_FRACTION;
+      state.anchor = { ...anchor, viewportY: viewportHeight * FOLLOW_TARGET_FRACTION };
+      // A jump lands on estimated heights, so its anchor is held while the blocks are measured.
+      state[isNear ? "animatingUntilMs" : "anchoredUntilMs"] =
+        Date.now() + (isNear ? SCROLL_ANIMATION_MS : ANCHOR_DURATION_MS);
+      scrollToAnchor(isNear);
+    };
+    const followPendingPosition = (): void => {
+      if (state.pendingPosition) followPosition(state.pendingPosition);
     };
     return {
       listProps: {
@@ -51,32 +77,25 @@ export function useDocumentScroll(
         scrollEventThrottle: 50,
         onLayout: ({ nativeEvent }) => {
           state.viewportHeight = nativeEvent.layout.height;
+          followPendingPosition();
         },
         onScroll: ({ nativeEvent }) => {
           state.scrollY = nativeEvent.contentOffset.y;
           if (Date.now() >= state.anchoredUntilMs)
-            state.topAnchor = layout.findAnchorAtY(state.scrollY);
+            state.anchor = { ...layout.findAnchorAtY(state.scrollY), viewportY: 0 };
         },
         onContentSizeChange: () => {
+          state.hasContent = true;
+          followPendingPosition();
           if (Date.now() < state.anchoredUntilMs)
             // The blocks report their heights after the list does.
-            requestAnimationFrame(() => scrollToY(layout.getAnchorY(state.topAnchor), false));
+            requestAnimationFrame(() => scrollToAnchor(false));
         },
         onScrollBeginDrag: suspendFollowing,
         onScrollEndDrag: suspendFollowing,
         onWheel: suspendFollowing,
       },
-      followPosition: (position) => {
-        const { scrollY, viewportHeight } = state;
-        if (viewportHeight === 0 || Date.now() < state.suspendedUntilMs) return;
-        const y = layout.getAnchorY(layout.findAnchorAtPosition(position));
-        const fraction = (y - scrollY) / viewportHeight;
-        if (fraction >= FOLLOW_MIN_FRACTION && fraction <= FOLLOW_MAX_FRACTION) return;
-        const isNear = Math.abs(fraction) < 1.5;
-        if (isNear && Date.now() < state.animatingUntilMs) return;
-        if (isNear) state.animatingUntilMs = Date.now() + SETTLE_DURATION_MS;
-        scrollToY(y - viewportHeight * FOLLOW_TARGET_FRACTION, isNear);
-      },
+      followPosition,
     };
   }, [layout, state]);
 }

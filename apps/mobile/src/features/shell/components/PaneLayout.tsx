@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSheetStore } from "@/components/sheet/sheetStore";
 import { ToastHost } from "@/components/toast/ToastHost";
 import { ProjectListScreen } from "@/features/projects/components/ProjectListScreen";
+import { PlayerLayout } from "@/features/speech/components/PlayerLayout";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { useTheme } from "@/theme/ThemeProvider";
 import { useLayoutStore } from "../layoutStore";
@@ -38,7 +39,7 @@ export function PaneLayout(): ReactNode {
         </View>
       )}
       <View role="main" className="flex-1">
-        <View className="flex-1">
+        <PlayerLayout>
           <Stack
             screenOptions={{
               headerShown: false,
@@ -46,7 +47,7 @@ export function PaneLayout(): ReactNode {
             }}
           />
           <ScreenToastHost />
-        </View>
+        </PlayerLayout>
       </View>
     </View>
   );

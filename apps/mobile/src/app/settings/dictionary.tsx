@@ -1,0 +1,3 @@
+import { DictionaryScreen } from "@/features/dictionary/components/DictionaryScreen";
+
+export default DictionaryScreen;

@@ -1,0 +1,44 @@
+import { useQuery } from "@tanstack/react-query";
+import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio";
+import { type ReactNode, useEffect } from "react";
+import { CardRow } from "@/components/CardRow";
+import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
+import { openSheet } from "@/components/sheet/sheetStore";
+import { useServices } from "@/lib/services";
+
+function formatCacheSize(sizeBytes: number): string {
+  return sizeBytes === 0 ? "None" : `${Math.max(sizeBytes / 1e6, 0.1).toFixed(1)} MB`;
+}
+
+export function AudioCacheRow(): ReactNode {
+  const { audioCache, records } = useServices();
+  const { data: sizeBytes, refetch } = useQuery({
+    queryKey: ["audioCacheSize"],
+    queryFn: () => audioCache.readSizeBytes(),
+  });
+  useEffect(
+    () =>
+      records.changes.subscribe((event) => {
+        if (event.records.some(({ entityType }) => entityType === "audioCache")) void refetch();
+      }),
+    [records, refetch],
+  );
+
+  const confirmClear = (): void =>
+    openSheet(
+      <ConfirmSheet
+        title="Clear saved audio?"
+        message="Saved audio lets AI voices replay a text offline and at no cost. Clearing it frees the space on all your synced devices. Your text stays."
+        confirmLabel="Clear saved audio"
+        onConfirm={() => audioCache.deleteAllClips()}
+      />,
+    );
+  return (
+    <CardRow
+      icon={FileAudioIcon}
+      title="Saved audio"
+      value={sizeBytes === undefined ? undefined : formatCacheSize(sizeBytes)}
+      onPress={sizeBytes ? confirmClear : undefined}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { MAX_DICTIONARY_FIELD_LENGTH } from "@joinery/shared/limits";
+import type { RecordOf } from "@joinery/shared/records";
+import { removeUnstorableCharacters } from "@joinery/shared/storableText";
+import { z } from "zod";
+
+export type DictionaryEntry = RecordOf<"dictEntry">;
+export type DictionaryFields = Pick<DictionaryEntry, "term" | "reading" | "caseSensitive">;
+
+/** Lowercases `text` without changing its length, so that offsets stay valid. */
+export function foldCase(text: string): string {
+  return text.replaceAll("İ", "i").toLowerCase().replaceAll("ς", "σ");
+}
+
+function isDuplicateTerm(first: DictionaryFields, second: DictionaryFields): boolean {
+  const firstTerm = first.term.normalize();
+  const secondTerm = second.term.normalize();
+  return first.caseSensitive && second.caseSensitive
+    ? firstTerm === secondTerm
+    : foldCase(firstTerm) === foldCase(secondTerm);
+}
+
+function createFieldSchema(emptyMessage: string): z.ZodString {
+  return z
+    .string()
+    .overwrite(removeUnstorableCharacters)
+    .trim()
+    .min(1, emptyMessage)
+    .max(MAX_DICTIONARY_FIELD_LENGTH, `Use up to ${MAX_DICTIONARY_FIELD_LENGTH} characters`);
+}
+
+/** Validates an entry that must not duplicate any of `otherEntries`. */
+export function createEntrySchema(
+  otherEntries: readonly DictionaryFields[],
+): z.ZodType<DictionaryFields, DictionaryFields> {
+  return z
+    .object({
+      term: createFieldSchema("Enter a term"),
+      reading: createFieldSchema("Enter how to say it"),
+      caseSensitive: z.boolean(),
+    })
+    .refine((entry) => !otherEntries.some((other) => isDuplicateTerm(entry, other)), {
+      path: ["term"],
+      message: "This term is already in your dictionary",
+    });
+}

@@ -1,0 +1,119 @@
+import type { AacEncoder } from "@joinery/platform/aacEncoder";
+import type { FileSharer } from "@joinery/platform/fileSharer";
+import { MAX_AAC_DURATION_MINUTES, MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
+import { encodeWav, type PcmAudio, parseWav } from "@joinery/shared/providers/wav";
+import { splitIntoBatches } from "../../common/splitIntoBatches";
+import { truncateText } from "../../common/truncateText";
+import { UserError } from "../../common/UserError";
+import type { BaseContext } from "../../createBaseServices";
+import type { DictionaryService } from "../../dictionary/DictionaryService";
+import type { PreviewDocument } from "../../preview/previewDocument";
+import type { ProviderCallRunner } from "../../providers/ProviderCallRunner";
+import { ProviderError } from "../../providers/ProviderError";
+import { loadReadingScript } from "../loadReadingScript";
+import type { VoiceSettings } from "../voiceSettings";
+import type { AudioCache } from "./AudioCache";
+import { type ClipRequest, createClipRequest, groupIntoChunks } from "./speechChunks";
+
+const FILE_TYPES = {
+  wav: { extension: "wav", mimeType: "audio/wav" },
+  aac: { extension: "m4a", mimeType: "audio/mp4" },
+};
+const CONCURRENT_REQUEST_COUNT = 3;
+const MAX_BASE_NAME_LENGTH = 60;
+const INVALID_CLIP_MESSAGE = "Some saved audio can't be used. Clear it in Settings, then retry.";
+
+export type ExportFormat = keyof typeof FILE_TYPES;
+
+interface Dependencies extends Pick<BaseContext, "fileStorage" | "planPolicy" | "projectCatalog"> {
+  aacEncoder: AacEncoder;
+  audioCache: AudioCache;
+  dictionary: DictionaryService;
+  fileSharer: FileSharer;
+  providerCalls: ProviderCallRunner;
+  voiceSettingsStore: { getState(): VoiceSettings };
+}
+
+interface ExportOptions {
+  signal?: AbortSignal;
+  /** Reports the fraction of the clips that are ready. */
+  onProgress?(fraction: number): void;
+}
+
+function createBaseName(title: string): string {
+  const safeTitle = title.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, " ").trim();
+  return truncateText(safeTitle, MAX_BASE_NAME_LENGTH) || "Joinery";
+}
+
+function joinClips(clips: readonly PcmAudio[]): Uint8Array {
+  const [sampleRate, otherSampleRate] = new Set(clips.map((clip) => clip.sampleRate));
+  if (!sampleRate || otherSampleRate) throw new UserError(INVALID_CLIP_MESSAGE);
+  return encodeWav(
+    sampleRate,
+    clips.map((clip) => clip.pcmBytes),
+  );
+}
+
+/** Joins a document's AI voice clips into one file. The file is built in memory, hence the limit. */
+export class AudioExporter {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Opens the share sheet, unless `options.signal` aborts first. Finished clips stay cached. */
+  async exportAudio(
+    previewDocument: PreviewDocument,
+    format: ExportFormat,
+    { signal, onProgress }: ExportOptions = {},
+  ): Promise<void> {
+    const { projectCatalog, voiceSettingsStore, fileSharer } = this.dependencies;
+    const settings = voiceSettingsStore.getState();
+    const { sentences } = await loadReadingScript(this.dependencies, previewDocument);
+    const chunks = groupIntoChunks(sentences);
+    const minuteCount = Math.ceil(chunks.reduce((sum, chunk) => sum + chunk.totalSeconds, 0) / 60);
+    if (minuteCount > MAX_AAC_DURATION_MINUTES) {
+      throw new ProviderError(
+        "tooLong",
+        `An export holds up to ${MAX_AAC_DURATION_MINUTES} minutes, and this text takes about ${minuteCount}. Select fewer items.`,
+      );
+    }
+
+    const clips: PcmAudio[] = [];
+    for (const batch of splitIntoBatches(chunks, CONCURRENT_REQUEST_COUNT)) {
+      const requests = batch.map((chunk) => createClipRequest(chunk, settings));
+      clips.push(...(await Promise.all(requests.map((request) => this.loadSamples(request)))));
+      if (signal?.aborted) return;
+      onProgress?.(clips.length / chunks.length);
+    }
+    const wavBytes = joinClips(clips);
+    const bytes = format === "wav" ? wavBytes : await this.encodeAac(wavBytes, signal);
+    // Throws when the project was locked or deleted during the export.
+    const { title } = projectCatalog.getProject(previewDocument.projectId);
+    const { extension, mimeType } = FILE_TYPES[format];
+    await fileSharer.shareFile({
+      fileName: `${createBaseName(title)}.${extension}`,
+      mimeType,
+      bytes,
+    });
+  }
+
+  private async loadSamples(request: ClipRequest): Promise<PcmAudio> {
+    const { objectKey } = await this.dependencies.audioCache.loadClip(request);
+    const wavBytes = await this.dependencies.fileStorage.readFile(objectKey);
+    const audio = wavBytes && parseWav(wavBytes);
+    if (!audio) throw new UserError(INVALID_CLIP_MESSAGE);
+    return audio;
+  }
+
+  private encodeAac(wavBytes: Uint8Array, signal: AbortSignal | undefined): Promise<Uint8Array> {
+    const { providerCalls, aacEncoder } = this.dependencies;
+    if (wavBytes.length > MAX_AAC_INPUT_BYTES) {
+      throw new ProviderError(
+        "tooLong",
+        `This audio is longer than the ${MAX_AAC_DURATION_MINUTES} minutes that AAC export takes. Export it as WAV.`,
+      );
+    }
+    return providerCalls.runEncoderCall(
+      (call) => aacEncoder.encodeAac({ ...call, wavBytes }),
+      signal,
+    );
+  }
+}
