@@ -12,6 +12,7 @@ import { useServices } from "@/lib/services";
 const MAX_LISTED_PROJECT_COUNT = 20;
 
 interface ProjectPickerSheetProps {
+  title?: string;
   excludedProjectId?: string;
   /** Listed above the projects. */
   leadingOptions?: readonly MenuOption[];
@@ -20,6 +21,7 @@ interface ProjectPickerSheetProps {
 
 /** Lists the most recent editable projects, with a filter when there are more. */
 export function ProjectPickerSheet({
+  title = "Move to project",
   excludedProjectId,
   leadingOptions = [],
   onSelect,
@@ -41,7 +43,7 @@ export function ProjectPickerSheet({
     }));
   const options = [...leadingOptions, ...projectOptions];
   return (
-    <MenuSheet title="Move to project" options={options}>
+    <MenuSheet title={title} options={options}>
       {candidates.length > MAX_LISTED_PROJECT_COUNT && (
         <TextField
           label="Find a project"

@@ -9,6 +9,7 @@ import { SheetHost } from "@/components/sheet/SheetHost";
 import { closeSheet, removeSheet, useSheetStore } from "@/components/sheet/sheetStore";
 import { ToastHost } from "@/components/toast/ToastHost";
 import { hideToast } from "@/components/toast/toastStore";
+import { PrivacyOverlay } from "@/features/lock/components/PrivacyOverlay";
 import { useIncomingShares } from "@/features/warehouse/hooks/useIncomingShares";
 import { useServices } from "@/lib/services";
 import { ThemeProvider } from "@/theme/ThemeProvider";
@@ -62,6 +63,7 @@ export function RootLayout(): ReactNode {
             <PaneLayout />
             {overlay}
           </SheetLayer>
+          <PrivacyOverlay />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
