@@ -65,7 +65,7 @@ test.describe("a signed-in device", () => {
     await app.tap("Sign in");
     await app.seedProject("Unsynced", ["only here"]);
     await signInByForm(app, apiServer, `other-${email}`);
-    await expect(app.getText(/2 changes haven't synced yet/)).toBeVisible();
+    await expect(app.getText(/2 changes that haven't synced yet/)).toBeVisible();
     await app.tap("Replace and sign in");
     await expect(app.getText("Up to date")).toBeVisible();
     await app.tap("Back");

@@ -4,5 +4,5 @@ import { formatCount } from "@joinery/core/common/formatCount";
 export function describeDataRemoval(unsyncedChangeCount: number): string {
   return unsyncedChangeCount === 0
     ? "Everything has synced, so they stay in that account."
-    : `${formatCount(unsyncedChangeCount, "change hasn't", "changes haven't")} synced yet, and would be lost.`;
+    : `Removing them loses ${formatCount(unsyncedChangeCount, "change that hasn't", "changes that haven't")} synced yet.`;
 }
