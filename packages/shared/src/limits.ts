@@ -1,4 +1,4 @@
-/** Text limits count UTF-16 code units. */
+/** The app counts text in UTF-16 code units. zod counts code points, which is never stricter. */
 export const MAX_ITEM_TEXT_LENGTH = 100_000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_DELIMITER_LENGTH = 200;

@@ -16,7 +16,7 @@ const timestampSchema = z.iso
     value.length === CANONICAL_TIMESTAMP_LENGTH ? value : new Date(value).toISOString(),
   )
   // An offset can move the year outside 0000-9999, where the canonical form is longer.
-  .length(CANONICAL_TIMESTAMP_LENGTH);
+  .max(CANONICAL_TIMESTAMP_LENGTH);
 
 const idSchema = z.guid().toLowerCase();
 
