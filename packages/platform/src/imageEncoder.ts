@@ -6,6 +6,10 @@ export interface EncodedImage {
   uri: string;
 }
 
+export interface StorableImage extends EncodedImage {
+  extension: "jpg" | "png";
+}
+
 export interface ImageEncoder {
   /**
    * Re-encodes the image at `sourceUri` as an upright JPEG without the source's metadata, such as
@@ -14,8 +18,5 @@ export interface ImageEncoder {
    */
   encodeJpeg(sourceUri: string, maxDimension: number): Promise<EncodedImage>;
   /** Like `encodeJpeg`, but uses PNG for a transparent background, which JPEG would turn black. */
-  encodeImage(
-    sourceUri: string,
-    maxDimension: number,
-  ): Promise<EncodedImage & { extension: "jpg" | "png" }>;
+  encodeImage(sourceUri: string, maxDimension: number): Promise<StorableImage>;
 }

@@ -1,4 +1,4 @@
-import { MAX_PROJECT_IMAGE_COUNT } from "@joinery/core/images/ImageService";
+import { MAX_PROJECT_IMAGE_COUNT } from "@joinery/core/images/projectImage";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
 import { photoPicker } from "@/adapters/capture/photoPicker";

@@ -26,10 +26,24 @@ describe("adding", () => {
     expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(20));
   });
 
+  it("encodes two photos at a time and keeps the order when the second ends first", async () => {
+    const app = await launchCaptureApp();
+    const projectId = await app.projects.createProject("Test");
+    let startedCount = 0;
+    app.imageEncoder.encodeImage.mockImplementationOnce(async (uri) => {
+      await new Promise(setImmediate);
+      startedCount = app.imageEncoder.encodeImage.mock.calls.length;
+      return app.imageEncoder.encodeJpeg(uri);
+    });
+    await app.images.addPhotos(projectId, createPhotoUris(5));
+    expect(startedCount).toBe(2);
+    expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(5));
+  });
+
   it("counts down the pending photos", async () => {
     const { app, projectId } = await launchWithImages(1);
     const pendingCounts = new Set();
-    app.images.pendingCountStore.subscribe((counts) => pendingCounts.add(counts[projectId]));
+    app.images.pendingStore.subscribe(({ photos }) => pendingCounts.add(photos.length));
     await app.images.addPhotos(projectId, createPhotoUris(3));
     expect([...pendingCounts]).toEqual([3, 2, 1, 0]);
   });
@@ -49,7 +63,7 @@ describe("adding", () => {
     await expect(app.images.addPhotos(projectId, createPhotoUris(2))).rejects.toThrow("storage");
     expect(await app.images.readImages(projectId)).toHaveLength(1);
     expect(await app.fileStorage.listFiles()).toHaveLength(1);
-    expect(app.images.pendingCountStore.getState()[projectId]).toBe(0);
+    expect(app.images.pendingStore.getState().photos).toEqual([]);
   });
 });
 

@@ -1,7 +1,5 @@
 import type { PhotoPicker } from "@joinery/platform/photoPicker";
-import type { RecordOf } from "@joinery/shared/records";
 import { createStore } from "zustand/vanilla";
-import { compareStrings } from "../common/compareStrings";
 import { UserError } from "../common/UserError";
 import type { Connection, Transaction } from "../database/Database";
 import type { UndoAction } from "../items/ItemService";
@@ -10,15 +8,22 @@ import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
 import {
+  encodeForStorage,
   type ImageFile,
   type ImageFileDependencies,
   storeImageFile,
   UnreadableImageError,
-} from "./storeImageFile";
+} from "./imageFiles";
+import { compareImages, MAX_PROJECT_IMAGE_COUNT, type ProjectImage } from "./projectImage";
 
-export const MAX_PROJECT_IMAGE_COUNT = 20;
+/** Bounds memory: a decoded 12 MP photo takes 48 MB. */
+const ENCODING_CONCURRENCY = 2;
 
-export type ProjectImage = RecordOf<"projectImage">;
+export interface PendingPhoto {
+  id: string;
+  projectId: string;
+  sourceUri: string;
+}
 
 interface ImageServiceDependencies extends ImageFileDependencies {
   records: RecordRepository;
@@ -29,8 +34,8 @@ interface ImageServiceDependencies extends ImageFileDependencies {
 }
 
 export class ImageService {
-  /** The number of chosen photos that are still to be stored, by project id. */
-  readonly pendingCountStore = createStore<Record<string, number>>(() => ({}));
+  /** Chosen photos that are not stored yet, in order. */
+  readonly pendingStore = createStore<{ photos: readonly PendingPhoto[] }>(() => ({ photos: [] }));
 
   constructor(private readonly dependencies: ImageServiceDependencies) {}
 
@@ -53,28 +58,30 @@ export class ImageService {
     await this.addPhotos(projectId, sourceUris);
   }
 
-  /**
-   * Stores one photo at a time, so that memory holds one decoded photo and each appears when it is
-   * ready. Unreadable photos are skipped and reported last; any other refusal ends the batch.
-   */
+  /** Commits each photo in order. Unreadable ones are reported last; other errors end the batch. */
   async addPhotos(projectId: string, sourceUris: readonly string[]): Promise<void> {
-    let remainingCount = sourceUris.length;
+    const { projectCatalog, generateId } = this.dependencies;
+    const photos = sourceUris.map((sourceUri) => ({ id: generateId(), projectId, sourceUri }));
+    this.pendingStore.setState((state) => ({ photos: [...state.photos, ...photos] }));
+    const encodings = sourceUris
+      .slice(0, ENCODING_CONCURRENCY)
+      .map((sourceUri) => encodeForStorage(this.dependencies, sourceUri));
     let unreadableCount = 0;
-    this.changePendingCount(projectId, remainingCount);
     try {
-      for (const sourceUri of sourceUris) {
-        await storeImageFile(this.dependencies, sourceUri, (transaction, file) => {
-          this.dependencies.projectCatalog.assertProjectEditable(projectId);
-          return this.appendImage(transaction, projectId, file);
-        }).catch((error: unknown) => {
-          if (!(error instanceof UnreadableImageError)) throw error;
-          unreadableCount += 1;
-        });
-        remainingCount -= 1;
-        this.changePendingCount(projectId, -1);
+      for (const [index, photo] of photos.entries()) {
+        const image = await encodings.shift();
+        const nextUri = sourceUris[index + ENCODING_CONCURRENCY];
+        if (nextUri !== undefined) encodings.push(encodeForStorage(this.dependencies, nextUri));
+        if (image) {
+          await storeImageFile(this.dependencies, image, (transaction, file) => {
+            projectCatalog.assertProjectEditable(projectId);
+            return this.appendImage(transaction, projectId, file);
+          });
+        } else unreadableCount += 1;
+        this.removePendingPhotos([photo]);
       }
     } finally {
-      this.changePendingCount(projectId, -remainingCount);
+      this.removePendingPhotos(photos);
     }
     if (unreadableCount > 0) throw new UnreadableImageError(unreadableCount);
   }
@@ -123,15 +130,12 @@ export class ImageService {
   private async findImages(connection: Connection, projectId: string): Promise<ProjectImage[]> {
     const { records } = this.dependencies;
     const images = await records.findLiveProjectRecords(connection, "projectImage", projectId);
-    return images.sort(
-      (first, second) =>
-        compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id),
-    );
+    return images.sort(compareImages);
   }
 
-  private changePendingCount(projectId: string, difference: number): void {
-    this.pendingCountStore.setState((counts) => ({
-      [projectId]: (counts[projectId] ?? 0) + difference,
+  private removePendingPhotos(removedPhotos: readonly PendingPhoto[]): void {
+    this.pendingStore.setState(({ photos }) => ({
+      photos: photos.filter((photo) => !removedPhotos.includes(photo)),
     }));
   }
 }

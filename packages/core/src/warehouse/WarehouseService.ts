@@ -5,7 +5,12 @@ import { v7 as createTimeOrderedUuid } from "uuid";
 import type { StoreApi } from "zustand/vanilla";
 import { truncateText } from "../common/truncateText";
 import type { ImageService } from "../images/ImageService";
-import { type ImageFileDependencies, storeImageFile } from "../images/storeImageFile";
+import {
+  encodeForStorage,
+  type ImageFileDependencies,
+  storeImageFile,
+  UnreadableImageError,
+} from "../images/imageFiles";
 import type { ItemService, UndoAction } from "../items/ItemService";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
@@ -64,13 +69,15 @@ export class WarehouseService {
     return { id, capturedAt: new Date(timeMs).toISOString(), source };
   }
 
-  storeCapture({ source, ...identity }: Capture): Promise<void> {
+  async storeCapture({ source, ...identity }: Capture): Promise<void> {
     if (source.kind === "text") {
       return this.dependencies.database.runTransaction((transaction) =>
         this.repository.insertRow(transaction, { ...identity, ...source }),
       );
     }
-    return storeImageFile(this.dependencies, source.uri, (transaction, file) =>
+    const image = await encodeForStorage(this.dependencies, source.uri);
+    if (!image) throw new UnreadableImageError();
+    return storeImageFile(this.dependencies, image, (transaction, file) =>
       this.repository.insertRow(transaction, { ...identity, ...file, kind: "image" }),
     );
   }

@@ -2,7 +2,7 @@ import { desc, type SQL, sql } from "drizzle-orm";
 import { truncateText } from "../common/truncateText";
 import type { Connection } from "../database/Database";
 import { warehouseEntriesTable as table } from "../database/schema";
-import type { ImageFile } from "../images/storeImageFile";
+import type { ImageFile } from "../images/imageFiles";
 
 const EXCERPT_LENGTH = 300;
 

@@ -1,8 +1,10 @@
-import type { ProjectImage } from "@joinery/core/images/ImageService";
+import type { PendingPhoto } from "@joinery/core/images/ImageService";
+import type { ProjectImage } from "@joinery/core/images/projectImage";
+import { Image } from "expo-image";
 import { router } from "expo-router";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Spinner } from "@/components/Spinner";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
@@ -15,11 +17,10 @@ const TILE_CLASSES = "aspect-square overflow-hidden rounded-pill border border-b
 
 interface ImageGridProps {
   images: readonly ProjectImage[];
-  /** Appends a tile for the photo that is being stored. */
-  isAdding: boolean;
+  pendingPhotos: readonly PendingPhoto[];
 }
 
-export function ImageGrid({ images, isAdding }: ImageGridProps): ReactNode {
+export function ImageGrid({ images, pendingPhotos }: ImageGridProps): ReactNode {
   const services = useServices();
   const cellClasses = `p-1 ${useIsTablet() ? "w-1/4" : "w-[33.33%]"}`;
 
@@ -49,13 +50,24 @@ export function ImageGrid({ images, isAdding }: ImageGridProps): ReactNode {
           </View>
         );
       })}
-      {isAdding && (
-        <View className={cellClasses}>
+      {pendingPhotos.map(({ id, sourceUri }) => (
+        <View key={id} className={cellClasses}>
           <View className={`${TILE_CLASSES} items-center justify-center`}>
-            <Spinner label="Adding an image" />
+            <Image
+              accessibilityLabel=""
+              source={{ uri: sourceUri }}
+              cachePolicy="none"
+              enforceEarlyResizing
+              style={styles.pendingImage}
+            />
+            {id === pendingPhotos[0]?.id && <Spinner label="Adding an image" tone="foreground" />}
           </View>
         </View>
-      )}
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pendingImage: { position: "absolute", inset: 0, opacity: 0.4 },
+});

@@ -1,4 +1,4 @@
-import type { ProjectImage } from "@joinery/core/images/ImageService";
+import type { ProjectImage } from "@joinery/core/images/projectImage";
 import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";

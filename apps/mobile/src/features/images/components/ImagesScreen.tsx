@@ -1,5 +1,5 @@
 import { formatCount } from "@joinery/core/common/formatCount";
-import { MAX_PROJECT_IMAGE_COUNT } from "@joinery/core/images/ImageService";
+import { MAX_PROJECT_IMAGE_COUNT } from "@joinery/core/images/projectImage";
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
@@ -22,9 +22,11 @@ import { ImageLoadStatus } from "./ImageLoadStatus";
 export function ImagesScreen({ project }: ProjectProps): ReactNode {
   const { images } = useServices();
   const query = useProjectImages(project.id);
-  const pendingCount = useStore(images.pendingCountStore, (counts) => counts[project.id] ?? 0);
+  const pendingPhotos = useStore(images.pendingStore).photos.filter(
+    ({ projectId }) => projectId === project.id,
+  );
   const imageCount = query.data?.length ?? 0;
-  const isAdding = pendingCount > 0;
+  const isAdding = pendingPhotos.length > 0;
 
   return (
     <Screen
@@ -54,7 +56,7 @@ export function ImagesScreen({ project }: ProjectProps): ReactNode {
               description={`Keep up to ${MAX_PROJECT_IMAGE_COUNT} references or results with this project. Location data is removed from every photo.`}
             />
           ) : (
-            <ImageGrid images={query.data ?? []} isAdding={isAdding} />
+            <ImageGrid images={query.data ?? []} pendingPhotos={pendingPhotos} />
           )}
         </View>
       </ScrollView>
@@ -62,7 +64,7 @@ export function ImagesScreen({ project }: ProjectProps): ReactNode {
         <Button
           className="mt-3"
           icon={PlusIcon}
-          label={isAdding ? `Adding ${formatCount(pendingCount, "image")}…` : "Add images"}
+          label={isAdding ? `Adding ${formatCount(pendingPhotos.length, "image")}…` : "Add images"}
           isBusy={isAdding}
           onPress={() => runAction(() => images.addFromLibrary(project.id))}
         />

@@ -26,16 +26,20 @@ export function StoredImage({ objectKey, label, contentFit }: StoredImageProps):
       </View>
     );
   }
+  // Only transparent images are PNG. A mid-gray backdrop shows both dark and light line art.
+  const backdropClass = objectKey.endsWith(".png") ? "bg-gray-8" : "";
   return (
-    <Image
-      accessible
-      accessibilityLabel={label}
-      source={{ uri }}
-      contentFit={contentFit}
-      // A disk cache would keep a copy after the image is deleted.
-      cachePolicy="memory"
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-    />
+    <View className={`flex-1 ${backdropClass}`}>
+      <Image
+        accessible
+        accessibilityLabel={label}
+        source={{ uri }}
+        contentFit={contentFit}
+        // A disk cache would keep a copy after the image is deleted.
+        cachePolicy="memory"
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }

@@ -16,6 +16,7 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { StoredImage } from "@/features/images/components/StoredImage";
 import { copyText } from "@/features/output/copyText";
+import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { MoveEntrySheet } from "./MoveEntrySheet";
@@ -37,6 +38,7 @@ function EntryText({ entryId }: { entryId: string }): ReactNode {
         {formatCount(countCharacters(text), "character")}
         {text.length > MAX_DISPLAYED_LENGTH && " · Only the beginning is shown"}
       </Text>
+      <RemainingCopiesLabel />
       <Text>{truncateText(text, MAX_DISPLAYED_LENGTH)}</Text>
     </>
   );

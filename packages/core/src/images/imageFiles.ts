@@ -1,5 +1,5 @@
 import type { FileStorage } from "@joinery/platform/fileStorage";
-import type { ImageEncoder } from "@joinery/platform/imageEncoder";
+import type { ImageEncoder, StorableImage } from "@joinery/platform/imageEncoder";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
@@ -30,21 +30,23 @@ export class UnreadableImageError extends UserError {
   }
 }
 
-/**
- * The only way for an image to enter app storage: re-encodes `sourceUri` without its metadata,
- * writes it under a new object key and commits `insertReference`.
- */
-export async function storeImageFile(
-  { database, fileStorage, imageEncoder, logger, generateId }: ImageFileDependencies,
+/** Removes the metadata of `sourceUri` and bounds its size. Resolves to null when it is unreadable. */
+export function encodeForStorage(
+  { imageEncoder, logger }: ImageFileDependencies,
   sourceUri: string,
+): Promise<StorableImage | null> {
+  return imageEncoder.encodeImage(sourceUri, MAX_IMAGE_DIMENSION).catch((error: unknown) => {
+    logger.warn("Encoding an image failed", error);
+    return null;
+  });
+}
+
+/** Writes the image under a new object key and commits `insertReference`, or leaves no file. */
+export async function storeImageFile(
+  { database, fileStorage, generateId }: ImageFileDependencies,
+  { bytes, width, height, extension }: StorableImage,
   insertReference: (transaction: Transaction, file: ImageFile) => Promise<void>,
 ): Promise<void> {
-  const { bytes, width, height, extension } = await imageEncoder
-    .encodeImage(sourceUri, MAX_IMAGE_DIMENSION)
-    .catch((error: unknown) => {
-      logger.warn("Encoding an image failed", error);
-      throw new UnreadableImageError();
-    });
   const objectKey = `${generateId()}.${extension}`;
   await fileStorage.writeFile(objectKey, bytes).catch((cause: unknown) => {
     throw new UserError("Couldn't save the image. Check that this device has free storage.", {
