@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { test } from "./support/fixtures";
+import { addExifSegment, drawPhoto, pickPhotos } from "./support/photos";
 import {
   addProviderKeys,
   test as providerTest,
@@ -15,12 +16,7 @@ providerTest(
     await app.tap("AI");
     await app.tap("AI compose");
     await app.getField("Prompt").fill("Make it gloomy");
-    const photo = { name: "photo.png", mimeType: "image/png", buffer: await app.page.screenshot() };
-    const [chooser] = await Promise.all([
-      app.page.waitForEvent("filechooser"),
-      app.tap("Add photo"),
-    ]);
-    await chooser.setFiles(photo);
+    await pickPhotos(app, "Add photo", [addExifSegment(await drawPhoto(app))]);
     await app.getRadio("Poem").click();
     await app.tap("Service: OpenAI");
     await app.getRadio("Grok").click();
@@ -41,6 +37,7 @@ providerTest(
       instructions: expect.stringContaining("poem"),
       image: { mediaType: "image/jpeg", base64: expect.stringMatching(/^\/9j\//) },
     });
+    expect(atob(providerMocks.requests[1].image.base64)).not.toContain("Exif");
     await app.getField("Result").fill("Gray water\n\nGray sky\nOne gull");
     await app.tap("Insert 3 items");
     await app.expectItems(["First", "Gray water", "Gray sky", "One gull"]);

@@ -5,6 +5,10 @@ import type { TestServer } from "../../servers/startTestServer";
 import type { AppDriver } from "./AppDriver";
 import { test as apiTest } from "./apiFixtures";
 
+type ProviderHooks = typeof joinery & {
+  providerControls: { setState(controls: Partial<ProviderControls>): void };
+};
+
 /** Saves `test-key-for-<provider>` for every provider in the launched app. */
 export function addProviderKeys(app: AppDriver) {
   return app.page.evaluate(async (providers) => {
@@ -15,7 +19,10 @@ export function addProviderKeys(app: AppDriver) {
 
 /** Applies to the launched app until the next launch. */
 export function setProviderControls(app: AppDriver, controls: Partial<ProviderControls>) {
-  return app.page.evaluate((state) => joinery.providerControls.setState(state), controls);
+  return app.page.evaluate(
+    (state) => (joinery as ProviderHooks).providerControls.setState(state),
+    controls,
+  );
 }
 
 /** `app` is launched with every key, and on each launch reaches the mocks through our server. */
@@ -30,7 +37,7 @@ export const test = apiTest.extend<{ providerMocks: TestServer["providerMocks"] 
   ],
   app: async ({ app }, use) => {
     await app.page.addInitScript(() => {
-      globalThis.joinery = { ...globalThis.joinery, initialProviderMode: "real" };
+      Object.assign(joinery, { initialProviderMode: "real" });
     });
     await app.launch();
     await addProviderKeys(app);

@@ -26,7 +26,7 @@ export interface ComposeDependencies
   providerCalls: ProviderCallRunner;
   textGenerator: TextGenerator;
   imageAnalyzer: ImageAnalyzer;
-  imageEncoder: ImageEncoder;
+  imageEncoder: Pick<ImageEncoder, "encodeJpeg">;
   photoPicker: PhotoPicker;
 }
 

@@ -19,7 +19,8 @@ const SENT_CONTENT: Record<AiTask, string> = {
 
 /** Says which content of `task` is sent to whom. */
 export function describeDataUse(task: AiTask, provider: TaskProvider): string {
-  if (provider === "onDevice") return "The text you translate stays on this device.";
+  if (provider === "onDevice")
+    return "With On-device, your text stays on this device. Any other engine that you select in Translate receives it.";
   if (provider === "system")
     return "The text you translate goes to this device's translator, which may send it to its maker.";
   return `${SENT_CONTENT[task]} sent to ${PROVIDER_ACCOUNTS[provider].company} through the Joinery server, which keeps no copy.`;

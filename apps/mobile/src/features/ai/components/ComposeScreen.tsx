@@ -10,7 +10,7 @@ import { Pill } from "@/components/Pill";
 import { ScrollScreen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
+import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
@@ -18,7 +18,7 @@ import { useAssignment } from "../hooks/useAssignment";
 import { useGeneration } from "../hooks/useGeneration";
 import { describeDataUse } from "../taskLabels";
 import { ComposePhotoField } from "./ComposePhotoField";
-import { ComposeResult } from "./ComposeResult";
+import { InsertResultBar } from "./InsertResultBar";
 import { ProgressRow } from "./ProgressRow";
 import { ProviderErrorRow } from "./ProviderErrorRow";
 import { ProviderPickerSheet } from "./ProviderPickerSheet";
@@ -41,62 +41,75 @@ export function ComposeScreen({ project }: ProjectProps): ReactNode {
   }
 
   return (
-    <ScrollScreen
-      title="AI compose"
-      parentHref={`/projects/${project.id}`}
-      actions={
-        <View className="flex-row items-center gap-1 pr-2.5">
-          {(prompt !== "" || photo || result !== null) && (
-            <Button variant="text" isSmall label="Clear" onPress={clearDraft} />
-          )}
-          <Pill
-            hasMenu
-            label={PROVIDER_NAMES[provider]}
-            accessibleName={`Service: ${PROVIDER_NAMES[provider]}`}
-            onPress={() => openSheet(<ProviderPickerSheet task={task} />)}
-          />
-        </View>
-      }
-    >
-      <TextField
-        label="Prompt"
-        placeholder={
-          needsPrompt ? "What do you want written?" : "Optional: a tone, length or language"
-        }
-        multiline
-        style={{ minHeight: result === null ? 120 : 72, maxHeight: 200 }}
-        value={prompt}
-        onChangeText={(text) => composeDrafts.updateDraft(project.id, { prompt: text })}
-      />
-      <ComposePhotoField projectId={project.id} photo={photo} photoMode={photoMode} />
-      {!isPending && (
-        <Button
-          variant={result === null ? "primary" : "secondary"}
-          icon={SparkleIcon}
-          label={result === null ? "Generate" : "Generate again"}
-          isDisabled={needsPrompt && prompt.trim() === ""}
-          onPress={() => {
-            Keyboard.dismiss();
-            startGeneration();
-          }}
-        />
-      )}
-      {(isPending || error) && (
-        <Card className="px-3.5 py-px">
-          {error ? (
-            <ProviderErrorRow error={error} onRetry={startGeneration} />
-          ) : (
-            <ProgressRow
-              message={`${PROVIDER_NAMES[provider]} is writing…`}
-              onCancel={cancelGeneration}
+    <View className="flex-1 bg-background">
+      <ScrollScreen
+        title="AI compose"
+        parentHref={`/projects/${project.id}`}
+        actions={
+          <View className="flex-row items-center gap-1 pr-2.5">
+            {(prompt !== "" || photo || result !== null) && (
+              <Button variant="text" isSmall label="Clear" onPress={clearDraft} />
+            )}
+            <Pill
+              hasMenu
+              label={PROVIDER_NAMES[provider]}
+              accessibleName={`Service: ${PROVIDER_NAMES[provider]}`}
+              onPress={() => openSheet(<ProviderPickerSheet task={task} />)}
             />
-          )}
-        </Card>
-      )}
-      {result !== null && <ComposeResult projectId={project.id} result={result} />}
-      <Text variant="caption" tone="secondary" className="px-0.5">
-        {describeDataUse(task, provider)}
-      </Text>
-    </ScrollScreen>
+          </View>
+        }
+      >
+        <TextField
+          label="Prompt"
+          placeholder={
+            needsPrompt ? "What do you want written?" : "Optional: a tone, length or language"
+          }
+          multiline
+          style={{ minHeight: result === null ? 120 : 72, maxHeight: 200 }}
+          value={prompt}
+          onChangeText={(text) => composeDrafts.updateDraft(project.id, { prompt: text })}
+        />
+        <ComposePhotoField projectId={project.id} photo={photo} photoMode={photoMode} />
+        {!isPending && (
+          <Button
+            variant={result === null ? "primary" : "secondary"}
+            icon={SparkleIcon}
+            label={result === null ? "Generate" : "Generate again"}
+            isDisabled={needsPrompt && prompt.trim() === ""}
+            onPress={() => {
+              Keyboard.dismiss();
+              startGeneration();
+            }}
+          />
+        )}
+        {(isPending || error) && (
+          <Card className="px-3.5 py-px">
+            {error ? (
+              <ProviderErrorRow error={error} onRetry={startGeneration} />
+            ) : (
+              <ProgressRow
+                message={`${PROVIDER_NAMES[provider]} is writing…`}
+                onCancel={cancelGeneration}
+              />
+            )}
+          </Card>
+        )}
+        {result !== null && (
+          <TextField
+            {...VERBATIM_INPUT_PROPS}
+            label="Result"
+            hint="Edit it as you like. Each line becomes an item."
+            multiline
+            style={{ height: 200 }}
+            value={result}
+            onChangeText={(text) => composeDrafts.updateDraft(project.id, { result: text })}
+          />
+        )}
+        <Text variant="caption" tone="secondary" className="px-0.5">
+          {describeDataUse(task, provider)}
+        </Text>
+      </ScrollScreen>
+      {result !== null && <InsertResultBar projectId={project.id} result={result} />}
+    </View>
   );
 }

@@ -28,7 +28,7 @@ const STAGE_MESSAGES: Record<TranslateStage, string> = {
 
 function describeEngine(engine: TranslateEngineId): string {
   if (engine === "system") return "Opens this device's translator, where you choose the language.";
-  if (engine === "onDevice") return "Private and free. Downloads a language pack on first use.";
+  if (engine === "onDevice") return "Free and private. Downloads each language once.";
   return `Sends the text to ${PROVIDER_ACCOUNTS[engine].company} with your key.`;
 }
 

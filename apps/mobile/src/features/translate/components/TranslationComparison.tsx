@@ -15,6 +15,7 @@ import { Pill } from "@/components/Pill";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { copyText } from "@/features/output/copyText";
+import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { runAction } from "@/lib/runAction";
@@ -89,6 +90,7 @@ export function TranslationComparison({
               />
             ))}
           </View>
+          {cards.some(({ status }) => status === "done") && <RemainingCopiesLabel />}
           <View className="-m-1.5 flex-row flex-wrap">
             {cards.map((card) => (
               <View key={card.engine} className={`p-1.5 ${hasColumns ? "w-1/2" : "w-full"}`}>

@@ -77,7 +77,8 @@ export function useTranslationCards(project: Project, source: TranslationSource)
         return translation.translateText(request, { signal, onProgress });
       },
       staleTime: "static",
-      gcTime: RESULT_RETENTION_MS,
+      // The system translator chooses its own language, so its result may not suit a later visit.
+      gcTime: engine === "system" ? 0 : RESULT_RETENTION_MS,
     };
   }
 

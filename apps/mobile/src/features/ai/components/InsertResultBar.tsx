@@ -3,42 +3,34 @@ import { splitByLines } from "@joinery/core/items/splitText";
 import { useMutation } from "@tanstack/react-query";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
+import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
-import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import { reportActionError } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { showAddedItems } from "../aiNavigation";
 
-interface ComposeResultProps {
+interface InsertResultBarProps {
   projectId: string;
   result: string;
 }
 
-export function ComposeResult({ projectId, result }: ComposeResultProps): ReactNode {
-  const { compose, composeDrafts } = useServices();
+export function InsertResultBar({ projectId, result }: InsertResultBarProps): ReactNode {
+  const { compose } = useServices();
   const insertion = useMutation({
     mutationFn: async () => showAddedItems(projectId, await compose.insertResult(projectId)),
     onError: reportActionError,
   });
   const lineCount = splitByLines(result).length;
   return (
-    <>
-      <TextField
-        {...VERBATIM_INPUT_PROPS}
-        label="Result"
-        hint="Edit it as you like. Each line becomes an item."
-        multiline
-        style={{ height: 200 }}
-        value={result}
-        onChangeText={(text) => composeDrafts.updateDraft(projectId, { result: text })}
-      />
+    <BottomBar label="Insert the result">
       <Button
         icon={PlusIcon}
         label={`Insert ${formatCount(lineCount, "item")}`}
         isDisabled={lineCount === 0}
         isBusy={insertion.isPending}
         onPress={insertion.mutate}
+        className="mt-4"
       />
-    </>
+    </BottomBar>
   );
 }
