@@ -18,7 +18,7 @@ export type StoreBehavior = "success" | "canceled" | "pending" | "failure" | "un
 
 /** A store whose account survives a relaunch. */
 export class FakeBilling implements Billing {
-  readonly controls = createStore<{ behavior: StoreBehavior }>(() => ({ behavior: "success" }));
+  readonly controls = createStore(() => ({ behavior: "success" as StoreBehavior, isOnline: true }));
   readonly updates = new EventEmitter<void>();
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -32,6 +32,7 @@ export class FakeBilling implements Billing {
   }
 
   async purchase(plan: PaidPlan): Promise<BillingResult> {
+    this.assertReachable();
     const { behavior } = this.controls.getState();
     if (behavior === "canceled" || behavior === "pending") return { status: behavior };
     if (behavior !== "success") throw new Error(`Purchase refused: behavior=${behavior}`);
@@ -59,7 +60,8 @@ export class FakeBilling implements Billing {
   }
 
   private assertReachable(): void {
-    if (this.controls.getState().behavior === "unreachable")
-      throw new Error("Request refused: behavior=unreachable");
+    const { behavior, isOnline } = this.controls.getState();
+    if (behavior === "unreachable" || !isOnline)
+      throw new Error(`Request refused: behavior=${behavior}, isOnline=${isOnline}`);
   }
 }

@@ -5,6 +5,7 @@ import { FakeBilling } from "./FakeBilling";
 
 export const fakeBilling = new FakeBilling(AsyncStorage);
 
-export function createPlanStandIns(_deviceDependencies: ServiceDependencies): PlanDependencies {
+export function createPlanStandIns({ networkStatus }: ServiceDependencies): PlanDependencies {
+  networkStatus.subscribe((isOnline) => fakeBilling.controls.setState({ isOnline }));
   return { billing: fakeBilling, purchaseUpdates: fakeBilling.updates };
 }

@@ -17,9 +17,9 @@ const MAX_UNCONFIRMED_RENEWAL_MS = 30 * 24 * 60 * 60_000;
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 const OFFLINE_MESSAGE = "You're offline. Connect to the internet, then try again.";
-const UNREACHABLE_MESSAGE = "Couldn't reach the store. Try again in a moment.";
+const UNREACHABLE_MESSAGE = "Couldn't reach the store. Check your connection.";
 const PURCHASE_FAILURE_MESSAGE =
-  "The purchase didn't go through. Check your payment method in the store, then try again.";
+  "The purchase didn't go through. Check your connection and your payment method, then try again.";
 
 interface SubscriptionServiceDependencies {
   billing: Billing;

@@ -27,7 +27,7 @@ export function HiddenProjectsButton(): ReactNode {
     <View className="-mt-2 mb-1 flex-row items-center gap-2.5 pr-[22px] pl-[31px]">
       <Icon icon={isUnlocked ? LockOpenIcon : LockIcon} size={18} tone="secondary" />
       <Text variant="caption" tone="secondary" className="flex-1">
-        Hidden projects
+        {isUnlocked ? "Showing hidden projects" : "Hidden projects are locked"}
       </Text>
       <LockToggleButton onLocked={closeLockedProject} />
     </View>

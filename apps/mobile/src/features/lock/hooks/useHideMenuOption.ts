@@ -20,7 +20,9 @@ export function useHideMenuOption(project: Project): MenuOption {
     }
     if (isOpen) router.dismissTo("/");
     const { isUnlocked } = lockStore.getState();
-    showToast({ message: isUnlocked ? "Hidden once you lock" : "Project hidden" });
+    showToast({
+      message: isUnlocked ? "Project hidden. It shows until you lock." : "Project hidden",
+    });
   }
 
   async function unhideProject(): Promise<void> {

@@ -90,7 +90,7 @@ export function PaywallScreen(): ReactNode {
           {!offer && !offers.isFetching && (
             <Notice
               isError
-              message={`Prices aren't available. ${getUserMessage(offers.error)}`}
+              message={getUserMessage(offers.error)}
               action={{
                 label: "Try again",
                 onPress: () => {

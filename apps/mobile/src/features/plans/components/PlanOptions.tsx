@@ -34,7 +34,7 @@ export function PlanOptions({ offers, selectedPlan, onSelect }: PlanOptionsProps
           <Text variant="title">{displayPrice}</Text>
           <Text variant="caption" tone="secondary">
             a {BILLING_PERIODS[plan]}
-            {plan === "annual" && savingsPercent > 0 && ` · save ${savingsPercent}%`}
+            {plan === "annual" && savingsPercent > 0 && `, save\u00a0${savingsPercent}%`}
           </Text>
         </Pressable>
       ))}
