@@ -1,10 +1,17 @@
+import type { DocumentPicker } from "@joinery/platform/documentPicker";
 import type { BaseContext } from "../createBaseServices";
+import { ImportService } from "./ImportService";
 
-export type ImportDependencies = object;
-export type ImportServices = object;
+export interface ImportDependencies {
+  documentPicker: DocumentPicker;
+}
+
+export interface ImportServices {
+  fileImport: ImportService;
+}
 
 export async function createImportServices(
-  _context: BaseContext & ImportDependencies,
+  context: BaseContext & ImportDependencies,
 ): Promise<ImportServices> {
-  return {};
+  return { fileImport: new ImportService(context) };
 }

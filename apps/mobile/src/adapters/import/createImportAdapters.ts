@@ -1,5 +1,6 @@
 import type { ImportDependencies } from "@joinery/core/import/createImportServices";
+import { documentPicker } from "./documentPicker";
 
 export function createImportAdapters(): ImportDependencies {
-  return {};
+  return { documentPicker };
 }
