@@ -1,7 +1,10 @@
 import type { BaseContext } from "../createBaseServices";
+import { SearchService } from "./SearchService";
 
-export type SearchServices = object;
+export interface SearchServices {
+  search: SearchService;
+}
 
-export async function createSearchServices(_context: BaseContext): Promise<SearchServices> {
-  return {};
+export async function createSearchServices(context: BaseContext): Promise<SearchServices> {
+  return { search: new SearchService(context) };
 }

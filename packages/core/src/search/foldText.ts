@@ -1,12 +1,44 @@
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the emoji selector. */
+const IGNORED_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c2\u064b-\u065f]|\ufe0f/g;
 
-/** Removes differences of case, accents and character width. */
+/** Lowercase variants that Unicode does not decompose. */
+const BASE_CHARACTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ς: "σ",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+};
+const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(BASE_CHARACTERS).join("")}]`, "g");
+
+/**
+ * Removes differences of case, accents, character width and quote style. `items.search_text`
+ * stores the result, so a change to it needs a migration that recomputes that column.
+ */
 export function foldText(text: string): string {
-  return text.normalize("NFKD").replace(COMBINING_ACCENTS, "").toLowerCase().normalize("NFC");
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
+  return text
+    .normalize("NFKD")
+    .replace(IGNORED_MARKS, "")
+    .toLowerCase()
+    .replace(VARIANT_CHARACTERS, (character) => BASE_CHARACTERS[character] ?? character)
+    .normalize("NFC");
 }
 
-/** Returns the value of `items.search_text`: null for ASCII text, which SQL `LIKE` folds itself. */
+/**
+ * Returns the value of `items.search_text`. It is null where `LIKE` on the text itself gives the
+ * same result: for ASCII text, which `LIKE` folds, and for text that folding does not change.
+ */
 export function computeSearchText(text: string): string | null {
-  return NON_ASCII_CHARACTER.test(text) ? foldText(text) : null;
+  if (!NON_ASCII_CHARACTER.test(text)) return null;
+  const foldedText = foldText(text);
+  return foldedText === text ? null : foldedText;
 }
