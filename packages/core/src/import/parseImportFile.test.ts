@@ -38,6 +38,8 @@ const CASES = [
   ),
   { format: "csv", input: "a;b\n\nc;d", expected: ["a, b", "c, d"] },
   { format: "csv", input: "mist;1,5\nfog;2,5", expected: ["mist, 1,5", "fog, 2,5"] },
+  { format: "csv", input: 'Title\n\na;"b"\nc;d', expected: ["Title", "a, b", "c, d"] },
+  { format: "csv", input: "{red|blue} car\n[cat|dog]", expected: ["{red|blue} car", "[cat|dog]"] },
   { format: "csv", input: "sep=;\na,b,c;d", expected: ["a,b,c, d"] },
   {
     format: "csv",

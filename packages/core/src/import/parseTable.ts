@@ -1,9 +1,8 @@
 import Papa from "papaparse";
 import { UserError } from "../common/UserError";
 import { MAX_IMPORT_ITEM_COUNT } from "./importLimits";
+import { recognizeSeparator } from "./recognizeSeparator";
 
-/** The first wins a tie, so the decimal comma in `mist;1,5` is not taken for the separator. */
-const SEPARATORS = ["\t", ";", ",", "|"];
 /** Excel's optional first line, which names the separator. */
 const SEPARATOR_DECLARATION = /^"?sep=(.)"?(?=\n)/i;
 
@@ -36,16 +35,6 @@ function getRowTexts({ texts, quoteError }: TableRows): string[] {
   throw new UserError(
     `There is an unclosed or misplaced quote in row ${quoteError.rowNumber}. Correct it and choose the file again.`,
   );
-}
-
-function recognizeSeparator(text: string): string {
-  return Papa.parse(text, {
-    newline: "\n",
-    fastMode: false,
-    delimitersToGuess: SEPARATORS,
-    skipEmptyLines: "greedy",
-    preview: 1,
-  }).meta.delimiter;
 }
 
 export function parseCsv(text: string): string[] {

@@ -30,11 +30,11 @@ describe("createSnippet", () => {
   it("starts at a word shortly before a match deep in a long text", () => {
     const padding = "crème ".repeat(8_000);
     const snippet = formatSnippet(`${padding}a brûlée ${padding}`, "brulee");
-    expect(snippet).toMatch(/^…(crème ){4}a \[brûlée\] crème.{200,400}…$/);
+    expect(snippet).toMatch(/^…(crème ){3}a \[brûlée\] crème.{200,400}…$/);
   });
 
   it("marks a match at every offset from a chunk boundary", () => {
-    for (let length = 31; length < 200; length += 1)
-      expect(formatSnippet(`${"雨".repeat(length)}黒猫`, "黒猫")).toBe(`…${"雨".repeat(30)}[黒猫]`);
+    for (let length = 25; length < 200; length += 1)
+      expect(formatSnippet(`${"雨".repeat(length)}黒猫`, "黒猫")).toBe(`…${"雨".repeat(24)}[黒猫]`);
   });
 });

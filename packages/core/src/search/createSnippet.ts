@@ -1,7 +1,7 @@
 import { foldText } from "./foldText";
 
 /** Lengths count characters. The context is short enough to keep the match within three lines. */
-const LEADING_CONTEXT_LENGTH = 30;
+const LEADING_CONTEXT_LENGTH = 24;
 const CHUNK_LENGTH = 64;
 const SNIPPET_CHUNK_COUNT = 6;
 

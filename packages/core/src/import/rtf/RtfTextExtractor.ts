@@ -15,9 +15,9 @@ interface GroupState {
   readonly destination: Destination;
   /** How many characters follow each `\uN` for readers without Unicode. */
   readonly fallbackLength: number;
-  readonly fontId?: number;
-  readonly isHidden?: boolean;
-  readonly isDeleted?: boolean;
+  readonly fontId: number | undefined;
+  readonly isHidden: boolean;
+  readonly isDeleted: boolean;
 }
 
 interface ExtractorOptions {
@@ -33,7 +33,13 @@ export class RtfTextExtractor implements RtfTokenHandler {
   private readonly notes = new RtfTextBuffer();
   private readonly fontCodePages = new Map<number, number>();
   private readonly parentStates: GroupState[] = [];
-  private state: GroupState = { destination: "body", fallbackLength: 1 };
+  private state: GroupState = {
+    destination: "body",
+    fallbackLength: 1,
+    fontId: undefined,
+    isHidden: false,
+    isDeleted: false,
+  };
   private documentCodePage = ANSI_CODE_PAGE;
   private defaultFontId = 0;
   private remainingFallbackLength = 0;

@@ -1,5 +1,5 @@
 import { isStorableText } from "@joinery/shared/storableText";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { EncodingError } from "../decodeText";
 import { parseRtf } from "./parseRtf";
