@@ -1,6 +1,8 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 
 export const MAX_ROW_LINE_COUNT = 3;
+/** More than three lines hold at any width, and little enough to lay out quickly. */
+export const MAX_ROW_TEXT_LENGTH = 400;
 const LINE_HEIGHT = 21;
 const ROW_PADDING_HEIGHT = 27;
 const ESTIMATED_LINE_LENGTH = 36;

@@ -11,11 +11,8 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ITEM_ACTIONS } from "../itemActions";
-import { MAX_ROW_LINE_COUNT } from "../RowLayoutCache";
+import { MAX_ROW_LINE_COUNT, MAX_ROW_TEXT_LENGTH } from "../RowLayoutCache";
 import { ItemMenuSheet } from "./ItemMenuSheet";
-
-/** More than three lines hold at any width, and little enough to lay out quickly. */
-const MAX_ROW_TEXT_LENGTH = 400;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: "moveUp", label: "Move up" },
@@ -68,6 +65,7 @@ export function ItemRow({
       onLayout={(event) => onHeightChange(item, event.nativeEvent.layout.height)}
       className={`flex-row border-border border-b ${isDragging || isMarked ? "bg-accent-3" : "bg-card"}`}
     >
+      {isMarked && <View className="absolute inset-y-0 left-0 w-1 bg-primary" />}
       <Checkbox
         label={item.color === 0 ? text : `${text}, ${COLOR_NAMES[item.color]}`}
         isChecked={item.selected}
