@@ -1,0 +1,45 @@
+import { MAX_QUERY_LENGTH } from "@joinery/core/search/SearchService";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { type ReactNode, useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { COLUMN_CLASSES, Screen } from "@/components/Screen";
+import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
+import { SearchResultList } from "./SearchResultList";
+
+export function SearchScreen(): ReactNode {
+  const [query, setQuery] = useState("");
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    setQuery("");
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Screen title="Search">
+      <View className={`${COLUMN_CLASSES} pb-1`}>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          ref={inputRef}
+          label="Search all projects"
+          placeholder="Search all projects"
+          isLabelHidden
+          icon={MagnifyingGlassIcon}
+          autoFocus
+          maxLength={MAX_QUERY_LENGTH}
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
+          trailing={
+            query !== "" && (
+              <IconButton icon={XIcon} label="Clear search" tone="secondary" onPress={clearQuery} />
+            )
+          }
+        />
+      </View>
+      <SearchResultList query={query.trim()} />
+    </Screen>
+  );
+}
