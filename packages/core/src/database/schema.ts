@@ -66,12 +66,14 @@ export const audioCacheTable = sqliteTable("audio_cache", {
 export const warehouseEntriesTable = sqliteTable("warehouse_entries", {
   id: text("id").primaryKey(),
   kind: text("kind", { enum: ["text", "image"] }).notNull(),
-  text: text("text"),
   /** An object key instead of a URI, because the app's directory changes with each iOS update. */
   objectKey: text("object_key"),
   width: integer("width"),
   height: integer("height"),
   capturedAt: text("captured_at").notNull(),
+  /** The start of `text`. It precedes `text`, so that the list reads no overflow pages. */
+  excerpt: text("excerpt"),
+  text: text("text"),
 });
 
 /** At most one row. It is absent while the local data belongs to no account. */

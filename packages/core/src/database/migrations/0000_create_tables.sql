@@ -96,9 +96,10 @@ CREATE TABLE `sync_state` (
 CREATE TABLE `warehouse_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
-	`text` text,
 	`object_key` text,
 	`width` integer,
 	`height` integer,
-	`captured_at` text NOT NULL
+	`captured_at` text NOT NULL,
+	`excerpt` text,
+	`text` text
 );
