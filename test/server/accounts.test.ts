@@ -102,6 +102,16 @@ describe("sign-in codes", () => {
     },
   );
 
+  it("issues different codes and accepts only the newest", async () => {
+    const { email, code } = await issueCode();
+    const olderCodes = [code, (await issueCode(email)).code];
+    const { code: newestCode } = await issueCode(email);
+    const olderCode = olderCodes.find((candidate) => candidate !== newestCode);
+
+    expect(await readFailure(verifyCode(email, olderCode))).toBe("400 invalid_code");
+    expect((await verifyCode(email, newestCode)).status).toBe(200);
+  });
+
   it("answers 502 when SMTP refuses the message, and keeps the previous code", async () => {
     const { email, code } = await issueCode();
     server.smtpServer.rejectedRecipients.add(email);

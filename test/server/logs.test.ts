@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { afterAll, expect, it } from "vitest";
 import { postJson, readFailure } from "../servers/apiRequests";
 import { createItems } from "../servers/recordFixtures";
@@ -41,4 +43,15 @@ it("logs requests and failures without codes, tokens, addresses or user text", a
   for (const secret of [userText, email, token, server.smtpServer.readCode(email)]) {
     expect(JSON.stringify(entries)).not.toContain(secret);
   }
+});
+
+it("does not log a client's disconnect during an upload as a server error", async () => {
+  const upload = request(`${server.url}/auth/verify`, {
+    method: "POST",
+    headers: { Expect: "100-continue" },
+  });
+  await once(upload, "continue");
+  upload.on("error", () => {}).destroy();
+
+  await expect.poll(() => JSON.parse(server.logLines.at(-1)).status, { timeout: 30_000 }).toBe(499);
 });

@@ -125,7 +125,7 @@ describe("cleanup", () => {
     expect(await findKeysKeptAfter(1, keys)).toEqual(["image", "audio"]);
   });
 
-  it("counts the 30 days from the removal of the last reference", async () => {
+  it("counts the 30 days from the removal of the last reference, and keeps tombstones", async () => {
     await putMedia(account, "shared", "bytes");
     const images = [0, 1].map(() => createRecord("projectImage", { objectKey: "shared" }));
     await postSync(account, { changes: images });
@@ -135,6 +135,7 @@ describe("cleanup", () => {
     await postSync(account, { changes: [createVersion(images[1], 1, { deleted: true })] });
     expect(await findKeysKeptAfter(30 * DAY_MS - 1, ["shared"])).toEqual(["shared"]);
     expect(await findKeysKeptAfter(1, ["shared"])).toEqual([]);
+    expect((await postSync(account)).changes).toMatchObject([{ deleted: true }, { deleted: true }]);
   });
 
   it("deletes temporary files after a day", async () => {

@@ -85,6 +85,17 @@ it("gives a polling reader each record once while writers use two processes", as
   expect(receivedIds.sort()).toEqual(writtenIds.sort());
 });
 
+it("shares media and rate limits between processes", async () => {
+  const servers = await Promise.all([startProcess(), startProcess()]);
+  const account = await servers[0].signIn();
+  await putMedia(account, "key", "bytes");
+  for (let index = 0; index < 4; index += 1) await servers[index % 2].signIn(account.email);
+  const response = await fetch(`${servers[1].url}/media/key`, { headers: account.headers });
+
+  expect(await response.text()).toBe("bytes");
+  await expect(servers[1].signIn(account.email)).rejects.toThrow("returned 429");
+});
+
 it("loses no acknowledged write when it is killed", async () => {
   const server = await startProcess();
   const account = await server.signIn();

@@ -18,6 +18,18 @@ it("answers a sync with nothing to exchange with one SELECT", async () => {
   expect(querySpy.mock.calls.map(([{ text }]) => text.split(" ")[0])).toEqual(["select"]);
 });
 
+it("writes a large batch with as many statements as one record", async () => {
+  const statementCounts = [];
+  for (const recordCount of [1, 500]) {
+    const account = await server.signIn();
+    using querySpy = vi.spyOn(Client.prototype, "query");
+    await postSync(account, { changes: createItems(recordCount) });
+    statementCounts.push(querySpy.mock.calls.length);
+  }
+
+  expect(statementCounts).toEqual([6, 6]);
+});
+
 it("reads only the requested rows, even with plans cached while the table was small", async () => {
   const account = await server.signIn();
   const limits = { maxRecordCount: 10, maxBytes: 100_000 };

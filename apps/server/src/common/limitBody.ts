@@ -1,6 +1,7 @@
 import type { HttpBindings } from "@hono/node-server";
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import { assertClientConnected } from "./assertClientConnected";
 import { MINUTE_MS } from "./durations";
 import { HttpError } from "./HttpError";
 
@@ -21,11 +22,17 @@ export function limitBody(maxBytes: number): MiddlewareHandler {
   });
   return async (context, next) => {
     const { incoming } = context.env as HttpBindings;
-    const timer = setTimeout(() => incoming.complete || incoming.destroy(), UPLOAD_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => incoming.complete || incoming.socket.destroy(),
+      UPLOAD_TIMEOUT_MS,
+    );
     // Node's parser enforces Content-Length, and `bodyLimit` would allocate a web stream to check it.
     const isWithinLimit = Number(context.req.header("Content-Length")) <= maxBytes;
     try {
       await (isWithinLimit ? next() : enforceLimit(context, next));
+    } catch (error) {
+      assertClientConnected(context.req.raw.signal);
+      throw error;
     } finally {
       clearTimeout(timer);
     }
