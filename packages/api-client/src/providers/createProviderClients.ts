@@ -10,6 +10,7 @@ import { PROVIDER_KEY_HEADER, textResponseSchema } from "@joinery/shared/provide
 import type { AxiosRequestConfig } from "axios";
 import { ApiError } from "../ApiError";
 import { createHttpClient, parseResponseBody } from "../createHttpClient";
+import { getExactBuffer } from "../getExactBuffer";
 
 export interface ProviderClients {
   cloudTranslateEngines: Record<CloudEngineId, TranslateEngine>;
@@ -32,14 +33,7 @@ function buildRequestConfig<Request extends ProviderRequest>(
   return { method: "POST", url, data, signal, headers: { [PROVIDER_KEY_HEADER]: apiKey } };
 }
 
-/** axios sends a typed array's whole underlying buffer, so a partial view is copied first. */
-function toArrayBuffer({ buffer, byteOffset, byteLength }: Uint8Array): ArrayBufferLike {
-  return byteLength === buffer.byteLength
-    ? buffer
-    : buffer.slice(byteOffset, byteOffset + byteLength);
-}
-
-/** A server that refuses an upload midway closes the socket, which looks like a network error. */
+/** Saves the upload of a body that the server would refuse. */
 function assertUploadSize(bytes: Uint8Array, maxBytes: number): void {
   if (bytes.length > maxBytes) throw new ApiError({ code: "payload_too_large", status: 413 });
 }
@@ -83,7 +77,7 @@ export function createProviderClients(apiUrl: string): ProviderClients {
         return requestAudio({
           method: "POST",
           url: "/audio/aac",
-          data: toArrayBuffer(wavBytes),
+          data: getExactBuffer(wavBytes),
           signal,
           headers: { "Content-Type": "audio/wav" },
         });

@@ -42,7 +42,7 @@ export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): Rea
     <View role="alert" className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2">
       <View className="shrink grow flex-row items-center gap-1.5">
         <Icon icon={isKeyAdded ? KeyIcon : WarningCircleIcon} size={16} tone={tone} />
-        <Text variant="caption" tone={tone} className="shrink py-1">
+        <Text variant="caption" tone={tone} className="shrink py-2">
           {isKeyAdded ? "Key added" : message}
         </Text>
       </View>

@@ -1,16 +1,12 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
 import { useLocalSearchParams } from "expo-router";
-import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { useProjectItems } from "@/features/items/hooks/useProjectItems";
+import { EmptySourceState } from "@/features/output/components/EmptySourceState";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
-import { goBack } from "@/lib/navigation";
 import { useTranslationSource } from "../hooks/useTranslationSource";
 import { LanguagePill } from "./LanguagePill";
 import { TranslationComparison } from "./TranslationComparison";
@@ -22,21 +18,7 @@ interface TranslateBodyProps extends ProjectProps {
 
 function TranslateBody({ project, items, itemId }: TranslateBodyProps): ReactNode {
   const { source, currentItem, reloadSource } = useTranslationSource(project, items, itemId);
-  if (!source) {
-    return (
-      <EmptyState
-        icon={ListChecksIcon}
-        title={itemId ? "Item not found" : EMPTY_SELECTION_MESSAGE}
-        description={
-          itemId
-            ? "It may have been deleted or moved to another project."
-            : "Tick the items to translate, or press and hold one item and choose Translate."
-        }
-      >
-        <Button label="Back to the project" onPress={() => goBack(`/projects/${project.id}`)} />
-      </EmptyState>
-    );
-  }
+  if (!source) return <EmptySourceState projectId={project.id} itemId={itemId} />;
   return (
     <TranslationComparison
       project={project}
