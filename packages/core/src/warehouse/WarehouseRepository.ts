@@ -1,10 +1,10 @@
-import { eq, lt } from "drizzle-orm";
+import { desc, eq, getTableColumns, lt } from "drizzle-orm";
 import { createStore } from "zustand/vanilla";
 import { compareStrings } from "../common/compareStrings";
 import { UserError } from "../common/UserError";
 import type { Connection, Transaction } from "../database/Database";
 import { warehouseEntriesTable as table } from "../database/schema";
-import { readEntries, type WarehouseEntry, type WarehouseRow } from "./warehouseQueries";
+import { createEntry, type WarehouseEntry, type WarehouseRow } from "./warehouseEntry";
 
 const PAGE_SIZE = 20;
 
@@ -21,13 +21,19 @@ export class WarehouseRepository {
   /** The smallest id that a page has returned. */
   private cursor: string | undefined;
 
-  async loadNextPage(connection: Connection): Promise<void> {
+  /** Ids sort by time, so a page is one range of the primary key. */
+  async loadNextPage({ orm }: Connection): Promise<void> {
     if (!this.store.getState().hasMore) return;
-    const condition = this.cursor ? lt(table.id, this.cursor) : undefined;
-    const page = await readEntries(connection, condition, PAGE_SIZE);
+    const { text: _text, ...entryColumns } = getTableColumns(table);
+    const page = await orm
+      .select(entryColumns)
+      .from(table)
+      .where(this.cursor ? lt(table.id, this.cursor) : undefined)
+      .orderBy(desc(table.id))
+      .limit(PAGE_SIZE);
     this.cursor = page.at(-1)?.id;
     this.store.setState(({ entries }) => ({
-      entries: [...entries, ...page],
+      entries: [...entries, ...page.map(createEntry)],
       hasMore: page.length === PAGE_SIZE,
     }));
   }
@@ -48,10 +54,9 @@ export class WarehouseRepository {
     const isInLoadedRange =
       !this.store.getState().hasMore || (this.cursor !== undefined && row.id >= this.cursor);
     if (insertedRows.length === 0 || !isInLoadedRange) return;
-    const addedEntries = await readEntries(transaction, eq(table.id, row.id), 1);
     transaction.runAfterCommit(() =>
       this.store.setState(({ entries }) => ({
-        entries: [...addedEntries, ...entries].sort((first, second) =>
+        entries: [createEntry(row), ...entries].sort((first, second) =>
           compareStrings(second.id, first.id),
         ),
       })),

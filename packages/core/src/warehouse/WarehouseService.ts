@@ -17,7 +17,7 @@ import type { ProjectService } from "../projects/ProjectService";
 import type { Capture, CaptureSource } from "./capture";
 import { readClipboardSource } from "./readClipboardSource";
 import { WarehouseRepository, type WarehouseState } from "./WarehouseRepository";
-import { getRowContent } from "./warehouseQueries";
+import { createEntry, createExcerpt } from "./warehouseEntry";
 
 const MAX_DERIVED_TITLE_LENGTH = 40;
 
@@ -72,7 +72,11 @@ export class WarehouseService {
   async storeCapture({ source, ...identity }: Capture): Promise<void> {
     if (source.kind === "text") {
       return this.dependencies.database.runTransaction((transaction) =>
-        this.repository.insertRow(transaction, { ...identity, ...source }),
+        this.repository.insertRow(transaction, {
+          ...identity,
+          ...source,
+          excerpt: createExcerpt(source.text),
+        }),
       );
     }
     const image = await encodeForStorage(this.dependencies, source.uri);
@@ -96,11 +100,12 @@ export class WarehouseService {
     return database.runTransaction(async (transaction) => {
       if (targetProjectId) projectCatalog.assertProjectEditable(targetProjectId);
       const row = await this.repository.deleteRow(transaction, entryId);
+      const text = row.text ?? "";
       const projectId =
-        targetProjectId ?? (await projects.insertProject(transaction, deriveTitle(row.text ?? "")));
-      const content = getRowContent(row);
-      if (content.kind === "text") await items.appendItems(transaction, projectId, [content.text]);
-      else await images.appendImage(transaction, projectId, content.file);
+        targetProjectId ?? (await projects.insertProject(transaction, deriveTitle(text)));
+      const entry = createEntry(row);
+      if (entry.kind === "text") await items.appendItems(transaction, projectId, [text]);
+      else await images.appendImage(transaction, projectId, entry.file);
       return projectId;
     });
   }

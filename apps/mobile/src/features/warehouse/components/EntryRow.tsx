@@ -1,5 +1,5 @@
 import { truncateText } from "@joinery/core/common/truncateText";
-import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseQueries";
+import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";

@@ -2,7 +2,7 @@ import { formatCount } from "@joinery/core/common/formatCount";
 import { truncateText } from "@joinery/core/common/truncateText";
 import { getUserMessage } from "@joinery/core/common/UserError";
 import { countCharacters } from "@joinery/core/output/countCharacters";
-import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseQueries";
+import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { useQuery } from "@tanstack/react-query";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";

@@ -1,5 +1,5 @@
 import { truncateText } from "@joinery/core/common/truncateText";
-import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseQueries";
+import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { router } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
