@@ -29,13 +29,15 @@ export function ToastHost({
           </Text>
         </View>
         {action && (
-          <Pill
-            label={action.label}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
+          <View>
+            <Pill
+              label={action.label}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          </View>
         )}
       </View>
     </View>
