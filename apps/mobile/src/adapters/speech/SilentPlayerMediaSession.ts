@@ -1,11 +1,7 @@
 import { EventEmitter } from "@joinery/core/common/EventEmitter";
 import type { MediaSession, NowPlaying } from "@joinery/platform/mediaSession";
-import {
-  type AudioPlayer,
-  createAudioPlayer,
-  setAudioModeAsync,
-  setIsAudioActiveAsync,
-} from "expo-audio";
+import { type AudioPlayer, createAudioPlayer, setIsAudioActiveAsync } from "expo-audio";
+import { enableBackgroundAudio } from "./enableBackgroundAudio";
 
 /**
  * expo-speech has no lock-screen controls, so a player that loops silence holds them. Remote
@@ -40,11 +36,7 @@ export class SilentPlayerMediaSession implements MediaSession {
   }
 
   private async createPlayer(): Promise<AudioPlayer> {
-    await setAudioModeAsync({
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-      interruptionMode: "doNotMix",
-    });
+    await enableBackgroundAudio();
     await setIsAudioActiveAsync(true);
     const player = createAudioPlayer(require("../../../assets/silence.wav"), {
       keepAudioSessionActive: true,

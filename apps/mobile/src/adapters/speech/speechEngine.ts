@@ -1,6 +1,7 @@
 import type { SpeechEngine } from "@joinery/platform/speechEngine";
 import { getAvailableVoicesAsync, speak, stop } from "expo-speech";
 import { Platform } from "react-native";
+import { enableBackgroundAudio } from "./enableBackgroundAudio";
 import { waitForCompletion } from "./waitForCompletion";
 
 let initialization: Promise<unknown> | undefined;
@@ -16,10 +17,11 @@ export const speechEngine: SpeechEngine = {
   async speakText({ text, voiceId, language, rate, signal, onBoundary }): Promise<void> {
     // Until its engine has started, Android queues utterances where `stop` does not reach them.
     // Listing the voices waits for that start.
-    if (Platform.OS === "android") {
-      initialization ??= getAvailableVoicesAsync().catch(() => undefined);
-      await initialization;
-    }
+    initialization ??= Promise.allSettled([
+      enableBackgroundAudio(),
+      Platform.OS === "android" && getAvailableVoicesAsync(),
+    ]);
+    await initialization;
     await waitForCompletion(signal, (complete) => {
       speak(text, {
         voice: voiceId,

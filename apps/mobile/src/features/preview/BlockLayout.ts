@@ -2,6 +2,7 @@ import { findPartitionIndex } from "@joinery/core/common/findPartitionIndex";
 import type { DocumentPosition, PreviewBlock } from "@joinery/core/preview/previewDocument";
 
 const CARD_CHROME_HEIGHT = 60;
+const DOUBLE_WIDTH_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7a3\uff01-\uff60]/g;
 
 interface TextMetrics {
   lineHeight: number;
@@ -9,14 +10,17 @@ interface TextMetrics {
 }
 
 /** A point of the document that stays the same when the text is resized. */
-export interface ScrollAnchor {
+interface ScrollAnchor {
   blockIndex: number;
   /** From 0 at the top of the block to 1 at its bottom. */
   fraction: number;
 }
 
+let nextLayoutId = 0;
+
 /** Vertical positions of all blocks, so that the list can jump to one that it has not rendered. */
 export class BlockLayout {
+  readonly id = nextLayoutId++;
   private metrics: TextMetrics = { lineHeight: 0, charactersPerLine: 0 };
   private estimatedHeights: number[] = [];
   /** Measured over estimated height. Unlike a height, it stays useful after the text is resized. */
@@ -68,8 +72,9 @@ export class BlockLayout {
   /** Estimates the middle of the line at `position`, since nested text cannot be measured. */
   findAnchorAtPosition({ blockIndex, offset }: DocumentPosition): ScrollAnchor {
     const text = this.blocks[blockIndex]?.getContent().text ?? "";
-    const lineNumber = this.estimateLineCount(text.slice(0, offset));
-    return { blockIndex, fraction: (lineNumber - 0.5) / this.estimateLineCount(text) };
+    const countLines = (part: string): number =>
+      this.estimateLineCount(part.replace(DOUBLE_WIDTH_CHARACTERS, "  "));
+    return { blockIndex, fraction: (countLines(text.slice(0, offset)) - 0.5) / countLines(text) };
   }
 
   private estimateLineCount(text: string): number {

@@ -17,7 +17,7 @@ import {
 } from "@radix-ui/colors";
 import { PALETTES, type Palette } from "../../theme/palettes";
 
-export type Typeface = "Inter" | "Lora" | "JetBrainsMono";
+type Typeface = "Inter" | "Lora" | "JetBrainsMono";
 
 export interface ThemeColors {
   background: string;

@@ -12,6 +12,8 @@ import { BlockView } from "./BlockView";
 
 const MAX_TEXT_WIDTH = 688;
 const HORIZONTAL_MARGINS = 32;
+/** Lets the last line scroll clear of the button that ends fullscreen. */
+const BOTTOM_PADDING = 72;
 /** The average advance of a character, with the space that wrapping wastes, in font sizes. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 
@@ -42,6 +44,8 @@ export function DocumentView({ previewDocument }: DocumentViewProps): ReactNode 
   const renderBlock = useCallback<ListRenderItem<PreviewBlock>>(
     ({ item, index }) => (
       <BlockView
+        // A new layout has no measurements, and only a remounted block reports an unchanged height.
+        key={layout.id}
         block={item}
         blockIndex={index}
         appearance={appearance}
@@ -74,7 +78,7 @@ export function DocumentView({ previewDocument }: DocumentViewProps): ReactNode 
           getItemLayout={layout.getItemLayout}
           initialNumToRender={initialBlockCount}
           windowSize={5}
-          contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
+          contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
         />
       </View>
     </GestureDetector>

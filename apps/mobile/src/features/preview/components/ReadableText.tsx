@@ -72,7 +72,7 @@ export function ReadableText({ text, blockOffset = 0, isLink }: ReadableTextProp
     <Text
       key="highlight"
       testID="highlight"
-      style={{ backgroundColor: palette.primary, color: palette["on-primary"], borderRadius: 4 }}
+      style={{ backgroundColor: palette.primary, color: palette["on-primary"] }}
     >
       {renderRange(start, end)}
     </Text>,
