@@ -31,13 +31,14 @@ export const EntryRow = memo(function EntryRow({
   ...segmentProps
 }: EntryRowProps): ReactNode {
   const { warehouse } = useServices();
-  const name = entry.kind === "text" ? truncateText(entry.excerpt, MAX_NAME_LENGTH) : "image";
+  const description = entry.kind === "text" ? entry.excerpt : "image";
+  const name = truncateText(description, MAX_NAME_LENGTH);
 
   return (
     <CardSegment {...segmentProps}>
       <Pressable
         role="button"
-        aria-label={`View ${name}`}
+        aria-label={`View ${description}`}
         onPress={() => openSheet(<EntrySheet entry={entry} />)}
         className="min-h-11 justify-center px-3.5 pt-3 active:opacity-60"
       >
