@@ -179,3 +179,30 @@ test("locking stops a hidden project, except with the screen off", async ({ app 
   await setVisibility("visible");
   await expect(getPlayer(app)).toBeHidden();
 });
+
+test("expo-speech receives the speed, and its events drive the player", async ({ app }) => {
+  // Headless Chromium has no voices, so the test answers in place of its synthesizer.
+  await app.page.addInitScript(() => {
+    globalThis.utterances = [];
+    Object.assign(speechSynthesis, {
+      getVoices: () => [{ voiceURI: "test", name: "Test", lang: "en-US" }],
+      speak: (utterance) => globalThis.utterances.push(utterance),
+      cancel: () => globalThis.utterances.at(-1).onerror({}),
+    });
+  });
+  await app.launchWithProject(["Low tide"]);
+  await grantPremium(app);
+  await app.tap("Preview");
+  await app.tap("Read aloud");
+  await app.page.waitForFunction("utterances[0]");
+  await app.page.evaluate("utterances[0].onboundary({ charIndex: 4, charLength: 4 })");
+  await expect(getHighlight(app)).toHaveText("tide");
+
+  await app.tap("Speed 1×");
+  await app.getRadio("1.5×").click();
+  await expect
+    .poll(() => app.page.evaluate("[utterances[1]?.text, utterances[1]?.rate]"))
+    .toEqual(["tide", 1.5]);
+  await app.page.evaluate("utterances[1].onend({})");
+  await expect(getPlayer(app)).toBeHidden();
+});

@@ -1,20 +1,16 @@
-import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
 import { useLocalSearchParams } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { ArrowsInSimpleIcon } from "phosphor-react-native/src/icons/ArrowsInSimple";
-import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
+import { EmptySourceState } from "@/features/output/components/EmptySourceState";
 import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
 import { ReadAloudBar } from "@/features/speech/components/ReadAloudBar";
-import { goBack } from "@/lib/navigation";
 import { useFullscreen } from "../hooks/useFullscreen";
 import { usePreviewDocument } from "../hooks/usePreviewDocument";
 import { DocumentView } from "./DocumentView";
@@ -28,13 +24,12 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
   const insets = useSafeAreaInsets();
   const previewDocument = usePreviewDocument(project, itemId);
   const [isFullscreen, setFullscreen] = useFullscreen();
-  const projectHref = `/projects/${project.id}` as const;
   const FontGate = previewDocument?.isMarkdown ? MarkdownFontGate : Fragment;
 
   return (
     <Screen
       title="Preview"
-      parentHref={projectHref}
+      parentHref={`/projects/${project.id}`}
       isHeaderHidden={isFullscreen}
       actions={
         previewDocument && (
@@ -46,19 +41,7 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
       }
     >
       {previewDocument === undefined && <Spinner />}
-      {previewDocument === null && (
-        <EmptyState
-          icon={ListChecksIcon}
-          title={itemId ? "Item not found" : EMPTY_SELECTION_MESSAGE}
-          description={
-            itemId
-              ? "It may have been deleted or moved to another project."
-              : "Tick the items that belong in the output."
-          }
-        >
-          <Button label="Show items" onPress={() => goBack(projectHref)} />
-        </EmptyState>
-      )}
+      {previewDocument === null && <EmptySourceState projectId={project.id} itemId={itemId} />}
       {previewDocument && (
         <>
           {!isFullscreen && <RemainingCopiesLabel className={`${COLUMN_CLASSES} text-right`} />}
