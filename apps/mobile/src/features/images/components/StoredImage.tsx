@@ -35,6 +35,7 @@ export function StoredImage({ objectKey, label, contentFit }: StoredImageProps):
         accessibilityLabel={label}
         source={{ uri }}
         contentFit={contentFit}
+        allowDownscaling={contentFit === "cover"}
         // A disk cache would keep a copy after the image is deleted.
         cachePolicy="memory"
         draggable={false}
