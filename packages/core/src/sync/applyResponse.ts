@@ -1,19 +1,10 @@
-import { type SyncRecord, syncRecordSchema } from "@joinery/shared/records";
 import type { SyncResponse } from "@joinery/shared/syncPayloads";
-import { z } from "zod";
 import { applyRemoteRecords } from "./applyRemoteRecords";
+import { parseRemoteRecords } from "./parseRemoteRecords";
 import type { PushEntry } from "./readPushBatch";
 import { type ResponseContext, settlePushBatch } from "./settlePushBatch";
 import { resetSyncProgress, writeCursor } from "./syncCursor";
 import { enqueueRecords } from "./syncQueue";
-
-let compiledRecordSchema: typeof syncRecordSchema | undefined;
-
-/** Drops unknown fields. Returns undefined for a record that only a newer app can read. */
-function parseRemoteRecord(change: unknown): SyncRecord | undefined {
-  compiledRecordSchema ??= z.compile(syncRecordSchema);
-  return compiledRecordSchema.safeParse(change).data;
-}
 
 /** Writes the records, the queue changes and the cursor that result from sending `batch`. */
 export async function applyResponse(
@@ -23,9 +14,7 @@ export async function applyResponse(
 ): Promise<void> {
   const { transaction, records, timestamp } = context;
   if (response.isCursorUnknown) return resetSyncProgress(transaction);
-  const remoteRecords = response.changes
-    .map(parseRemoteRecord)
-    .filter((record) => record !== undefined);
+  const remoteRecords = parseRemoteRecords(response.changes);
   if (batch.length > 0) await settlePushBatch(context, batch, response);
   await applyRemoteRecords(transaction, records, remoteRecords, timestamp);
   if (batch.length > 0 && response.hasMore) {

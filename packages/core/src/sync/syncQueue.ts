@@ -42,11 +42,12 @@ export function enqueueRecords(
   );
 }
 
+/** Keeps the creation order, so that a project's rows are also adjacent on devices that pull them. */
 export async function enqueueAllRecords(transaction: Transaction): Promise<void> {
   for (const entityType of ENTITY_TYPES) {
     await transaction.executeStatement(
       `INSERT OR REPLACE INTO sync_queue (entity_type, record_id)
-       SELECT ?, id FROM ${getTableName(ENTITY_REGISTRY[entityType].table)}`,
+       SELECT ?, id FROM ${getTableName(ENTITY_REGISTRY[entityType].table)} ORDER BY rowid`,
       [entityType],
     );
   }
