@@ -1,13 +1,7 @@
 import { ApiError } from "./ApiError";
 import type { HttpClient } from "./createHttpClient";
+import { getExactBuffer } from "./getExactBuffer";
 import { type Credentials, sendRequest } from "./sendRequest";
-
-/** axios sends the whole buffer behind a typed array, so a partial view is copied first. */
-function getExactBuffer({ buffer, byteOffset, byteLength }: Uint8Array): ArrayBufferLike {
-  return byteLength === buffer.byteLength
-    ? buffer
-    : buffer.slice(byteOffset, byteOffset + byteLength);
-}
 
 export class MediaClient {
   constructor(private readonly httpClient: HttpClient) {}

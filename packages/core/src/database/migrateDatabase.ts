@@ -3,13 +3,14 @@ import type { Database } from "./Database";
 import migrations from "./migrations/bundle.json";
 
 const CONNECTION_PRAGMAS = [
+  // It must precede WAL. Larger pages speed up bulk work, but each small commit writes whole pages.
+  "page_size = 16384",
   "journal_mode = WAL",
   "synchronous = FULL",
   // A multi-row statement would otherwise write its statement journal to a temporary file.
   "temp_store = MEMORY",
-  // 16 MB each: a bulk write of random ids touches most pages of the primary key's index.
-  "cache_size = -16000",
-  "wal_autocheckpoint = 4000",
+  // At most 64 MB, which holds about 100,000 items with their indexes.
+  "cache_size = -64000",
 ];
 
 /** Returns the number of applied migrations, which is 0 for a new database. */
