@@ -3,7 +3,7 @@ import { selectionAsync } from "expo-haptics";
 import { useLocalSearchParams } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import { Pressable } from "react-native";
+import { PixelRatio, Pressable } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 import { Card } from "@/components/Card";
@@ -11,8 +11,9 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { useScrollTarget } from "../hooks/useScrollTarget";
 import { RowLayoutCache } from "../RowLayoutCache";
-import { clearScrollTarget, scrollToItem, useScrollTargetStore } from "../scrollTargetStore";
+import { clearScrollTarget, scrollToItem } from "../scrollTargetStore";
 import { ItemRow } from "./ItemRow";
 
 // The drag gesture starts only on the handles, so it never competes with scrolling.
@@ -44,12 +45,7 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
   const itemsRef = useRef(items);
   itemsRef.current = items;
 
-  const scrollToTarget = useCallback(() => {
-    const { target } = useScrollTargetStore.getState();
-    const index = target ? itemsRef.current.findIndex(({ id }) => id === target.itemId) : -1;
-    if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-  }, []);
-  useEffect(() => useScrollTargetStore.subscribe(scrollToTarget), [scrollToTarget]);
+  const keepTargetInView = useScrollTarget(listRef, itemsRef, layoutCache);
   useEffect(() => {
     if (markedItemId) scrollToItem(markedItemId);
   }, [markedItemId]);
@@ -71,14 +67,22 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
         isMarked={item.id === markedItemId}
         onDragStart={drag}
         onMove={(offset) => moveRow(item, (getIndex() ?? 0) + offset)}
-        onHeightChange={layoutCache.setRowHeight}
+        onHeightChange={(height) => {
+          layoutCache.setRowHeight(item, height);
+          keepTargetInView();
+        }}
       />
     ),
-    [markedItemId, moveRow, layoutCache],
+    [markedItemId, moveRow, layoutCache, keepTargetInView],
   );
 
   return (
-    <Card className="shrink">
+    <Card
+      className="shrink"
+      onLayout={({ nativeEvent }) =>
+        layoutCache.setListWidth(nativeEvent.layout.width, PixelRatio.getFontScale())
+      }
+    >
       <DraggableFlatList
         ref={listRef}
         data={items as ProjectItem[]}
@@ -91,9 +95,12 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
         dragHitSlop={HANDLE_HIT_SLOP}
         animationConfig={DROP_ANIMATION}
         containerStyle={CONTAINER_STYLE}
-        onContentSizeChange={scrollToTarget}
+        onContentSizeChange={keepTargetInView}
         onScrollBeginDrag={clearScrollTarget}
-        onDragBegin={() => void selectionAsync()}
+        onDragBegin={() => {
+          clearScrollTarget();
+          void selectionAsync();
+        }}
         onDragEnd={({ from, to }) => from !== to && moveRow(items[from], to)}
         ListEmptyComponent={
           <Text tone="secondary" className="p-3.5">

@@ -27,7 +27,7 @@ interface ItemRowProps {
   isMarked: boolean;
   onDragStart(): void;
   onMove(offset: number): void;
-  onHeightChange(item: ProjectItem, height: number): void;
+  onHeightChange(height: number): void;
 }
 
 export function ItemRow({
@@ -62,7 +62,7 @@ export function ItemRow({
     <View
       role={isMarked ? "group" : undefined}
       aria-label={isMarked ? "Search result" : undefined}
-      onLayout={(event) => onHeightChange(item, event.nativeEvent.layout.height)}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       className={`flex-row border-border border-b ${isDragging || isMarked ? "bg-accent-3" : "bg-card"}`}
     >
       {isMarked && <View className="absolute inset-y-0 left-0 w-1 bg-primary" />}
