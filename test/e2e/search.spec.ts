@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { PHONE_CONTEXT_OPTIONS, TABLET_VIEWPORT } from "./support/browserOptions";
 import { test } from "./support/fixtures";
+import { hideProject, TEST_PASSCODE } from "./support/lockActions";
 
 function getResults({ page }: AppDriver) {
   return page.getByRole("main").getByRole("link");
@@ -77,17 +78,14 @@ test("results of a hidden project appear on unlocking and disappear on locking",
 }) => {
   await app.launch();
   await app.seedProject("Open", ["public plan"]);
-  await app.page.evaluate(() => {
-    const { database, projects, items } = joinery.services;
-    return database.runTransaction(async (transaction) => {
-      const id = await projects.insertProject(transaction, "Hidden plan", { isHidden: true });
-      await items.appendItems(transaction, id, ["secret plan"]);
-    });
-  });
+  await hideProject(app, await app.seedProject("Hidden plan", ["secret plan"]));
   await startSearch(app, "plan");
   await expect(getResults(app)).toHaveText(["public plan"]);
-  await app.page.evaluate(() => joinery.services.lockStore.setState({ isUnlocked: true }));
+  await app.page.evaluate(
+    (passcode) => joinery.services.lock.unlockWithPasscode(passcode),
+    TEST_PASSCODE,
+  );
   await expect(getResults(app)).toHaveText(["Hidden plan", "secret plan", "public plan"]);
-  await app.page.evaluate(() => joinery.services.lockStore.setState({ isUnlocked: false }));
+  await app.page.evaluate(() => joinery.services.lock.lockNow());
   await expect(getResults(app)).toHaveText(["public plan"]);
 });

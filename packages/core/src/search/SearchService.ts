@@ -37,6 +37,13 @@ export function parseSearchTerms(query: string): string[] {
 export class SearchService {
   constructor(private readonly dependencies: SearchServiceDependencies) {}
 
+  /** Reads the items into SQLite's page cache, so that the first search does not wait for storage. */
+  async preloadItems(): Promise<void> {
+    await this.dependencies.database.runQuery((connection) =>
+      connection.executeStatement("SELECT count(*) FROM items NOT INDEXED"),
+    );
+  }
+
   /** Searches the titles and items of the visible projects. */
   async findMatches(
     query: string,

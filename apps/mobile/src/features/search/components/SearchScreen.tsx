@@ -1,16 +1,21 @@
 import { MAX_QUERY_LENGTH } from "@joinery/core/search/SearchService";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
+import { runAction } from "@/lib/runAction";
+import { useServices } from "@/lib/services";
 import { SearchResultList } from "./SearchResultList";
 
 export function SearchScreen(): ReactNode {
+  const { search } = useServices();
   const [query, setQuery] = useState("");
   const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => void runAction(() => search.preloadItems()), [search]);
 
   function clearQuery(): void {
     setQuery("");
