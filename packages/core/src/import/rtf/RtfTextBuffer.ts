@@ -1,4 +1,3 @@
-import { isomorphicEncode } from "@exodus/bytes/encoding.js";
 import { decodeBytes } from "../decodeText";
 
 const NON_ASCII_BYTE = /[\x80-\xff]/;
@@ -6,7 +5,7 @@ const NON_ASCII_BYTE = /[\x80-\xff]/;
 /** Collects text and bytes. Consecutive bytes are decoded together, as a character may span tokens. */
 export class RtfTextBuffer {
   private readonly parts: string[] = [];
-  private pendingBytes: string[] = [];
+  private pendingBytes: number[] = [];
   private pendingEncoding = "";
 
   appendText(text: string): void {
@@ -18,7 +17,12 @@ export class RtfTextBuffer {
   appendBytes(byteString: string, encoding: string): void {
     if (encoding !== this.pendingEncoding) this.decodePendingBytes();
     this.pendingEncoding = encoding;
-    this.pendingBytes.push(byteString);
+    if (this.pendingBytes.length === 0 && !NON_ASCII_BYTE.test(byteString)) {
+      this.parts.push(byteString);
+      return;
+    }
+    for (let index = 0; index < byteString.length; index += 1)
+      this.pendingBytes.push(byteString.charCodeAt(index));
   }
 
   getText(): string {
@@ -28,12 +32,7 @@ export class RtfTextBuffer {
 
   private decodePendingBytes(): void {
     if (this.pendingBytes.length === 0) return;
-    const byteString = this.pendingBytes.join("");
+    this.parts.push(decodeBytes(new Uint8Array(this.pendingBytes), this.pendingEncoding));
     this.pendingBytes = [];
-    this.parts.push(
-      NON_ASCII_BYTE.test(byteString)
-        ? decodeBytes(isomorphicEncode(byteString), this.pendingEncoding)
-        : byteString,
-    );
   }
 }
