@@ -64,3 +64,11 @@ test("a failed import adds nothing and can be repeated", async ({ app, expectedC
   await app.tap("Import 2 items");
   await app.expectItems(["a", "b"]);
 });
+
+test("an import into a long project opens at the first imported item", async ({ app }) => {
+  await app.launchWithProject(Array.from({ length: 200 }, (_, index) => `row ${index}`));
+  await app.tap("Project menu");
+  await chooseFile(app, "Import into this project", "tags.txt", `first${"\nmore".repeat(49)}`);
+  await app.tap("Import 50 items");
+  await expect(app.getCheckbox("first")).toBeInViewport();
+});

@@ -14,10 +14,11 @@ import { CardRow, SwitchRow } from "@/components/CardRow";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { showToast } from "@/components/toast/toastStore";
+import { scrollToItem } from "@/features/items/scrollTargetStore";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { useProject } from "@/features/projects/hooks/useProject";
 import { openFromList } from "@/lib/navigation";
-import { reportActionError } from "@/lib/runAction";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ImportPreview } from "./ImportPreview";
 import { ImportProgress } from "./ImportProgress";
@@ -33,7 +34,7 @@ interface ImportFormProps {
 
 /** The route's `projectId` parameter is the initial destination. */
 export function ImportForm({ fileName, parsedTexts, children }: ImportFormProps): ReactNode {
-  const { fileImport } = useServices();
+  const { fileImport, itemCache } = useServices();
   const parameters = useLocalSearchParams<{ projectId?: string }>();
   const [destinationId, setDestinationId] = useState(parameters.projectId ?? "");
   const [isFirstRowSkipped, setIsFirstRowSkipped] = useState(false);
@@ -51,14 +52,22 @@ export function ImportForm({ fileName, parsedTexts, children }: ImportFormProps)
         onProgress: setSavedItemCount,
       }),
     onSuccess: () => showToast({ message: `Imported ${countLabel}` }),
-    onError: reportActionError,
     gcTime: 0,
   });
 
-  function startImport(): void {
+  async function showImportedItems(projectId: string): Promise<void> {
+    openFromList(`/projects/${projectId}`);
+    if (!destination) return;
+    const firstItem = await itemCache.runWithItems(projectId, (items) => items.at(-texts.length));
+    if (firstItem) scrollToItem(firstItem.id);
+  }
+
+  async function importItems(): Promise<void> {
     setSavedItemCount(0);
     // Unlike the mutation's own callbacks, this one does not run after the user has left.
-    mutation.mutate(undefined, { onSuccess: (id) => openFromList(`/projects/${id}`) });
+    await mutation.mutateAsync(undefined, {
+      onSuccess: (projectId) => runAction(() => showImportedItems(projectId)),
+    });
   }
 
   function openDestinationSheet(): void {
@@ -102,7 +111,7 @@ export function ImportForm({ fileName, parsedTexts, children }: ImportFormProps)
           <Button
             label={`Import ${countLabel}`}
             isDisabled={texts.length === 0}
-            onPress={startImport}
+            onPress={() => runAction(importItems)}
           />
         </View>
       </BottomBar>
