@@ -10,7 +10,6 @@ import type { LogSink } from "@joinery/platform/logSink";
 import type { NetworkStatus } from "@joinery/platform/networkStatus";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
 import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
-import { v4 as createUuid } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { EventEmitter } from "./common/EventEmitter";
 import { Database } from "./database/Database";
@@ -22,6 +21,7 @@ import { createPlanPolicy, type PlanPolicy } from "./plans/PlanPolicy";
 import { type LockState, ProjectCatalog } from "./projects/ProjectCatalog";
 import { ProjectService } from "./projects/ProjectService";
 import { CorrectedClock } from "./records/CorrectedClock";
+import { createIdGenerator } from "./records/createIdGenerator";
 import { RecordRepository } from "./records/RecordRepository";
 import { RecordWriter } from "./records/RecordWriter";
 import { type AppSettings, appSettingsSchema } from "./settings/appSettings";
@@ -102,8 +102,7 @@ export async function createBaseServices(dependencies: BaseDependencies): Promis
     correctedClock,
     secretStorage,
     httpClient: createHttpClient(dependencies.apiUrl),
-    generateId: (): string =>
-      createUuid({ random: dependencies.cryptography.generateRandomBytes(16) }),
+    generateId: createIdGenerator(dependencies.clock, dependencies.cryptography),
     settingsStore,
     lockStore,
     planPolicy,

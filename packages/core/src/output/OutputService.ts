@@ -1,7 +1,9 @@
 import type { Clipboard } from "@joinery/platform/clipboard";
 import type { Clock } from "@joinery/platform/clock";
+import type { Cryptography } from "@joinery/platform/cryptography";
 import type { Localization } from "@joinery/platform/localization";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
+import { v4 as createRandomUuid } from "uuid";
 import { createStore } from "zustand/vanilla";
 import { UserError } from "../common/UserError";
 import type { ItemCache } from "../items/ItemCache";
@@ -28,7 +30,7 @@ interface OutputServiceDependencies {
   planPolicy: PlanPolicy;
   projectCatalog: ProjectCatalog;
   itemCache: ItemCache;
-  generateId(): string;
+  cryptography: Cryptography;
 }
 
 function createRandomValues(): RandomValues {
@@ -58,14 +60,16 @@ export class OutputService {
     items: readonly ProjectItem[],
     randomValues = createRandomValues(),
   ): OutputContext {
-    const { clock, localization, generateId } = this.dependencies;
+    const { clock, localization, cryptography } = this.dependencies;
     return {
       project,
       items,
       now: new Date(clock.getTimeMs()),
       locale: localization.getLocale(),
       generateRandomNumber: createReplayGenerator(randomValues.numbers, Math.random),
-      generateUuid: createReplayGenerator(randomValues.uuids, generateId),
+      generateUuid: createReplayGenerator(randomValues.uuids, () =>
+        createRandomUuid({ random: cryptography.generateRandomBytes(16) }),
+      ),
     };
   }
 

@@ -1,7 +1,5 @@
 import type { ClipboardReader } from "@joinery/platform/clipboardReader";
 import type { Clock } from "@joinery/platform/clock";
-import type { Cryptography } from "@joinery/platform/cryptography";
-import { v7 as createTimeOrderedUuid } from "uuid";
 import type { StoreApi } from "zustand/vanilla";
 import { truncateText } from "../common/truncateText";
 import type { ImageService } from "../images/ImageService";
@@ -24,7 +22,6 @@ const MAX_DERIVED_TITLE_LENGTH = 40;
 interface WarehouseServiceDependencies extends ImageFileDependencies {
   clipboardReader: ClipboardReader;
   clock: Clock;
-  cryptography: Cryptography;
   projectCatalog: ProjectCatalog;
   projects: ProjectService;
   items: ItemService;
@@ -39,8 +36,6 @@ function deriveTitle(text: string): string {
 export class WarehouseService {
   private readonly repository = new WarehouseRepository();
   readonly store: StoreApi<WarehouseState> = this.repository.store;
-  /** Orders the ids of captures within one millisecond. */
-  private sequence = 0;
 
   constructor(private readonly dependencies: WarehouseServiceDependencies) {}
 
@@ -58,15 +53,8 @@ export class WarehouseService {
   }
 
   createCapture(source: CaptureSource): Capture {
-    const { clock, cryptography } = this.dependencies;
-    const timeMs = clock.getTimeMs();
-    this.sequence += 1;
-    const id = createTimeOrderedUuid({
-      msecs: timeMs,
-      seq: this.sequence,
-      random: cryptography.generateRandomBytes(16),
-    });
-    return { id, capturedAt: new Date(timeMs).toISOString(), source };
+    const { clock, generateId } = this.dependencies;
+    return { id: generateId(), capturedAt: new Date(clock.getTimeMs()).toISOString(), source };
   }
 
   async storeCapture({ source, ...identity }: Capture): Promise<void> {
