@@ -1,6 +1,7 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
+  resolve: { tsconfigPaths: true },
   test: {
     include: ["{apps,packages,dev,test}/**/*.test.ts"],
     testTimeout: 60_000,
