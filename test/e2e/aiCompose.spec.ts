@@ -14,12 +14,12 @@ providerTest(
     await app.seedProject("Test", ["First"]);
     await app.openProject("Test");
     await app.tap("AI");
-    await app.tap("AI compose");
+    await app.tap(/^AI compose/);
     await app.getField("Prompt").fill("Make it gloomy");
     await pickPhotos(app, "Add photo", [addExifSegment(await drawPhoto(app))]);
     await app.getRadio("Poem").click();
     await app.tap("Service: OpenAI");
-    await app.getRadio("Grok").click();
+    await app.getRadio(/^Grok/).click();
 
     providerMocks.setBehavior("xai", { answer: "Gray wa", outcome: "truncated" });
     await app.tap("Generate");
@@ -49,7 +49,7 @@ test("a generation can be canceled, and the prompt survives a relaunch", async (
   await addProviderKeys(app);
   await setProviderControls(app, { forcedFailure: "no_response" });
   await app.tap("AI");
-  await app.tap("AI compose");
+  await app.tap(/^AI compose/);
   await expect(app.getButton("Generate")).toBeDisabled();
   await app.getField("Prompt").fill("fog");
   await app.tap("Generate");
@@ -68,7 +68,7 @@ test("a title is chosen from three suggestions, after a retry", async ({ app }) 
   await addProviderKeys(app);
   await setProviderControls(app, { forcedFailure: "provider_timeout" });
   await app.tap("AI");
-  await app.tap("Suggest a title");
+  await app.tap(/^Suggest a title/);
   await expect(app.page.getByRole("alert")).toContainText("OpenAI took too long");
   await setProviderControls(app, { forcedFailure: null });
   await app.tap("Retry");

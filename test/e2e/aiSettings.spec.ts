@@ -29,7 +29,7 @@ test("each task has its own service and model, and says who receives what", asyn
   await app.tap("Service for each task");
   const titleTask = app.page.getByRole("group", { name: "Title suggestions" });
   await titleTask.getByRole("button", { name: "Service" }).click();
-  await app.getRadio("Claude").click();
+  await app.getRadio(/^Claude/).click();
   await expect(titleTask).toContainText("project's items are sent to Anthropic");
   await titleTask.getByRole("button", { name: "Model" }).click();
   await app.getField("Model").fill("two words");

@@ -24,7 +24,7 @@ test("an AI dialogue plays through expo-audio after a retry, and exports from th
   await app.getField("Style instruction").fill("calm");
   await app.tap("Speaker 2 Puck");
   await expect(app.page.getByRole("radio")).toHaveCount(18);
-  await app.getRadio("Aoede").click();
+  await app.getRadio(/^Aoede/).click();
   await app.tap("Done");
 
   providerMocks.setBehavior("gemini", { error: "quota_exceeded" });

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { createUniqueEmail } from "../../servers/apiRequests";
 import { startTestServer, type TestServer } from "../../servers/startTestServer";
 import type { AppDriver } from "./AppDriver";
 import { test as baseTest } from "./fixtures";
@@ -26,7 +26,7 @@ export const test = baseTest.extend<ApiFixtures, { apiServer: TestServer }>({
     await use(apiServer.url);
   },
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads dependencies from this pattern.
-  email: ({}, use) => use(`${randomUUID()}@example.com`),
+  email: ({}, use) => use(createUniqueEmail()),
   signIn: ({ apiServer, email: defaultEmail }, use) =>
     use(async ({ page }, email = defaultEmail) => {
       await page.evaluate((address) => joinery.services.account.requestSignInCode(address), email);

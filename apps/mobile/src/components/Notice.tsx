@@ -24,7 +24,7 @@ export function Notice({ message, isError, action }: NoticeProps): ReactNode {
         size={18}
         tone={isError ? "danger" : "primary"}
       />
-      <Text variant="caption" className="flex-1 py-3">
+      <Text variant="caption" className="min-w-0 flex-1 py-3">
         {message}
       </Text>
       {action && <Button variant="text" isSmall {...action} />}

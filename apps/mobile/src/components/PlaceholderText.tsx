@@ -2,6 +2,8 @@ import { findPlaceholders } from "@joinery/core/output/placeholders";
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "./Text";
 
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
+
 export function PlaceholderBadge({ token }: { token: string }): ReactNode {
   return (
     <Text variant="mono" tone="primary" className="rounded-md bg-accent-3 px-1">
@@ -13,9 +15,12 @@ export function PlaceholderBadge({ token }: { token: string }): ReactNode {
 /** Shows `text` with its placeholders marked. */
 export function PlaceholderText({ text, ...props }: TextProps & { text: string }): ReactNode {
   const parts: ReactNode[] = [];
+  const hasRightToLeftText = RIGHT_TO_LEFT_CHARACTER.test(text);
   let offset = 0;
   for (const { index, token } of findPlaceholders(text)) {
-    parts.push(text.slice(offset, index), <PlaceholderBadge key={index} token={token} />);
+    // Left-to-right marks keep the percent sign before its letter.
+    const label = hasRightToLeftText ? `\u200e${token}\u200e` : token;
+    parts.push(text.slice(offset, index), <PlaceholderBadge key={index} token={label} />);
     offset = index + token.length;
   }
   return (

@@ -32,9 +32,7 @@ export function MenuRow({
   return (
     <Pressable
       role={isSelected === undefined ? "button" : "radio"}
-      aria-label={label}
       aria-checked={isSelected}
-      accessibilityHint={detail}
       onPress={() => {
         closeSheet();
         void runAction(onSelect);
