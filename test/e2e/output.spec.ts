@@ -7,7 +7,7 @@ test("acceptance 02: copies the selected items joined by the delimiter", async (
   await app.getCheckbox("B").click();
   await app.tap("Delimiter: Newline");
   await expect(app.page.getByRole("radio")).toHaveCount(9);
-  await app.getRadio("Comma A,B").click();
+  await app.getRadio("Comma A,B,C").click();
   await app.tap("Copy output");
   await app.expectClipboard("A,C");
   await expect(app.getOutputBar()).toContainText("2 of 3 selected · 3 characters");
