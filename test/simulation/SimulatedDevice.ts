@@ -62,6 +62,7 @@ export class SimulatedDevice {
       async (request) =>
         process.remainingStatementCount > 0 ? transport(request) : NETWORK_FAILURE,
     );
+    this.app.lockStore.setState({ isUnlocked: true });
   }
 
   /** Does what a user does in Settings: signs in if asked to, then taps "Sync now". */

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import type { SyncRecord } from "@joinery/shared/records";
 import { readAllRecords, readReplacedTexts } from "../sync/launchSyncApp";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { getVersionKey, type TextHistory } from "./TextHistory";
+import { getVersionKey, type UserHistory } from "./UserHistory";
 import { selectVisibleRecords } from "./userActions";
 
 function indexRecords(records: readonly SyncRecord[]) {
@@ -29,7 +29,7 @@ export async function assertConvergence(
 }
 
 /** Every text is in its item, was discarded by a user who saw it, or is listed for its author. */
-export async function assertNoTextLost(history: TextHistory, records: readonly SyncRecord[]) {
+export async function assertNoTextLost(history: UserHistory, records: readonly SyncRecord[]) {
   const visibleVersions = new Set(selectVisibleRecords(records).items.map(getVersionKey));
   for (const [author, writes] of Map.groupBy(history.writes, (write) => write.author)) {
     const listedTexts = await readReplacedTexts(author.app);
@@ -47,19 +47,25 @@ export async function assertNoTextLost(history: TextHistory, records: readonly S
 }
 
 /**
- * No item ends with a text that a user overwrote. The protocol makes two exceptions, which
- * `assertNoTextLost` covers: items that were deleted, and items whose timestamps were moved back.
+ * No item ends with a text that a user overwrote, and only a user unhides a project. The protocol
+ * makes two exceptions: records that were deleted, and records whose timestamps were moved back.
  */
-export function assertNoTextReverted(
-  history: TextHistory,
+export function assertNoFieldReverted(
+  history: UserHistory,
   records: readonly SyncRecord[],
   correctedRecordIds: ReadonlySet<string>,
 ) {
-  for (const item of selectVisibleRecords(records).items) {
-    if (history.deletedItemIds.has(item.id) || correctedRecordIds.has(item.id)) continue;
+  const isCovered = ({ id }: SyncRecord) =>
+    !history.deletedRecordIds.has(id) && !correctedRecordIds.has(id);
+  const { items, projects } = selectVisibleRecords(records);
+  for (const item of items.filter(isCovered)) {
     assert(
       !history.discardedVersions.has(getVersionKey(item)),
       `Reverted text: item ${item.id} ends with the overwritten "${item.text}"`,
     );
+  }
+  for (const { id, isHidden } of projects.filter(isCovered)) {
+    if (history.unhiddenProjectIds.has(id)) continue;
+    assert.equal(isHidden, history.hiddenProjectIds.has(id), `Reverted isHidden: project ${id}`);
   }
 }

@@ -4,13 +4,13 @@ import { UserError } from "@joinery/core/common/UserError";
 import type { RecordChangeEvent } from "@joinery/core/records/RecordRepository";
 import { deriveUuid } from "../sync/deriveUuid";
 import { readAllRecords } from "../sync/launchSyncApp";
-import { assertConvergence, assertNoTextLost, assertNoTextReverted } from "./assertGuarantees";
+import { assertConvergence, assertNoFieldReverted, assertNoTextLost } from "./assertGuarantees";
 import type { SimulationEnvironment } from "./createSimulationEnvironment";
 import { RandomSource } from "./RandomSource";
 import { SimulatedDevice } from "./SimulatedDevice";
 import { SimulatedNetwork } from "./SimulatedNetwork";
 import { SimulatedServer } from "./SimulatedServer";
-import { TextHistory } from "./TextHistory";
+import { UserHistory } from "./UserHistory";
 import { addItem, drawActionWeights, performUserAction } from "./userActions";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -23,7 +23,7 @@ class Simulation {
   private readonly server: SimulatedServer;
   private readonly network: SimulatedNetwork;
   private readonly devices: SimulatedDevice[];
-  private readonly history = new TextHistory();
+  private readonly history = new UserHistory();
   private readonly unexpectedErrors: unknown[] = [];
   private readonly actionWeights: ReturnType<typeof drawActionWeights>;
   /** `id/updatedAt` of every local write. */
@@ -78,7 +78,7 @@ class Simulation {
     const records = await this.server.readRecords();
     await assertConvergence(devices, records);
     await assertNoTextLost(history, records);
-    assertNoTextReverted(history, records, this.network.correctedRecordIds);
+    assertNoFieldReverted(history, records, this.network.correctedRecordIds);
   }
 
   closeDatabases() {
@@ -168,7 +168,7 @@ class Simulation {
     const { countEvent, writeTrace } = this.environment;
     for (const record of records) {
       writeTrace?.(`device ${this.devices.indexOf(device)} ${origin} ${JSON.stringify(record)}`);
-      if (record.deleted) this.history.deletedItemIds.add(record.id);
+      if (record.deleted) this.history.deletedRecordIds.add(record.id);
       if (origin === "remote") continue;
       if (device.app.sync.store.getState().status === "syncing") countEvent("writeDuringSync");
       const version = `${record.id}/${record.updatedAt}`;

@@ -1,16 +1,16 @@
 import type { RecordWrite } from "@joinery/core/records/applyWrite";
 import { isLiveItem } from "@joinery/core/sync/mergeVersions";
 import type { Item, Project, SyncRecord } from "@joinery/shared/records";
-import { addImage } from "../sync/launchSyncApp";
+import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import type { RandomSource } from "./RandomSource";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { getVersionKey, type TextHistory } from "./TextHistory";
+import { getVersionKey, type UserHistory } from "./UserHistory";
 
 const DICTIONARY_ENTRY_ID = "00000000-0000-4000-8000-000000000001";
 
 interface ActionContext {
   device: SimulatedDevice;
-  history: TextHistory;
+  history: UserHistory;
   random: RandomSource;
 }
 
@@ -36,7 +36,7 @@ export async function addItem({ device, history }: ActionContext, projectId: str
   for (const itemId of itemIds) history.writes.push({ text, itemId, author: device });
 }
 
-function recordDeletion(history: TextHistory, item: Item) {
+function recordDeletion(history: UserHistory, item: Item) {
   history.discardedVersions.add(getVersionKey(item));
 }
 
@@ -77,6 +77,11 @@ const ACTIONS = {
   createProject: ({ device }) => device.app.projects.createProject("Project"),
   renameProject: ({ device, history }, { project }) =>
     device.app.projects.renameProject(project.id, history.generateText()),
+  async toggleProjectHidden({ device, history }, { project }) {
+    if (project.isHidden) history.unhiddenProjectIds.add(project.id);
+    await setProjectHidden(device.app, project.id, !project.isHidden);
+    history.hiddenProjectIds.add(project.id);
+  },
   async deleteProject({ device, history }, { project, visibleItems }) {
     await device.app.projects.deleteProject(project.id);
     for (const item of visibleItems)
@@ -114,6 +119,7 @@ const ACTION_WEIGHTS: Record<keyof typeof ACTIONS, number> = {
   undoDeletion: 6,
   createProject: 2,
   renameProject: 2,
+  toggleProjectHidden: 1,
   deleteProject: 1,
   addImage: 1,
   writeDictionaryEntry: 3,

@@ -54,3 +54,19 @@ it.each([
   expect(tablet.getSyncState()).toMatchObject({ status: "idle", waitingCount: 0 });
   expect(await readAllRecords(tablet)).toEqual(await readAllRecords(phone));
 });
+
+it("accepts records from a client that omits the field timestamps", async () => {
+  const { phone, backend } = await createSyncedDevices();
+  const [project, item] = await readAllRecords(phone);
+  const updatedAt = new Date().toISOString();
+  const changes = [
+    { ...project, updatedAt, isHidden: true, isHiddenUpdatedAt: undefined },
+    { ...item, updatedAt, text: "edited", textUpdatedAt: undefined },
+  ];
+  await backend.handleSync(ACCOUNT_ID, { since: null, changes });
+  await phone.sync.syncNow();
+  expect(await readAllRecords(phone)).toMatchObject([
+    { isHidden: true, isHiddenUpdatedAt: updatedAt },
+    { text: "edited", textUpdatedAt: updatedAt },
+  ]);
+});

@@ -7,7 +7,7 @@ import {
   readItemTexts,
   syncInOrder,
 } from "./createSyncFixture";
-import { readAllRecords, readReplacedTexts } from "./launchSyncApp";
+import { readAllRecords, readReplacedTexts, setProjectHidden } from "./launchSyncApp";
 
 describe.each(["phone", "tablet"])("when the %s syncs first", (firstDevice) => {
   async function createConflictFixture() {
@@ -47,6 +47,20 @@ describe.each(["phone", "tablet"])("when the %s syncs first", (firstDevice) => {
     await convergeDevices();
     expect(await readAllRecords(phone)).toMatchObject([{}, { text: "edited", selected: false }]);
   });
+
+  it.each([true, false])(
+    "keeps isHidden=%s after a later write on a stale device",
+    async (isHidden) => {
+      const { phone, tablet, projectId, convergeDevices } = await createConflictFixture();
+      await setProjectHidden(tablet, projectId, !isHidden);
+      await convergeDevices();
+      await setProjectHidden(phone, projectId, isHidden);
+      await advanceTime(1000);
+      await tablet.projects.setDelimiter(projectId, "|");
+      await convergeDevices();
+      expect(await readAllRecords(phone)).toMatchObject([{ isHidden, delimiter: "|" }, {}]);
+    },
+  );
 
   it("orders items with equal positions by id on open screens", async () => {
     const { phone, tablet, projectId, item, convergeDevices } = await createConflictFixture();

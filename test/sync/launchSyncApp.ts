@@ -46,3 +46,13 @@ export async function addImage(app: SyncApp, projectId: string, bytes = Uint8Arr
   );
   return objectKey;
 }
+
+/** Unlocks `app` and writes `isHidden`, as the lock feature does. */
+export function setProjectHidden(app: SyncApp, id: string, isHidden: boolean) {
+  app.lockStore.setState({ isUnlocked: true });
+  return app.database.runTransaction((transaction) =>
+    app.recordWriter.saveRecords(transaction, [
+      { entityType: "project", id, operation: "update", fields: { isHidden } },
+    ]),
+  );
+}

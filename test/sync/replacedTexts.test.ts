@@ -6,20 +6,11 @@ import {
   readItemTexts,
   syncInOrder,
 } from "./createSyncFixture";
-import { readReplacedTexts, type SyncApp } from "./launchSyncApp";
+import { readReplacedTexts, type SyncApp, setProjectHidden } from "./launchSyncApp";
 
 async function findVersionId(app: SyncApp, text: string) {
   const versions = (await app.replacedTexts.listGroups()).flatMap((group) => group.versions);
   return versions.find((version) => version.text === text)?.id as number;
-}
-
-function hideProject(app: SyncApp, id: string) {
-  app.lockStore.setState({ isUnlocked: true });
-  return app.database.runTransaction((transaction) =>
-    app.recordWriter.saveRecords(transaction, [
-      { entityType: "project", id, operation: "update", fields: { isHidden: true } },
-    ]),
-  );
 }
 
 it("groups replaced and deleted texts by item, newest first", async () => {
@@ -90,7 +81,7 @@ describe("lock", () => {
     await phone.items.updateItem(item, { text: "edited" });
     await syncInOrder(phone, tablet);
     const versionId = await findVersionId(tablet, "original");
-    await hideProject(phone, projectId);
+    await setProjectHidden(phone, projectId, true);
     await syncInOrder(phone, tablet);
     expect(await readReplacedTexts(tablet)).toEqual([]);
     await expect(tablet.replacedTexts.restoreText(versionId)).rejects.toThrow("no longer");
@@ -100,7 +91,7 @@ describe("lock", () => {
 
   it("revives a project as hidden, even if the deleting device did not know it was", async () => {
     const { phone, tablet, projectId } = await createSyncedDevices();
-    await hideProject(tablet, projectId);
+    await setProjectHidden(tablet, projectId, true);
     await advanceTime(1000);
     await phone.projects.deleteProject(projectId);
     await syncInOrder(phone, tablet);
@@ -115,7 +106,7 @@ describe("lock", () => {
   it("hides the text of an item that moved to a hidden project", async () => {
     const { phone, tablet, item } = await createSyncedDevices();
     const hiddenProjectId = await phone.projects.createProject("Private");
-    await hideProject(phone, hiddenProjectId);
+    await setProjectHidden(phone, hiddenProjectId, true);
     await phone.items.moveItemToProject(item, hiddenProjectId);
     await syncInOrder(phone, tablet);
     expect(await readReplacedTexts(tablet)).toEqual([]);

@@ -40,6 +40,8 @@ const projectSchema = z.object({
   ...commonFields,
   title: createTextSchema(MAX_TITLE_LENGTH),
   isHidden: z.boolean(),
+  /** When `isHidden` last changed. Clients read an absent value as `updatedAt`. */
+  isHiddenUpdatedAt: timestampSchema.optional(),
   delimiter: createTextSchema(MAX_DELIMITER_LENGTH),
   styleAB: z.enum(["A", "B"]),
   createdAt: timestampSchema,

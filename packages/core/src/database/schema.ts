@@ -13,6 +13,7 @@ export const projectsTable = sqliteTable("projects", {
   ...recordColumns,
   title: text("title").notNull(),
   isHidden: integer("is_hidden", { mode: "boolean" }).notNull(),
+  isHiddenUpdatedAt: text("is_hidden_updated_at").notNull(),
   delimiter: text("delimiter").notNull(),
   styleAB: text("style_ab", { enum: ["A", "B"] }).notNull(),
   createdAt: text("created_at").notNull(),

@@ -5,10 +5,11 @@ import {
   USER_TEXT_FIELDS,
 } from "@joinery/shared/records";
 import { removeUnstorableCharacters } from "@joinery/shared/storableText";
+import { getFieldValue, TIMESTAMPED_FIELDS } from "./timestampedFields";
 
 export type RecordFields<Type extends EntityType> = Omit<
   RecordOf<Type>,
-  "entityType" | "id" | "updatedAt" | "textUpdatedAt" | "deleted"
+  "entityType" | "id" | "updatedAt" | "textUpdatedAt" | "isHiddenUpdatedAt" | "deleted"
 >;
 
 type Operation<Type extends EntityType> =
@@ -66,8 +67,9 @@ export function applyWrite(
     id: write.id,
     updatedAt,
   } as SyncRecord;
+  const field = TIMESTAMPED_FIELDS[write.entityType];
   const isEdit = write.operation === "create" || write.operation === "update";
-  if (record.entityType === "item" && isEdit && record.text !== previousFields.text)
-    record.textUpdatedAt = updatedAt;
+  if (field && isEdit && getFieldValue(record, field) !== previousFields[field.valueField])
+    Reflect.set(record, field.timestampField, updatedAt);
   return record;
 }

@@ -1,5 +1,6 @@
 import { doesClientVersionWin } from "@joinery/shared/mergeRule";
 import type { Item, SyncRecord } from "@joinery/shared/records";
+import { getFieldTimestamp, getFieldValue, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
 
 export interface MergeResult {
   /** `repair` is a new version, which must be queued. */
@@ -13,14 +14,15 @@ export function isLiveItem(record: SyncRecord): record is Item {
   return record.entityType === "item" && !record.deleted;
 }
 
-/** Selecting, recoloring and reordering rewrite a whole item, so `winner` can hold stale text. */
-function createTextRepair(winner: SyncRecord, loser: SyncRecord): Item | null {
-  if (!isLiveItem(winner) || !isLiveItem(loser)) return null;
-  if (loser.textUpdatedAt <= winner.textUpdatedAt) return null;
+/** Every write replaces a whole record, so `winner` can hold a stale `text` or `isHidden`. */
+function createRepair(winner: SyncRecord, loser: SyncRecord): SyncRecord | null {
+  const field = TIMESTAMPED_FIELDS[winner.entityType];
+  if (!field || winner.deleted || loser.deleted) return null;
+  if (getFieldTimestamp(loser, field) <= getFieldTimestamp(winner, field)) return null;
   return {
     ...winner,
-    text: loser.text,
-    textUpdatedAt: loser.textUpdatedAt,
+    [field.valueField]: getFieldValue(loser, field),
+    [field.timestampField]: getFieldTimestamp(loser, field),
     updatedAt: new Date(Date.parse(winner.updatedAt) + 1).toISOString(),
   };
 }
@@ -28,7 +30,7 @@ function createTextRepair(winner: SyncRecord, loser: SyncRecord): Item | null {
 export function mergeVersions(local: SyncRecord, remote: SyncRecord): MergeResult {
   const isLocalWinner = doesClientVersionWin(local, remote);
   const [winner, loser] = isLocalWinner ? [local, remote] : [remote, local];
-  const repair = createTextRepair(winner, loser);
+  const repair = createRepair(winner, loser);
   const record = repair ?? winner;
   const remainingText = isLiveItem(record) ? record.text : "";
   const replacedItems = [local, remote]

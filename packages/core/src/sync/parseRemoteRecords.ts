@@ -10,7 +10,11 @@ let compiledSchema: typeof syncRecordSchema | undefined;
 export function parseRemoteRecords(changes: readonly unknown[]): SyncRecord[] {
   if (changes.length >= MIN_COMPILED_CHANGE_COUNT) compiledSchema ??= z.compile(syncRecordSchema);
   const schema = compiledSchema ?? syncRecordSchema;
-  return changes
-    .map((change) => schema.safeParse(change).data)
-    .filter((record) => record !== undefined);
+  const records: SyncRecord[] = [];
+  for (const change of changes) {
+    const record = schema.safeParse(change).data;
+    if (record?.entityType === "project") record.isHiddenUpdatedAt ??= record.updatedAt;
+    if (record) records.push(record);
+  }
+  return records;
 }

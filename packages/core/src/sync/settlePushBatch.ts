@@ -3,6 +3,7 @@ import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads"
 import { groupByKey } from "../common/groupByKey";
 import type { Transaction } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
+import { getFieldTimestamp, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
 import type { PushEntry } from "./readPushBatch";
 import { findOrphanedItems, saveReplacedTexts } from "./replacedTexts/replacedTextWrites";
 import {
@@ -38,16 +39,19 @@ function groupByOutcome(
 }
 
 function correctTimestamps(record: SyncRecord, timestamp: string): SyncRecord {
-  const corrected = { ...record, updatedAt: timestamp };
-  if (corrected.entityType === "item" && corrected.textUpdatedAt > timestamp)
-    corrected.textUpdatedAt = timestamp;
-  return corrected;
+  const field = TIMESTAMPED_FIELDS[record.entityType];
+  const isFieldAhead = field && getFieldTimestamp(record, field) > timestamp;
+  return {
+    ...record,
+    ...(isFieldAhead && { [field.timestampField]: timestamp }),
+    updatedAt: timestamp,
+  };
 }
 
 /**
  * Skips a record that was written after it was sent, since the sent copy is stale. A second
  * rejection waits for the next run: against a stored version that is itself in the future, the
- * correction and the text repair write would undo each other without end.
+ * correction and the repair write would undo each other without end.
  */
 async function correctFutureRecords(
   { transaction, records, timestamp, correctedRecordIds }: ResponseContext,

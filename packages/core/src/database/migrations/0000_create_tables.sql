@@ -57,6 +57,7 @@ CREATE TABLE `projects` (
 	`deleted` integer NOT NULL,
 	`title` text NOT NULL,
 	`is_hidden` integer NOT NULL,
+	`is_hidden_updated_at` text NOT NULL,
 	`delimiter` text NOT NULL,
 	`style_ab` text NOT NULL,
 	`created_at` text NOT NULL
