@@ -75,6 +75,16 @@ it("lists an item added to a project that another device deleted, and revives bo
   expect(await readItemTexts(phone)).toEqual(["added"]);
 });
 
+it("lists a write that commits just after sync deleted its project", async () => {
+  const { phone, tablet, projectId } = await createSyncedDevices([]);
+  await phone.projects.deleteProject(projectId);
+  await syncInOrder(phone, tablet);
+  await tablet.database.runTransaction((transaction) =>
+    tablet.items.appendItems(transaction, projectId, ["late"]),
+  );
+  expect(await readReplacedTexts(tablet)).toEqual(["late"]);
+});
+
 describe("lock", () => {
   it("neither lists nor restores a hidden project's text while locked", async () => {
     const { phone, tablet, projectId, item } = await createSyncedDevices();

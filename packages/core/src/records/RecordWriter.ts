@@ -3,6 +3,7 @@ import type { EntityType, RecordOf } from "@joinery/shared/records";
 import type { Transaction } from "../database/Database";
 import { enqueueTransfers } from "../sync/media/mediaQueue";
 import { getAddedObjectKeys } from "../sync/media/mediaReferences";
+import { findOrphanedItems, saveReplacedTexts } from "../sync/replacedTexts/replacedTextWrites";
 import { enqueueRecords } from "../sync/syncQueue";
 import { applyWrite, type RecordWrite } from "./applyWrite";
 import { groupByEntityType } from "./entityRegistry";
@@ -44,6 +45,9 @@ export class RecordWriter {
     await this.records.storeVersions(transaction, savedRecords, "local");
     await enqueueRecords(transaction, changedRecords);
     await enqueueTransfers(transaction, "upload", getAddedObjectKeys(savedRecords));
+    // An edit can commit just after sync deleted its project.
+    const orphanedItems = await findOrphanedItems(transaction, changedRecords);
+    await saveReplacedTexts(transaction, orphanedItems, new Date(timeMs).toISOString());
     return savedRecords as SavedRecord<Write["entityType"]>[];
   }
 }

@@ -5,7 +5,6 @@ import type { Transaction } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
 import { getFieldTimestamp, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
 import type { PushEntry } from "./readPushBatch";
-import { findOrphanedItems, saveReplacedTexts } from "./replacedTexts/replacedTextWrites";
 import {
   dequeueSequences,
   enqueueRecords,
@@ -74,7 +73,7 @@ export async function settlePushBatch(
   batch: readonly PushEntry[],
   { rejectedChanges, hasMore }: SyncResponse,
 ): Promise<void> {
-  const { transaction, timestamp } = context;
+  const { transaction } = context;
   const getRecord = ({ record }: PushEntry): SyncRecord => record;
   for (const [outcome, entries] of groupByOutcome(batch, rejectedChanges)) {
     const sequences = entries.map(({ sequence }) => sequence);
@@ -84,8 +83,4 @@ export async function settlePushBatch(
     else if (hasMore) await enqueueRecords(transaction, entries.map(getRecord));
     else await dequeueSequences(transaction, sequences);
   }
-
-  // An edit can commit just after sync deleted its project.
-  const orphanedItems = await findOrphanedItems(transaction, batch.map(getRecord));
-  await saveReplacedTexts(transaction, orphanedItems, timestamp);
 }
