@@ -11,17 +11,13 @@ interface ItemSearch {
   limit: number;
 }
 
-function createLikePattern(term: string): string {
-  return `%${term.replace(/[\\%_]/g, "\\$&")}%`;
-}
-
 /** Returns the live items that contain every term, in the order of `projectIds`, then of the list. */
 export async function findMatchingItems(
   { orm }: Connection,
   { terms, projectIds, limit }: ItemSearch,
 ): Promise<MatchingItem[]> {
   const termConditions = terms.map(
-    (term) => sql`coalesce(search_text, text) LIKE ${createLikePattern(term)} ESCAPE '\\'`,
+    (term) => sql`instr(coalesce(search_text, lower(text)), ${term})`,
   );
   // CROSS JOIN fixes the join order: one sequential scan reads each page of `items` once, whereas
   // the project index reads a page again for every project that has a row in it.

@@ -34,8 +34,8 @@ export function foldText(text: string): string {
 }
 
 /**
- * Returns the value of `items.search_text`. It is null where `LIKE` on the text itself gives the
- * same result: for ASCII text, which `LIKE` folds, and for text that folding does not change.
+ * Returns the value of `items.search_text`. It is null where SQLite's `lower` gives the same
+ * result: for ASCII text, and for text that folding does not change.
  */
 export function computeSearchText(text: string): string | null {
   if (!NON_ASCII_CHARACTER.test(text)) return null;
