@@ -52,8 +52,8 @@ describe("ImportService", () => {
 
   it("leaves no project, item or queued change when the storage fills up midway", async () => {
     const { app, service } = await launchImportApp();
-    await app.sqlDatabase.executeStatement("PRAGMA max_page_count = 400");
-    const onProgress = vi.fn();
+    // SQLite raises this limit to the current size of the database.
+    const onProgress = vi.fn(() => app.sqlDatabase.executeStatement("PRAGMA max_page_count = 1"));
     const request = { fileName: "a.txt", texts: TEXTS, onProgress };
     await expect(service.importItems(request)).rejects.toThrow("free storage");
     expect(onProgress).toHaveBeenCalled();
