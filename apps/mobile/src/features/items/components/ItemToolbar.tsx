@@ -5,7 +5,7 @@ import type { Project } from "@joinery/shared/records";
 import { FunnelIcon } from "phosphor-react-native/src/icons/Funnel";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Pill } from "@/components/Pill";
 import { openSheet } from "@/components/sheet/sheetStore";
@@ -14,6 +14,8 @@ import { useIsPremium } from "@/features/plans/hooks/useIsPremium";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ColorFilterSheet } from "./ColorFilterSheet";
+
+const MIN_WIDTH_FOR_ICONS = 380;
 
 interface ItemToolbarProps {
   project: Project;
@@ -31,6 +33,7 @@ export function ItemToolbar({
   onFilterChange,
 }: ItemToolbarProps): ReactNode {
   const services = useServices();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const delimiterLabel = findDelimiterPreset(project.delimiter)?.label ?? "Custom";
   const isFiltered = filterColors.length > 0;
   const filterLabel = isFiltered ? formatCount(filterColors.length, "color") : "Color";
@@ -58,15 +61,15 @@ export function ItemToolbar({
   return (
     <View className="-mr-2 flex-row items-center gap-2">
       <Pill
-        icon={LinkIcon}
+        icon={hasIcons ? LinkIcon : undefined}
         label={delimiterLabel}
         accessibleName={`Delimiter: ${delimiterLabel}`}
-        hasMenu
+        hasMenu={hasIcons}
         onPress={() => runAction(openDelimiterPicker)}
       />
       <View className="grow flex-row">
         <Pill
-          icon={FunnelIcon}
+          icon={hasIcons ? FunnelIcon : undefined}
           label={filterLabel}
           accessibleName={isFiltered ? `Color filter: ${filterLabel}` : "Color filter"}
           isActive={isFiltered}

@@ -11,7 +11,8 @@ import { useIsTablet } from "@/hooks/useIsTablet";
 import { useTheme } from "@/theme/ThemeProvider";
 import { useLayoutStore } from "../layoutStore";
 
-const PRIMARY_ACTION_HEIGHT = 54;
+/** The height of the output bar's buttons and live output, which a toast must not cover. */
+const TOAST_CLEARANCE = 98;
 
 /** Places toasts above the screen's primary action, or above the keyboard. */
 function ScreenToastHost(): ReactNode {
@@ -21,7 +22,9 @@ function ScreenToastHost(): ReactNode {
   if (isSheetOpen) return null;
   return (
     <ToastHost
-      position={{ bottom: Math.max(insets.bottom, keyboardHeight, 16) + PRIMARY_ACTION_HEIGHT }}
+      position={{
+        bottom: Math.max(Math.max(insets.bottom, 16) + TOAST_CLEARANCE, keyboardHeight + 16),
+      }}
     />
   );
 }
