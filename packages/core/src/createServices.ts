@@ -60,12 +60,8 @@ export async function createServices(dependencies: ServiceDependencies): Promise
     ...(await createSyncServices(baseContext)),
     ...createProviderServices(baseContext),
   };
-  const [importServices, search, capture, plans, lock, ai, preview, speech] = await Promise.all([
-    createImportServices(context),
-    createSearchServices(context),
-    createCaptureServices(context),
+  const [plans, ai, preview, speech] = await Promise.all([
     createPlanServices(context),
-    createLockServices(context),
     createAiServices(context),
     createPreviewServices(context),
     createSpeechServices(context),
@@ -73,11 +69,11 @@ export async function createServices(dependencies: ServiceDependencies): Promise
   context.syncTriggers.start();
   return {
     ...context,
-    ...importServices,
-    ...search,
-    ...capture,
+    ...createImportServices(context),
+    ...createSearchServices(context),
+    ...createCaptureServices(context),
+    ...createLockServices(context),
     ...plans,
-    ...lock,
     ...ai,
     ...preview,
     ...speech,

@@ -24,9 +24,7 @@ export interface CaptureServices {
   incomingShares: IncomingShareService;
 }
 
-export async function createCaptureServices(
-  context: BaseContext & CaptureDependencies,
-): Promise<CaptureServices> {
+export function createCaptureServices(context: BaseContext & CaptureDependencies): CaptureServices {
   const logger = createLogger(context.logSink, "capture");
   const loadJournal = createShareJournalLoader(context.settingsStorage, logger);
   const images = new ImageService({ ...context, logger });

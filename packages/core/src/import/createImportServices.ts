@@ -10,8 +10,6 @@ export interface ImportServices {
   fileImport: ImportService;
 }
 
-export async function createImportServices(
-  context: BaseContext & ImportDependencies,
-): Promise<ImportServices> {
+export function createImportServices(context: BaseContext & ImportDependencies): ImportServices {
   return { fileImport: new ImportService(context) };
 }

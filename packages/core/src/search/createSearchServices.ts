@@ -5,6 +5,6 @@ export interface SearchServices {
   search: SearchService;
 }
 
-export async function createSearchServices(context: BaseContext): Promise<SearchServices> {
+export function createSearchServices(context: BaseContext): SearchServices {
   return { search: new SearchService(context) };
 }
