@@ -29,6 +29,15 @@ test("closing a changed editor offers Undo", async ({ app }) => {
   await app.expectItems(["original"]);
 });
 
+test("reopening the editor withdraws the Undo of the earlier edit", async ({ app }) => {
+  await app.launchWithProject(["first"]);
+  await app.editItem("first", "second");
+  await expect(app.getButton("Undo")).toBeVisible();
+  await app.tap("Edit second");
+  await app.getField("Item text").fill("third");
+  expect(await app.getButton("Undo").count()).toBe(0);
+});
+
 test("a placeholder chip inserts at the cursor and the result is shown", async ({ app }) => {
   await app.launchWithProject(["A", "Step done"]);
   await app.tap("Edit Step done");

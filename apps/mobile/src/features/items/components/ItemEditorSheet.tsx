@@ -11,6 +11,7 @@ import { Pill } from "@/components/Pill";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
+import { hideToast } from "@/components/toast/toastStore";
 import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useCursorInsertion } from "../hooks/useCursorInsertion";
@@ -42,6 +43,8 @@ export function ItemEditorSheet({
     draft.setText(nextText),
   );
 
+  // The Undo of an earlier edit would overwrite what is typed now.
+  useEffect(hideToast, []);
   useEffect(() => {
     if (itemId && !item) scrollToItem(itemId);
   }, [itemId, item]);
