@@ -5,11 +5,15 @@ import { test } from "./support/fixtures";
 import { grantPremium } from "./support/grantPremium";
 import { listRoutes } from "./support/listRoutes";
 
+const TEXT_COLORS = { dark: "rgb(238, 238, 236)", light: "rgb(33, 32, 28)" };
+
 async function expectNoSeriousViolations({ page }: AppDriver, screenName: string) {
-  await expect(page.getByRole("heading").first()).toBeVisible();
+  const heading = page.getByRole("heading").first();
+  await expect(heading).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    await expect(heading).toHaveCSS("color", TEXT_COLORS[colorScheme]);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const findings = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
@@ -36,7 +40,7 @@ test("the project's sheets pass axe in both themes", async ({ app }) => {
   await app.launchWithProject(["Step %d, then rest"]);
   await grantPremium(app);
   const dialog = app.page.getByRole("dialog");
-  for (const buttonName of [/^Edit Step/, /^Delimiter/, "Color filter", "Project menu"]) {
+  for (const buttonName of [/^Edit Step/, /^Delimiter/, "Color filter", "AI", "Project menu"]) {
     await app.tap(buttonName);
     const closeButton = dialog.getByRole("button", { name: /^(Done|Close)$/ });
     await closeButton.hover();

@@ -21,7 +21,7 @@ export function BottomBar({ label, children }: BottomBarProps): ReactNode {
         boxShadow: "0 -4px 16px rgba(0, 0, 0, 0.06)",
       }}
     >
-      <View className={COLUMN_CLASSES}>{children}</View>
+      <View className={`${COLUMN_CLASSES} pt-3`}>{children}</View>
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function MenuRow({
         closeSheet();
         void runAction(onSelect);
       }}
-      className="-mx-2 min-h-[46px] flex-row items-center gap-3 rounded-pill px-2 active:bg-gray-4"
+      className="-mx-2 min-h-[46px] flex-row items-center gap-3 rounded-pill px-2 py-2 active:bg-gray-4"
     >
       {icon && <Icon icon={icon} tone={isDestructive ? "danger" : "secondary"} />}
       <Text

@@ -29,7 +29,6 @@ export function InsertResultBar({ projectId, result }: InsertResultBarProps): Re
         isDisabled={lineCount === 0}
         isBusy={insertion.isPending}
         onPress={insertion.mutate}
-        className="mt-4"
       />
     </BottomBar>
   );

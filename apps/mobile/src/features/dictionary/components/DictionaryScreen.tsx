@@ -67,12 +67,7 @@ export function DictionaryScreen(): ReactNode {
         ListEmptyComponent={entries ? <EmptyState {...emptyState} /> : <Spinner />}
       />
       <BottomBar label="Dictionary actions">
-        <Button
-          icon={PlusIcon}
-          label="Add term"
-          className="mt-3"
-          onPress={() => openSheet(<EntrySheet />)}
-        />
+        <Button icon={PlusIcon} label="Add term" onPress={() => openSheet(<EntrySheet />)} />
       </BottomBar>
     </Screen>
   );

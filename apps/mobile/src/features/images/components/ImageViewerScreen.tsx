@@ -64,7 +64,7 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
         </ZoomableView>
       </View>
       <BottomBar label="Viewer actions">
-        <View className="mt-3 flex-row justify-between gap-2.5">
+        <View className="flex-row justify-between gap-2.5">
           <IconButton
             variant="outlined"
             icon={CaretLeftIcon}

@@ -62,7 +62,6 @@ export function ImagesScreen({ project }: ProjectProps): ReactNode {
       </ScrollView>
       <BottomBar label="Image actions">
         <Button
-          className="mt-3"
           icon={PlusIcon}
           label={isAdding ? `Adding ${formatCount(pendingPhotos.length, "image")}…` : "Add images"}
           isBusy={isAdding}

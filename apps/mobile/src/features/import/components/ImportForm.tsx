@@ -6,7 +6,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TableIcon } from "phosphor-react-native/src/icons/Table";
 import { type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { CardSection } from "@/components/Card";
@@ -107,13 +107,11 @@ export function ImportForm({ fileName, parsedTexts, children }: ImportFormProps)
         <ImportPreview texts={texts} />
       </ScrollView>
       <BottomBar label="Confirm import">
-        <View className="pt-4">
-          <Button
-            label={`Import ${countLabel}`}
-            isDisabled={texts.length === 0}
-            onPress={() => runAction(importItems)}
-          />
-        </View>
+        <Button
+          label={`Import ${countLabel}`}
+          isDisabled={texts.length === 0}
+          onPress={() => runAction(importItems)}
+        />
       </BottomBar>
     </>
   );

@@ -47,7 +47,7 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
 
   return (
     <BottomBar label="Output">
-      <View className="-mr-2.5 flex-row items-center">
+      <View className="-mt-3 -mr-2.5 flex-row items-center">
         <Text variant="caption" tone="secondary" className="flex-1">
           {items && `${selectionLabel} · ${formatCount(characterCount, "character")}`}
           {filteredOutCount > 0 && ` · ${filteredOutCount} hidden by the filter`}

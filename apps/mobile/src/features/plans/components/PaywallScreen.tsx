@@ -83,7 +83,7 @@ export function PaywallScreen(): ReactNode {
         </View>
       </ScrollView>
       <BottomBar label="Purchase">
-        <View className="min-h-16 justify-center gap-3 pt-4">
+        <View className="min-h-12 justify-center gap-3">
           {request.isError && <Notice isError message={getUserMessage(request.error)} />}
           {resultMessage && <Notice message={resultMessage} />}
           {!offer && offers.isFetching && <Spinner label="Loading prices" />}

@@ -45,11 +45,11 @@ export function MiniPlayer({ previewDocument }: { previewDocument: PreviewDocume
   return (
     <BottomBar label="Player">
       {status === "failed" && (
-        <View className="-mb-2 pt-1">
+        <View className="-mt-2 mb-1">
           <ProviderErrorRow error={error} onRetry={() => playback.resumePlayback()} />
         </View>
       )}
-      <View className="-mr-2.5 flex-row items-center pt-3">
+      <View className="-mr-2.5 flex-row items-center">
         <IconButton
           variant="filled"
           icon={isRunning ? PauseIcon : PlayIcon}

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/lib/services";
 import { MiniPlayer } from "./MiniPlayer";
 
-/** Docks the mini player below `children`. It then covers the bottom inset in their place. */
+/** Docks the mini player below `children`. It then covers the bottom inset instead of them. */
 export function PlayerLayout({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);

@@ -15,7 +15,7 @@ import { PlayerOptions } from "./PlayerOptions";
 
 const MIN_WIDTH_FOR_VOICE_NAME = 360;
 
-/** Starts reading the preview. While it is being read, the mini player takes this bar's place. */
+/** Starts reading the preview. While it is being read, the mini player replaces this bar. */
 export function ReadAloudBar({ previewDocument }: { previewDocument: PreviewDocument }): ReactNode {
   const { playback } = useServices();
   const { width } = useWindowDimensions();
@@ -36,7 +36,7 @@ export function ReadAloudBar({ previewDocument }: { previewDocument: PreviewDocu
   }
   return (
     <BottomBar label="Read aloud">
-      <View className="flex-row items-center pt-3">
+      <View className="flex-row items-center">
         <IconButton variant="filled" icon={PlayIcon} label="Read aloud" onPress={startReading} />
         <PlayerLabel title="Read aloud" detail={isPremium ? "Or tap any word" : "With Premium"} />
         <PlayerOptions

@@ -121,7 +121,6 @@ export function TranslationComparison({
             onPress={() => {
               for (const { engine } of idleCards) startTranslation(engine);
             }}
-            className="mt-4"
           />
         </BottomBar>
       )}

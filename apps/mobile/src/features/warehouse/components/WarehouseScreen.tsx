@@ -21,7 +21,6 @@ export function WarehouseScreen(): ReactNode {
       <EntryList />
       <BottomBar label="Warehouse actions">
         <Button
-          className="mt-3"
           icon={ClipboardTextIcon}
           label="Paste from clipboard"
           isBusy={paste.isPending}
