@@ -14,6 +14,11 @@ export interface OutputContext {
   generateUuid(): string;
 }
 
+export interface ResolvedItems {
+  items: ProjectItem[];
+  texts: string[];
+}
+
 type ValueGetter = (item: ProjectItem, itemNumber: number) => string | number;
 
 /** Formats on first use only, because creating a formatter costs more than assembling a project. */
@@ -62,13 +67,11 @@ function createResolver(
   };
 }
 
-/** Returns the selected items in output order, with the placeholders in their `text` resolved. */
-export function resolveSelectedItems(context: OutputContext): ProjectItem[] {
-  const selectedItems = context.items.filter((item) => item.selected).sort(compareItems);
-  const resolveText = createResolver(context, selectedItems.length);
-  return selectedItems.map((item, index) =>
-    item.text.includes("%") ? { ...item, text: resolveText(item, index + 1) } : item,
-  );
+/** Returns the selected items in output order, and their texts with placeholders resolved. */
+export function resolveSelectedItems(context: OutputContext): ResolvedItems {
+  const items = context.items.filter((item) => item.selected).sort(compareItems);
+  const resolveText = createResolver(context, items.length);
+  return { items, texts: items.map((item, index) => resolveText(item, index + 1)) };
 }
 
 /** Resolves `item` as if it were selected. It replaces its stored version, or counts as a new item. */
@@ -82,13 +85,11 @@ export function resolveItemText(context: OutputContext, item: ProjectItem): stri
   )(item, itemNumber);
 }
 
-export function joinItems(resolvedItems: readonly ProjectItem[], delimiter: string): string | null {
-  return resolvedItems.length === 0
-    ? null
-    : resolvedItems.map(({ text }) => text).join(unescapeDelimiter(delimiter));
+export function joinTexts(texts: readonly string[], delimiter: string): string | null {
+  return texts.length === 0 ? null : texts.join(unescapeDelimiter(delimiter));
 }
 
 /** Joins the selected items by the project's delimiter. Returns null when nothing is selected. */
 export function assembleOutput(context: OutputContext): string | null {
-  return joinItems(resolveSelectedItems(context), context.project.delimiter);
+  return joinTexts(resolveSelectedItems(context).texts, context.project.delimiter);
 }

@@ -26,22 +26,30 @@ export interface PlaceholderMatch {
 /** An http(s) URL. It ends at white space, at a quote or angle bracket, or at CJK punctuation. */
 export const URL_PATTERN = /https?:\/\/[^\s<>"`\u3000-\u303f\uff01-\uff0f]+/gi;
 
-const ENCODED_BYTE = /^%[0-9a-f]{2}/i;
+const ENCODED_BYTE = /%[0-9a-f]{2}/iy;
 // Only %C, %D and %d can start an encoded byte, and those lead two-byte UTF-8 sequences.
-const ENCODED_UTF8_SEQUENCE = /^%(?:c[2-9a-f]|d[0-9a-f])%[89ab][0-9a-f]/i;
+const ENCODED_UTF8_SEQUENCE = /%(?:c[2-9a-f]|d[0-9a-f])%[89ab][0-9a-f]/iy;
+
+/** Keyed by the code of the character after the percent sign. */
+const TOKENS_BY_CHARACTER_CODE = new Map(
+  Object.keys(PLACEHOLDER_LABELS).map((token) => [token.charCodeAt(1), token as PlaceholderToken]),
+);
+
+function matchPattern(pattern: RegExp, text: string, startIndex: number): RegExpExecArray | null {
+  pattern.lastIndex = startIndex;
+  const match = pattern.exec(text);
+  pattern.lastIndex = 0;
+  return match;
+}
 
 /** Returns a predicate that tells whether an index of `text` is inside a URL. Indexes must ascend. */
 function createUrlPredicate(text: string): (index: number) => boolean {
-  const matches = text.matchAll(URL_PATTERN);
-  let match = matches.next().value;
+  let match = matchPattern(URL_PATTERN, text, 0);
   return (index) => {
-    while (match && match.index + match[0].length <= index) match = matches.next().value;
-    return match !== undefined && match.index <= index;
+    while (match && match.index + match[0].length <= index)
+      match = matchPattern(URL_PATTERN, text, match.index + match[0].length);
+    return match !== null && match.index <= index;
   };
-}
-
-function isPlaceholderToken(value: string): value is PlaceholderToken {
-  return value in PLACEHOLDER_LABELS;
 }
 
 /** Finds placeholders from left to right. Unknown tokens and percent-encoded bytes are skipped. */
@@ -49,12 +57,12 @@ export function findPlaceholders(text: string): PlaceholderMatch[] {
   const matches: PlaceholderMatch[] = [];
   let isInsideUrl: ((index: number) => boolean) | undefined;
   for (let index = text.indexOf("%"); index !== -1; index = text.indexOf("%", index + 2)) {
-    const token = text.slice(index, index + 2);
-    if (!isPlaceholderToken(token)) continue;
-    const candidate = text.slice(index, index + 6);
-    if (ENCODED_BYTE.test(candidate)) {
+    const token = TOKENS_BY_CHARACTER_CODE.get(text.charCodeAt(index + 1));
+    if (!token) continue;
+    if (matchPattern(ENCODED_BYTE, text, index)) {
+      if (matchPattern(ENCODED_UTF8_SEQUENCE, text, index)) continue;
       isInsideUrl ??= createUrlPredicate(text);
-      if (ENCODED_UTF8_SEQUENCE.test(candidate) || isInsideUrl(index)) continue;
+      if (isInsideUrl(index)) continue;
     }
     matches.push({ index, token });
   }

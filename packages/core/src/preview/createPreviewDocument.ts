@@ -1,7 +1,7 @@
-import type { ProjectItem } from "../items/projectItem";
 import {
-  joinItems,
+  joinTexts,
   type OutputContext,
+  type ResolvedItems,
   resolveItemText,
   resolveSelectedItems,
 } from "../output/assembleOutput";
@@ -18,10 +18,10 @@ function createPlainBlocks(text: string): PreviewBlock[] {
   });
 }
 
-function resolveItems(context: OutputContext, itemId: string | undefined): ProjectItem[] {
+function resolveItems(context: OutputContext, itemId: string | undefined): ResolvedItems {
   if (itemId === undefined) return resolveSelectedItems(context);
-  const item = context.items.find(({ id }) => id === itemId);
-  return item ? [{ ...item, text: resolveItemText(context, item) }] : [];
+  const items = context.items.filter(({ id }) => id === itemId);
+  return { items, texts: items.map((item) => resolveItemText(context, item)) };
 }
 
 /** Returns null when nothing is selected, or when the item with `itemId` does not exist. */
@@ -29,15 +29,15 @@ export function createPreviewDocument(
   context: OutputContext,
   options: DocumentOptions,
 ): PreviewDocument | null {
-  const items = resolveItems(context, options.itemId);
-  const outputText = joinItems(items, context.project.delimiter);
+  const { items, texts } = resolveItems(context, options.itemId);
+  const outputText = joinTexts(texts, context.project.delimiter);
   if (outputText === null) return null;
   const createBlocks = options.isMarkdown ? createMarkdownBlocks : createPlainBlocks;
   if (options.style === "A" || options.itemId !== undefined)
     return { ...options, style: "A", outputText, blocks: createBlocks(outputText) };
 
-  const blocks = items.flatMap(({ text, color }, itemIndex) =>
-    createBlocks(text).map((block, index, { length }) => ({
+  const blocks = items.flatMap(({ color }, itemIndex) =>
+    createBlocks(texts[itemIndex] ?? "").map((block, index, { length }) => ({
       ...block,
       card: {
         itemNumber: itemIndex + 1,
