@@ -1,7 +1,10 @@
-import { eq } from "drizzle-orm";
 import type { Transaction } from "../database/Database";
-import { accountsTable } from "../database/schema";
 import { createUnauthorizedError } from "./createUnauthorizedError";
+
+// Every push runs this, and the query builder would build it again for each transaction.
+const LOCK_ACCOUNT = `
+  SELECT newest_time_us::float8 AS "newestTimeUs", live_record_count AS "liveRecordCount"
+  FROM accounts WHERE id = $1 FOR NO KEY UPDATE`;
 
 export interface AccountState {
   newestTimeUs: number;
@@ -16,14 +19,11 @@ export async function lockAccount(
   transaction: Transaction,
   accountId: string,
 ): Promise<AccountState> {
-  const { newestTimeUs, liveRecordCount } = accountsTable;
-  const [account] = await transaction
-    .select({ newestTimeUs, liveRecordCount })
-    .from(accountsTable)
-    .where(eq(accountsTable.id, accountId))
-    .for("no key update")
-    .prepare("lock_account")
-    .execute();
-  if (!account) throw createUnauthorizedError();
-  return account;
+  const { rows } = await transaction.$client.query<AccountState>({
+    name: "lock_account",
+    text: LOCK_ACCOUNT,
+    values: [accountId],
+  });
+  if (!rows[0]) throw createUnauthorizedError();
+  return rows[0];
 }

@@ -6,6 +6,7 @@ import type { Database } from "../database/Database";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
 import { applyResponse } from "./applyResponse";
+import { compileRecordSchema } from "./parseRemoteRecords";
 import { type PushEntry, readPushBatch } from "./readPushBatch";
 import type { SyncRequestSender } from "./SyncRequestSender";
 import { readCursor } from "./syncCursor";
@@ -45,6 +46,8 @@ export class SyncRun {
   async syncRecords(onPushProgress: () => void): Promise<void> {
     const cursor = await this.database.runQuery(readCursor);
     let request: PendingRequest | null = this.startRequest(cursor, []);
+    // A first pull is likely to be large, and the thread is idle until its first page arrives.
+    if (cursor === null) setTimeout(compileRecordSchema);
     while (request) {
       const isPush: boolean = request.batch.length > 0;
       request = await this.completeRequest(request);

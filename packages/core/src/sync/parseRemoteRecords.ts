@@ -6,9 +6,13 @@ const MIN_COMPILED_CHANGE_COUNT = 100;
 
 let compiledSchema: typeof syncRecordSchema | undefined;
 
+export function compileRecordSchema(): void {
+  compiledSchema ??= z.compile(syncRecordSchema);
+}
+
 /** Drops unknown fields, and skips records that only a newer version of the app can read. */
 export function parseRemoteRecords(changes: readonly unknown[]): SyncRecord[] {
-  if (changes.length >= MIN_COMPILED_CHANGE_COUNT) compiledSchema ??= z.compile(syncRecordSchema);
+  if (changes.length >= MIN_COMPILED_CHANGE_COUNT) compileRecordSchema();
   const schema = compiledSchema ?? syncRecordSchema;
   const records: SyncRecord[] = [];
   for (const change of changes) {
