@@ -31,13 +31,14 @@ module.exports = {
     },
     // Each weight is its own font file, so `font-medium` selects a family.
     fontWeight: {},
-    fontFamily: {
-      sans: "Inter-Regular",
-      medium: "Inter-Medium",
-      semibold: "Inter-SemiBold",
-      mono: "JetBrainsMono-Regular",
-    },
     extend: {
+      // NativeWind's native preset extends `sans` and `mono`, which overrides `theme.fontFamily`.
+      fontFamily: {
+        sans: "Inter-Regular",
+        medium: "Inter-Medium",
+        semibold: "Inter-SemiBold",
+        mono: "JetBrainsMono-Regular",
+      },
       borderRadius: { card: "16px", pill: "10px" },
       maxWidth: { column: "720px" },
     },
