@@ -39,6 +39,8 @@ function SheetLayer({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View
+        // Otherwise `aria-hidden` toggles view flattening, which detaches the native screen stack.
+        collapsable={false}
         aria-hidden={isSheetOpen}
         className="flex-1"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
