@@ -22,8 +22,12 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
-    // Expo's template requests it, and the app draws over no other app.
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      // Expo's template requests it, and the app draws over no other app.
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      // expo-screen-capture requests it to detect screenshots, and Google Play restricts it.
+      "android.permission.READ_MEDIA_IMAGES",
+    ],
     adaptiveIcon: {
       foregroundImage: resolveAsset("adaptive-icon.png"),
       monochromeImage: resolveAsset("adaptive-icon.png"),

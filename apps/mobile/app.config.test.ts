@@ -39,3 +39,7 @@ it("requests neither the microphone nor the camera", () => {
     expect.arrayContaining(["RECORD_AUDIO", "CAMERA"]),
   );
 });
+
+it("removes the photo library permission on Android", () => {
+  expect(listAndroidPermissions("remove")).toContain("READ_MEDIA_IMAGES");
+});
