@@ -59,7 +59,9 @@ export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean })
         className="mx-4 mb-3 min-h-11 flex-row items-center gap-2.5 rounded-card border border-border bg-card px-3.5 active:bg-gray-4"
       >
         <Icon icon={MagnifyingGlassIcon} size={18} tone="secondary" />
-        <Text tone="secondary">Search all projects</Text>
+        <Text tone="secondary" className="shrink">
+          Search all projects
+        </Text>
       </Pressable>
       <HiddenProjectsButton />
       <ProjectList isVisible={isVisible} />
