@@ -18,6 +18,19 @@ test("dragging works after a tap on a handle and after a row grows", async ({ ap
   await app.expectItems(["A\nA\nA", "C", "B", "D"]);
 });
 
+test("the dragged row stays visible during a long auto-scroll", async ({ app }) => {
+  await app.launchWithProject(Array.from({ length: 56 }, (_, index) => `row ${index}`));
+  const handle = app.getButton("Reorder row 14");
+  // Otherwise a touch browser scrolls the list and cancels the drag.
+  await expect(handle).toHaveCSS("touch-action", "none");
+  await handle.hover();
+  await app.page.mouse.down();
+  await app.page.waitForTimeout(200);
+  await app.page.mouse.move(350, 700, { steps: 25 });
+  await expect(app.getCheckbox("row 55")).toBeInViewport();
+  await expect(app.getCheckbox("row 14")).toBeInViewport();
+});
+
 test("a link scrolls to row 4,000 of 5,000, where dragging and adding still work", async ({
   app,
 }) => {

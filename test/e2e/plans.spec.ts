@@ -98,6 +98,13 @@ test("after expiry with five projects, the two newest are read-only", async ({ a
   await expect(app.getHeading("Five")).toBeVisible();
   await app.tap("Back");
   await expect(app.page.getByRole("link", { name: "Read-only" })).toHaveText([/^Five/, /^Four/]);
+
+  // The drag that opened the Paywall does not resume after the purchase.
+  await app.openProject("Five");
+  await app.getButton("Reorder A").click({ delay: 200 });
+  await app.tap(/^Subscribe/);
+  await expect(app.getText("Premium is on")).toBeVisible();
+  await app.getCheckbox("B").uncheck();
 });
 
 test("auto-copy needs a plan, and then copies after each tick", async ({ app }) => {

@@ -1,5 +1,4 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { selectionAsync } from "expo-haptics";
 import { useLocalSearchParams } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
@@ -11,6 +10,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { useRowDrag } from "../hooks/useRowDrag";
 import { useScrollTarget } from "../hooks/useScrollTarget";
 import { RowLayoutCache } from "../RowLayoutCache";
 import { clearScrollTarget, scrollToItem } from "../scrollTargetStore";
@@ -58,6 +58,7 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
     },
     [services],
   );
+  const dragProps = useRowDrag(items, layoutCache, moveRow);
 
   const renderItem = useCallback(
     ({ item, drag, isActive, getIndex }: RenderItemParams<ProjectItem>) => (
@@ -85,23 +86,17 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
     >
       <DraggableFlatList
         ref={listRef}
-        data={items as ProjectItem[]}
+        {...dragProps}
         keyExtractor={getItemId}
         renderItem={renderItem}
         getItemLayout={layoutCache.getItemLayout}
         initialNumToRender={12}
-        windowSize={5}
         activationDistance={5}
         dragHitSlop={HANDLE_HIT_SLOP}
         animationConfig={DROP_ANIMATION}
         containerStyle={CONTAINER_STYLE}
         onContentSizeChange={keepTargetInView}
         onScrollBeginDrag={clearScrollTarget}
-        onDragBegin={() => {
-          clearScrollTarget();
-          void selectionAsync();
-        }}
-        onDragEnd={({ from, to }) => from !== to && moveRow(items[from], to)}
         ListEmptyComponent={
           <Text tone="secondary" className="p-3.5">
             No items have these colors. Change the filter to see more.

@@ -8,7 +8,7 @@ import { ColorDot } from "@/components/ColorDot";
 import { Icon } from "@/components/Icon";
 import { PlaceholderText } from "@/components/PlaceholderText";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { runAction } from "@/lib/runAction";
+import { reportActionError, runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ITEM_ACTIONS } from "../itemActions";
 import { MAX_ROW_LINE_COUNT, MAX_ROW_TEXT_LENGTH } from "../RowLayoutCache";
@@ -46,9 +46,14 @@ export function ItemRow({
     openSheet(<ItemMenuSheet item={item} title={text} />);
   }
 
+  /** `runAction` would start the drag again after a purchase, with no touch to end it. */
   function startDrag(): void {
-    services.projectCatalog.assertProjectEditable(item.projectId);
-    onDragStart();
+    try {
+      services.projectCatalog.assertProjectEditable(item.projectId);
+      onDragStart();
+    } catch (error) {
+      reportActionError(error);
+    }
   }
 
   function handleAccessibilityAction({
@@ -97,8 +102,8 @@ export function ItemRow({
         aria-label={`Reorder ${text}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onPressIn={() => runAction(startDrag)}
-        className="w-12 items-center justify-center"
+        onPressIn={startDrag}
+        className="w-12 items-center justify-center web:touch-none"
       >
         <Icon icon={DotsSixVerticalIcon} tone="secondary" />
       </Pressable>
