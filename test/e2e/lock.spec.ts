@@ -125,6 +125,18 @@ test("the app is covered in the background, and locks after 60 s there", async (
   await setPageVisibility(app, "visible");
   await expect(app.getHeading("Project not found")).toBeVisible();
   await expectNoSecret(app);
+  await app.tap("Unlock");
+  await enterPasscode(app, TEST_PASSCODE);
+  await app.expectItems([SECRET_TEXT]);
+});
+
+test("a project's menu on the list closes when the project becomes hidden", async ({ app }) => {
+  await app.launch();
+  const projectId = await app.seedProject(SECRET_TITLE);
+  await app.openMenu(app.getProjectRow(SECRET_TITLE));
+  await hideProject(app, projectId);
+  await expect(app.page.getByRole("dialog")).toBeHidden();
+  await expectNoSecret(app);
 });
 
 test("changes the passcode, unlocks with biometrics or their fallback, and removes it", async ({

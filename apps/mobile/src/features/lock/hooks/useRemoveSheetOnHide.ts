@@ -1,18 +1,17 @@
-import { useGlobalSearchParams } from "expo-router";
 import { useEffect } from "react";
 import { removeSheet } from "@/components/sheet/sheetStore";
 import { useServices } from "@/lib/services";
 
-/** Removes the open project's sheet when sync hides that project while the app is locked. */
+/** Removes the open sheet, which may show a project's text, when sync hides one in a locked app. */
 export function useRemoveSheetOnHide(): void {
   const catalogStore = useServices().projectCatalog.store;
-  const { projectId = "" } = useGlobalSearchParams<{ projectId?: string }>();
   useEffect(
     () =>
       catalogStore.subscribe((state, previous) => {
-        const isRemoved = previous.entriesById.has(projectId) && !state.entriesById.has(projectId);
-        if (isRemoved && state.hiddenProjectCount > previous.hiddenProjectCount) removeSheet();
+        if (state.hiddenProjectCount <= previous.hiddenProjectCount) return;
+        if (previous.entries.some(({ project }) => !state.entriesById.has(project.id)))
+          removeSheet();
       }),
-    [catalogStore, projectId],
+    [catalogStore],
   );
 }

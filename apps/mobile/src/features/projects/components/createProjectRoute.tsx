@@ -1,6 +1,7 @@
 import type { Project } from "@joinery/shared/records";
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
+import { UnlockButton } from "@/features/lock/components/UnlockButton";
 import { NotFoundScreen } from "@/features/shell/components/NotFoundScreen";
 import { useProject } from "../hooks/useProject";
 
@@ -18,7 +19,9 @@ export function createProjectRoute(ProjectComponent: ComponentType<ProjectProps>
       <NotFoundScreen
         title="Project not found"
         description="It may have been deleted or hidden, or it hasn't synced to this device yet."
-      />
+      >
+        <UnlockButton />
+      </NotFoundScreen>
     );
   };
 }

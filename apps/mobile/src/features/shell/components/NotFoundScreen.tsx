@@ -8,13 +8,16 @@ import { ScrollScreen } from "@/components/Screen";
 interface NotFoundScreenProps {
   title: string;
   description: string;
+  /** Further actions. */
+  children?: ReactNode;
 }
 
-export function NotFoundScreen({ title, description }: NotFoundScreenProps): ReactNode {
+export function NotFoundScreen({ title, description, children }: NotFoundScreenProps): ReactNode {
   return (
     <ScrollScreen title="Not found">
       <EmptyState icon={QuestionIcon} title={title} description={description}>
         <Button label="Go to projects" onPress={() => router.dismissTo("/")} />
+        {children}
       </EmptyState>
     </ScrollScreen>
   );
