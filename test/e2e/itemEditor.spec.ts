@@ -112,4 +112,9 @@ test("a failed write is reported, keeps typed text and reverts a checkbox", asyn
   await app.expectItems(["unsaved"]);
   await app.relaunch();
   await app.expectItems(["unsaved"]);
+  await setStorageFull(true);
+  await app.tap("Add item");
+  await app.getField("Item text").fill("new");
+  await app.tap("Add another");
+  await expect(app.getField("Item text")).toHaveValue("new");
 });

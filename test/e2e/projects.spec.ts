@@ -21,7 +21,10 @@ test("renames, duplicates and deletes a project", async ({ app }) => {
   await app.getField("Title").fill("Harbor");
   await app.tap("Done");
   await expect(app.getHeading("Harbor")).toBeVisible();
+  await expect(app.getButton("Undo")).toBeVisible();
   await app.tap("Project menu");
+  await expect(app.page.getByRole("dialog")).toBeVisible();
+  expect(await app.getButton("Undo").count()).toBe(0);
   await app.tap("Duplicate");
   await expect(app.getHeading("Harbor copy")).toBeVisible();
   await app.expectItems(["A", "B"]);

@@ -1,14 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/useBackButton";
 import { Button } from "../Button";
 import { Text } from "../Text";
-import { closeSheet, SHEET_ANIMATION_MS, useSheetStore } from "./sheetStore";
+import { closeSheet, DOUBLE_TAP_TIMEOUT_MS, useSheetStore } from "./sheetStore";
 
-const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
+const ANIMATION_CONFIG = { duration: 200, easing: Easing.out(Easing.cubic) };
 
 function SheetHandle(): ReactNode {
   return <View className="mt-3 mb-1 h-1 w-10 self-center rounded-full bg-gray-7" />;
@@ -43,17 +43,19 @@ export function Sheet({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.value + 1) * 0.45 }));
   const requestClose = onCloseRequest ?? closeSheet;
 
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   useBackButton(isOpen, requestClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
   return (
-    <View
-      aria-hidden={!isOpen}
-      className="absolute inset-0 items-center"
-      style={{ pointerEvents: isOpen ? "auto" : "none" }}
-    >
+    <View aria-hidden={!isOpen} className="absolute inset-0 items-center">
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: "black" }, backdropStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={() => requestClose()} className="flex-1" />
       </Animated.View>
@@ -95,6 +97,8 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {/* The second tap of a double tap must not reach the control that has replaced its target. */}
+      {(isOpening || !isOpen) && <View collapsable={false} className="absolute inset-0" />}
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
+import { hideToast, useToastStore } from "../toast/toastStore";
 
-export const SHEET_ANIMATION_MS = 200;
+/** A sheet absorbs touches for this long after it opens and after it starts closing. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface SheetState {
   content: ReactElement | null;
@@ -21,6 +23,8 @@ export const useSheetStore = create<SheetState>(() => ({
 /** Shows `content`, which renders a `Sheet`, in place of any open sheet. Its props do not update. */
 export function openSheet(content: ReactElement): void {
   Keyboard.dismiss();
+  // The Undo of an earlier change would overwrite what is changed in the sheet.
+  if (useToastStore.getState().toast?.action) hideToast();
   useSheetStore.setState(({ contentKey }) => ({
     content,
     contentKey: contentKey + 1,
@@ -35,7 +39,7 @@ export function closeSheet(): void {
   useSheetStore.setState({ isOpen: false });
   setTimeout(() => {
     if (useSheetStore.getState().contentKey === contentKey) removeSheet();
-  }, SHEET_ANIMATION_MS);
+  }, DOUBLE_TAP_TIMEOUT_MS);
 }
 
 /** Closes the sheet without an animation. */

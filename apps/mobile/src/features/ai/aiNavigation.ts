@@ -7,7 +7,11 @@ import { showUndoToast } from "@/lib/runAction";
 
 /** Opens the key form of `provider`, or the list of providers without one. */
 export function openProviderKeys(provider?: ProviderId): void {
-  router.push({ pathname: "/settings/provider-keys", params: provider && { provider } });
+  // `router.navigate` would replace the list, because the form has the same route.
+  router.push(
+    { pathname: "/settings/provider-keys", params: provider && { provider } },
+    { dangerouslySingular: (name, params) => `${name}?provider=${params.provider}` },
+  );
 }
 
 /** Returns to the project, scrolls to the first of the added items and offers Undo. */

@@ -66,7 +66,7 @@ export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
     label: "Translate",
     icon: TranslateIcon,
     perform: (_services, item) =>
-      router.push(`/projects/${item.projectId}/translate?itemId=${item.id}`),
+      router.navigate(`/projects/${item.projectId}/translate?itemId=${item.id}`),
   },
   readAloud: {
     label: "Read aloud",

@@ -17,5 +17,5 @@ export async function readItemAloud(services: Services, item: ProjectItem): Prom
     ),
   );
   if (previewDocument) await playback.startReading(previewDocument);
-  router.push(getPreviewHref({ projectId, itemId }));
+  router.navigate(getPreviewHref({ projectId, itemId }));
 }

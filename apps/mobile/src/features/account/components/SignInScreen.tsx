@@ -20,7 +20,7 @@ export function SignInScreen(): ReactNode {
           title="Unlock your hidden projects first"
           description="Signing in adds every project on this device to the account, hidden ones too."
         >
-          <Button label="Unlock" onPress={() => router.push("/lock")} />
+          <Button label="Unlock" onPress={() => router.navigate("/lock")} />
         </EmptyState>
       ) : (
         <SignInSteps />

@@ -21,7 +21,7 @@ export function AiMenuButton({ project }: ProjectProps): ReactNode {
         label: "AI compose",
         detail: "From a prompt or photo",
         icon: SparkleIcon,
-        onSelect: () => router.push(`/projects/${project.id}/compose`),
+        onSelect: () => router.navigate(`/projects/${project.id}/compose`),
       },
       {
         label: "Suggest a title",

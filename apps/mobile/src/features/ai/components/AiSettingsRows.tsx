@@ -17,7 +17,7 @@ export function AiSettingsRows(): ReactNode {
       <CardRow
         icon={SparkleIcon}
         title="Service for each task"
-        onPress={() => router.push("/settings/ai-tasks")}
+        onPress={() => router.navigate("/settings/ai-tasks")}
       />
       <CardRow
         icon={KeyIcon}

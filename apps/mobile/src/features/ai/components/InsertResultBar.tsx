@@ -5,7 +5,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
-import { reportActionError } from "@/lib/runAction";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { showAddedItems } from "../aiNavigation";
 
@@ -18,7 +18,6 @@ export function InsertResultBar({ projectId, result }: InsertResultBarProps): Re
   const { compose } = useServices();
   const insertion = useMutation({
     mutationFn: async () => showAddedItems(projectId, await compose.insertResult(projectId)),
-    onError: reportActionError,
   });
   const lineCount = splitByLines(result).length;
   return (
@@ -28,7 +27,7 @@ export function InsertResultBar({ projectId, result }: InsertResultBarProps): Re
         label={`Insert ${formatCount(lineCount, "item")}`}
         isDisabled={lineCount === 0}
         isBusy={insertion.isPending}
-        onPress={insertion.mutate}
+        onPress={() => runAction(insertion.mutateAsync)}
       />
     </BottomBar>
   );

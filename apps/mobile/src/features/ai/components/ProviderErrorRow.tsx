@@ -27,7 +27,7 @@ export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): Rea
   );
   const message = getUserMessage(error);
   const openSettings = (): void =>
-    kind === "unknownModel" ? router.push("/settings/ai-tasks") : openProviderKeys(provider);
+    kind === "unknownModel" ? router.navigate("/settings/ai-tasks") : openProviderKeys(provider);
 
   if (kind === "missingKey" && !hasKey) {
     return (

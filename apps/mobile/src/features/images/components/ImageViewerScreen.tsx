@@ -13,7 +13,7 @@ import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
 import { NotFoundScreen } from "@/features/shell/components/NotFoundScreen";
 import { goBack } from "@/lib/navigation";
-import { reportActionError } from "@/lib/runAction";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { deleteImage } from "../deleteImage";
 import { useProjectImages } from "../hooks/useProjectImages";
@@ -31,7 +31,6 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
   const gridHref = `/projects/${project.id}/images`;
   const deletion = useMutation({
     mutationFn: (deletedImage: ProjectImage) => deleteImage(services.images, deletedImage),
-    onError: reportActionError,
   });
 
   function showAdjacentImage(step: number): void {
@@ -78,7 +77,9 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
             icon={TrashIcon}
             label="Delete"
             isBusy={deletion.isPending || deletion.isSuccess}
-            onPress={() => deletion.mutate(image, { onSuccess: () => goBack(gridHref) })}
+            onPress={() =>
+              runAction(() => deletion.mutateAsync(image, { onSuccess: () => goBack(gridHref) }))
+            }
           />
           <IconButton
             variant="outlined"

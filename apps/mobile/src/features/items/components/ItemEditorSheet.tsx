@@ -11,7 +11,6 @@ import { Pill } from "@/components/Pill";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import { hideToast } from "@/components/toast/toastStore";
 import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useCursorInsertion } from "../hooks/useCursorInsertion";
@@ -43,8 +42,6 @@ export function ItemEditorSheet({
     draft.setText(nextText),
   );
 
-  // The Undo of an earlier edit would overwrite what is typed now.
-  useEffect(hideToast, []);
   useEffect(() => {
     if (itemId && !item) scrollToItem(itemId);
   }, [itemId, item]);
@@ -60,8 +57,13 @@ export function ItemEditorSheet({
 
   async function startNextItem(): Promise<void> {
     inputRef.current?.focus();
-    if (await draft.save())
-      setDraft(new ItemDraft(services, { projectId: project.id, text: "", color }));
+    // The field is cleared before the commit, so that the next keystrokes reach the next item.
+    const nextDraft = new ItemDraft(services, { projectId: project.id, text: "", color });
+    setDraft(nextDraft);
+    if (await draft.save()) return;
+    const nextText = nextDraft.store.getState().text;
+    if (nextText !== "") draft.setText(`${text}\n${nextText}`);
+    setDraft(draft);
   }
 
   return (

@@ -11,7 +11,7 @@ import { ITEM_ACTIONS } from "../itemActions";
 const CUSTOMIZE_OPTION: MenuOption = {
   label: "Choose actions for this menu",
   icon: ListBulletsIcon,
-  onSelect: () => router.push("/settings/item-menu"),
+  onSelect: () => router.navigate("/settings/item-menu"),
 };
 
 export function ItemMenuSheet({ item, title }: { item: ProjectItem; title: string }): ReactNode {

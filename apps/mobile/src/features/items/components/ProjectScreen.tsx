@@ -82,7 +82,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
                 variant="text"
                 label="Import from a file"
                 onPress={() =>
-                  router.push({ pathname: "/import", params: { projectId: project.id } })
+                  router.navigate({ pathname: "/import", params: { projectId: project.id } })
                 }
               />
             </EmptyState>

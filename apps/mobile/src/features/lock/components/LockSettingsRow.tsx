@@ -12,7 +12,7 @@ export function LockSettingsRow(): ReactNode {
       icon={LockIcon}
       title="Passcode and biometrics"
       value={hasPasscode === undefined ? undefined : statusLabel}
-      onPress={() => router.push("/settings/passcode")}
+      onPress={() => router.navigate("/settings/passcode")}
     />
   );
 }

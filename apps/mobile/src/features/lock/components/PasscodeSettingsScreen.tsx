@@ -33,7 +33,7 @@ function BiometricRow({ isEnabled }: { isEnabled: boolean }): ReactNode {
       isOn={isEnabled}
       onChange={(isOn) =>
         isOn
-          ? router.push("/lock?action=enableBiometrics")
+          ? router.navigate("/lock?action=enableBiometrics")
           : runAction(() => passcodeSettings.disableBiometrics())
       }
     />
@@ -57,7 +57,7 @@ export function PasscodeSettingsScreen(): ReactNode {
           <CardRow
             icon={LockIcon}
             title="Set a passcode"
-            onPress={() => router.push("/lock?action=set")}
+            onPress={() => router.navigate("/lock?action=set")}
           />
         </CardSection>
       )}
@@ -67,14 +67,14 @@ export function PasscodeSettingsScreen(): ReactNode {
             <CardRow
               icon={LockIcon}
               title="Change passcode"
-              onPress={() => router.push("/lock?action=change")}
+              onPress={() => router.navigate("/lock?action=change")}
             />
             <BiometricRow isEnabled={isBiometricEnabled} />
             <CardRow
               icon={TrashIcon}
               title="Remove passcode"
               isDestructive
-              onPress={() => router.push("/lock?action=remove")}
+              onPress={() => router.navigate("/lock?action=remove")}
             />
           </CardSection>
           <CardSection footer={HIDING_EXPLANATION}>

@@ -9,7 +9,7 @@ import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import { type ReactNode, useDeferredValue, useMemo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
@@ -21,6 +21,8 @@ import { useLiveOutput } from "../hooks/useLiveOutput";
 import { CopyOutputButton } from "./CopyOutputButton";
 
 const MAX_EXCERPT_LENGTH = 240;
+/** On a phone in landscape, the excerpt would leave room for one row only. */
+const MIN_HEIGHT_FOR_EXCERPT = 480;
 
 function countSelectedItems(items: readonly ProjectItem[] = []): number {
   return items.reduce((count, item) => count + Number(item.selected), 0);
@@ -36,6 +38,7 @@ interface OutputBarProps {
 
 export function OutputBar({ project, items, visibleItems }: OutputBarProps): ReactNode {
   const services = useServices();
+  const hasExcerpt = useWindowDimensions().height >= MIN_HEIGHT_FOR_EXCERPT;
   // Deferred, so that a tapped checkbox paints before a large output is assembled.
   const output = useLiveOutput(project, useDeferredValue(items));
   const characterCount = useMemo(() => countCharacters(output ?? ""), [output]);
@@ -56,23 +59,25 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
           icon={TranslateIcon}
           label="Translate"
           tone="secondary"
-          onPress={() => router.push(`/projects/${project.id}/translate`)}
+          onPress={() => router.navigate(`/projects/${project.id}/translate`)}
         />
         <IconButton
           icon={ImagesIcon}
           label="Images"
           tone="secondary"
-          onPress={() => router.push(`/projects/${project.id}/images`)}
+          onPress={() => router.navigate(`/projects/${project.id}/images`)}
         />
       </View>
-      <Text
-        variant="mono"
-        tone={output === null ? "secondary" : "foreground"}
-        numberOfLines={2}
-        className="-mt-1 mb-2.5 min-h-[38px]"
-      >
-        {output === null ? emptyOutputHint : truncateText(output, MAX_EXCERPT_LENGTH)}
-      </Text>
+      {hasExcerpt && (
+        <Text
+          variant="mono"
+          tone={output === null ? "secondary" : "foreground"}
+          numberOfLines={2}
+          className="-mt-1 mb-2.5 min-h-[38px]"
+        >
+          {output === null ? emptyOutputHint : truncateText(output, MAX_EXCERPT_LENGTH)}
+        </Text>
+      )}
       {/* Above the buttons, so that they do not move when a label appears. */}
       <RemainingCopiesLabel className="mb-2 text-right" />
       <AutoCopyLabel projectId={project.id} className="mb-2 text-right" />
@@ -81,7 +86,7 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
           variant="outlined"
           icon={EyeIcon}
           label="Preview"
-          onPress={() => router.push(`/projects/${project.id}/preview`)}
+          onPress={() => router.navigate(`/projects/${project.id}/preview`)}
         />
         <IconButton
           variant="outlined"

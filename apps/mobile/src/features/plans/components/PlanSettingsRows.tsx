@@ -26,7 +26,7 @@ export function PlanSettingsRows(): ReactNode {
         icon={CrownIcon}
         title="Premium"
         value={PLAN_NAMES[plan]}
-        onPress={() => router.push("/paywall")}
+        onPress={() => router.navigate("/paywall")}
       />
     </>
   );

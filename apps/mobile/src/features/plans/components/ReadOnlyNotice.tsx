@@ -15,7 +15,10 @@ export function ReadOnlyNotice({ project }: ProjectProps): ReactNode {
   return (
     <Notice
       message={`This project is read-only. ${PAYWALL_MESSAGES.readOnlyProject}`}
-      action={{ label: "Upgrade", onPress: () => router.push("/paywall?reason=readOnlyProject") }}
+      action={{
+        label: "Upgrade",
+        onPress: () => router.navigate("/paywall?reason=readOnlyProject"),
+      }}
     />
   );
 }

@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/sheet/Sheet";
 import { TextField } from "@/components/TextField";
 import { openFromList } from "@/lib/navigation";
-import { reportActionError } from "@/lib/runAction";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 
 export function NewProjectSheet(): ReactNode {
@@ -15,12 +15,11 @@ export function NewProjectSheet(): ReactNode {
   const creation = useMutation({
     mutationFn: () => projects.createProject(title),
     onSuccess: (projectId) => openFromList(`/projects/${projectId}`),
-    onError: reportActionError,
   });
   const isBusy = creation.isPending || creation.isSuccess;
 
   function submitTitle(): void {
-    if (!isBusy) creation.mutate();
+    if (!isBusy) void runAction(creation.mutateAsync);
   }
 
   return (

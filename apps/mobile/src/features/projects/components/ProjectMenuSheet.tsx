@@ -25,7 +25,7 @@ export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
 
   function startImport(): void {
     projectCatalog.assertProjectEditable(project.id);
-    router.push({ pathname: "/import", params: { projectId: project.id } });
+    router.navigate({ pathname: "/import", params: { projectId: project.id } });
   }
 
   function deleteProject(): Promise<void> {

@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
         <CardRow
           icon={ListBulletsIcon}
           title="Item menu"
-          onPress={() => router.push("/settings/item-menu")}
+          onPress={() => router.navigate("/settings/item-menu")}
         />
         <ThemeRow />
         <PlanSettingsRows />

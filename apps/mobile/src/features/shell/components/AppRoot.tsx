@@ -1,5 +1,5 @@
 import type { Services } from "@joinery/core/createServices";
-import { QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
+import { notifyManager, QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
@@ -10,6 +10,9 @@ import { OverlayContext } from "../overlayContext";
 import { ErrorScreen } from "./ErrorScreen";
 
 const routeContext = require.context("../../../app");
+
+// With the default `setTimeout`, the second tap of a double tap can precede the render of `isPending`.
+notifyManager.setScheduler(queueMicrotask);
 
 // Services decide what "offline" means and when to retry, and a refetch can cost the user money.
 const queryClient = new QueryClient({

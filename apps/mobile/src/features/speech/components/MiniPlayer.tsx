@@ -62,7 +62,7 @@ export function MiniPlayer({ previewDocument }: { previewDocument: PreviewDocume
           <Pressable
             role="button"
             accessibilityHint="Shows the text"
-            onPress={() => router.push(getPreviewHref(previewDocument))}
+            onPress={() => router.navigate(getPreviewHref(previewDocument))}
             className="flex-1 flex-row active:opacity-60"
           >
             {label}

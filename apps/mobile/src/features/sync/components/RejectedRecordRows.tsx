@@ -20,7 +20,7 @@ function RejectedRecordRow({ message, projectId }: RejectedRecord): ReactNode {
       iconTone="danger"
       title={message}
       description={title && `In ${title}`}
-      onPress={title ? () => router.push(`/projects/${projectId}`) : undefined}
+      onPress={title ? () => router.navigate(`/projects/${projectId}`) : undefined}
     />
   );
 }

@@ -22,7 +22,7 @@ export function SyncSettingsSection(): ReactNode {
             icon={UserCircleIcon}
             title="Account"
             value={email}
-            onPress={() => router.push("/settings/account")}
+            onPress={() => router.navigate("/settings/account")}
           />
         </>
       ) : (
@@ -30,13 +30,13 @@ export function SyncSettingsSection(): ReactNode {
           icon={CloudIcon}
           title="Sign in to sync"
           description="Your projects are only on this device"
-          onPress={() => router.push("/sign-in")}
+          onPress={() => router.navigate("/sign-in")}
         />
       )}
       <CardRow
         icon={ClockCounterClockwiseIcon}
         title="Replaced by sync"
-        onPress={() => router.push("/settings/replaced")}
+        onPress={() => router.navigate("/settings/replaced")}
       />
     </CardSection>
   );

@@ -18,7 +18,7 @@ export function SyncStatusRow(): ReactNode {
       description={details.join("\n")}
       trailing={
         needsSignIn ? (
-          <Pill isActive label="Sign in" onPress={() => router.push("/sign-in")} />
+          <Pill isActive label="Sign in" onPress={() => router.navigate("/sign-in")} />
         ) : (
           <Pill isActive label="Sync now" onPress={() => sync.syncNow()} />
         )

@@ -18,7 +18,7 @@ export function MoveEntrySheet({ entry }: { entry: WarehouseEntry }): ReactNode 
     const href = `/projects/${projectId}${entry.kind === "image" ? "/images" : ""}`;
     showToast({
       message: `Moved to ${truncateText(title, MAX_TOAST_TITLE_LENGTH)}`,
-      action: { label: "Open", onPress: () => router.push(href) },
+      action: { label: "Open", onPress: () => router.navigate(href) },
     });
   }
 
