@@ -16,20 +16,27 @@ export function useRowDrag(
   layoutCache: RowLayoutCache,
   moveRow: (item: ProjectItem | undefined, targetIndex: number) => void,
 ): RowDragProps {
-  const indexesRef = useRef({ sourceIndex: 0, targetIndex: 0 });
+  const indexesRef = useRef({ sourceIndex: 0, targetIndex: 0, committedIndex: 0 });
   const listHeightRef = useRef(1);
   const [windowSize, setWindowSize] = useState(BASE_WINDOW_SIZE);
   // A change of `data` cancels the drop animation, so the list keeps its rows until that has ended.
   const [itemsBeforeDrop, setItemsBeforeDrop] = useState<readonly ProjectItem[]>();
+  const displayedItems = itemsBeforeDrop ?? items;
+
+  function commitMove(targetIndex: number): void {
+    const { sourceIndex, committedIndex } = indexesRef.current;
+    indexesRef.current.committedIndex = targetIndex;
+    if (targetIndex !== committedIndex) moveRow(displayedItems[sourceIndex], targetIndex);
+  }
 
   return {
-    data: (itemsBeforeDrop ?? items) as ProjectItem[],
+    data: displayedItems as ProjectItem[],
     windowSize,
     onContainerLayout({ layout }): void {
       listHeightRef.current = layout.height;
     },
     onDragBegin(index): void {
-      indexesRef.current = { sourceIndex: index, targetIndex: index };
+      indexesRef.current = { sourceIndex: index, targetIndex: index, committedIndex: index };
       clearScrollTarget();
       void selectionAsync();
     },
@@ -44,13 +51,14 @@ export function useRowDrag(
     },
     // `onDragEnd` waits for the drop animation, during which Copy would use the old order.
     onRelease(): void {
-      const { sourceIndex, targetIndex } = indexesRef.current;
-      if (sourceIndex === targetIndex) return;
-      indexesRef.current.targetIndex = sourceIndex;
+      const { targetIndex, committedIndex } = indexesRef.current;
+      if (targetIndex === committedIndex) return;
       setItemsBeforeDrop(items);
-      moveRow(items[sourceIndex], targetIndex);
+      commitMove(targetIndex);
     },
-    onDragEnd(): void {
+    // After a fast drag, the target index can still change in the frame that follows the release.
+    onDragEnd({ to }): void {
+      commitMove(to);
       setItemsBeforeDrop(undefined);
       setWindowSize(BASE_WINDOW_SIZE);
     },
