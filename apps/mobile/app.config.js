@@ -43,7 +43,9 @@ module.exports = {
       "expo-local-authentication",
       { faceIDPermission: "Joinery uses Face ID to unlock your hidden projects." },
     ],
-    "expo-secure-store",
+    // The plugin's backup rules would leave the database out of a transfer to a new phone. Restored
+    // secrets cannot be decrypted there, and the module discards them.
+    ["expo-secure-store", { configureAndroidBackup: false }],
     [
       "expo-splash-screen",
       { image: resolveAsset("adaptive-icon.png"), imageWidth: 200, backgroundColor: PRIMARY_COLOR },
@@ -64,6 +66,7 @@ module.exports = {
     [
       "expo-share-intent",
       {
+        iosShareExtensionName: "Save to Joinery",
         iosActivationRules: {
           NSExtensionActivationSupportsText: true,
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,

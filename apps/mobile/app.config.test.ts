@@ -43,3 +43,10 @@ it("requests neither the microphone nor the camera", () => {
 it("removes the photo library permission on Android", () => {
   expect(listAndroidPermissions("remove")).toContain("READ_MEDIA_IMAGES");
 });
+
+it("lets Android back up and transfer all app data", () => {
+  const attributes = manifest.application[0].$;
+  expect(attributes["android:allowBackup"]).toBe("true");
+  expect(attributes).not.toHaveProperty("android:fullBackupContent");
+  expect(attributes).not.toHaveProperty("android:dataExtractionRules");
+});
