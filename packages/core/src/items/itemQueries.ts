@@ -3,7 +3,7 @@ import type { Connection } from "../database/Database";
 import { itemsTable } from "../database/schema";
 import { compareItems, type ProjectItem } from "./projectItem";
 
-type ItemRow = [id: string, text: string, color: number, selected: number, position: number];
+type ItemRow = [id: string, text: string, color: number, selected: number, position: string];
 
 export function matchLiveItems(projectId: string): SQL | undefined {
   return and(eq(itemsTable.projectId, projectId), eq(itemsTable.deleted, false));
@@ -14,9 +14,12 @@ export async function readProjectItems(
   { orm }: Connection,
   projectId: string,
 ): Promise<ProjectItem[]> {
-  const rows = await orm.values<ItemRow>(
-    sql`SELECT id, text, color, selected, position FROM ${itemsTable} WHERE ${matchLiveItems(projectId)}`,
+  // One JSON value crosses into JavaScript faster than its rows. `quote` keeps every digit of a real.
+  const [result] = await orm.values<[string]>(
+    sql`SELECT json_group_array(json_array(id, text, color, selected, quote(position)))
+      FROM ${itemsTable} WHERE ${matchLiveItems(projectId)}`,
   );
+  const rows: ItemRow[] = JSON.parse(result?.[0] ?? "[]");
   return rows
     .map(([id, text, color, selected, position]) => ({
       id,
@@ -24,7 +27,7 @@ export async function readProjectItems(
       text,
       color,
       selected: selected === 1,
-      position,
+      position: Number(position),
     }))
     .sort(compareItems);
 }
