@@ -57,10 +57,10 @@ test("a failed import adds nothing and can be repeated", async ({ app, expectedC
   expectedConsoleErrors.push(/SQLITE_FULL/);
   await app.launchWithProject([]);
   await chooseFile(app, "Import from a file", "tags.txt", "a\nb");
-  await app.page.evaluate("joinery.isStorageFull = true");
+  await app.setStorageFull(true);
   await app.tap("Import 2 items");
   await expect(app.getText(/free storage/)).toBeVisible();
-  await app.page.evaluate("joinery.isStorageFull = false");
+  await app.setStorageFull(false);
   await app.tap("Import 2 items");
   await app.expectItems(["a", "b"]);
 });

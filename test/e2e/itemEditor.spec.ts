@@ -95,10 +95,8 @@ test("a failed write is reported, keeps typed text and reverts a checkbox", asyn
   expectedConsoleErrors,
 }) => {
   expectedConsoleErrors.push(/SQLITE_FULL/);
-  const setStorageFull = (isStorageFull: boolean) =>
-    app.page.evaluate((hooks) => void Object.assign(joinery, hooks), { isStorageFull });
   await app.launchWithProject(["A"]);
-  await setStorageFull(true);
+  await app.setStorageFull(true);
   await app.getCheckbox("A").click();
   await expect(app.page.getByRole("alert")).toContainText("Couldn't save");
   await expect(app.getCheckbox("A")).toBeChecked();
@@ -107,12 +105,12 @@ test("a failed write is reported, keeps typed text and reverts a checkbox", asyn
   await expect(app.page.getByRole("dialog").getByRole("alert")).toContainText("Couldn't save");
   await app.tap("Done");
   await expect(app.getField("Item text")).toHaveValue("unsaved");
-  await setStorageFull(false);
+  await app.setStorageFull(false);
   await app.tap("Done");
   await app.expectItems(["unsaved"]);
   await app.relaunch();
   await app.expectItems(["unsaved"]);
-  await setStorageFull(true);
+  await app.setStorageFull(true);
   await app.tap("Add item");
   await app.getField("Item text").fill("new");
   await app.tap("Add another");

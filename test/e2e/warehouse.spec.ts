@@ -40,10 +40,10 @@ test("a share that launches the app is stored once, also when it is redelivered"
 
 test("a share survives full storage", async ({ app }) => {
   await app.launch();
-  await app.page.evaluate("joinery.isStorageFull = true");
+  await app.setStorageFull(true);
   await deliverShare(app, { texts: ["keep me"] });
   await expect(app.page.getByRole("alert")).toContainText("free storage");
-  await app.page.evaluate("joinery.isStorageFull = false");
+  await app.setStorageFull(false);
   await app.tap("Try again");
   await expect(getEntries(app)).toHaveText(["keep me"]);
   await expect(app.page.getByRole("alert")).toBeHidden();

@@ -29,6 +29,14 @@ export class AppDriver {
     await this.waitUntilStarted();
   }
 
+  /** Applies after the writes already begun have settled. */
+  setStorageFull(isStorageFull: boolean) {
+    return this.page.evaluate(
+      (hooks) => joinery.services.database.runQuery(async () => void Object.assign(joinery, hooks)),
+      { isStorageFull },
+    );
+  }
+
   /** Creates a project through the services, for tests that are about something else. Returns its id. */
   seedProject(title: string, items: SeedItem[] = [], delimiter?: string) {
     return this.page.evaluate(
