@@ -1,5 +1,5 @@
 import { createLogger } from "@joinery/core/common/createLogger";
-import { getUserMessage, UserError } from "@joinery/core/common/UserError";
+import { getUserMessage, hasTechnicalCause } from "@joinery/core/common/UserError";
 import { PaywallError } from "@joinery/core/plans/PaywallError";
 import { showToast } from "@/components/toast/toastStore";
 import { navigateWithContinuation } from "./continuation";
@@ -16,7 +16,7 @@ export function reportActionError(error: unknown): void {
     openPaywall(error);
     return;
   }
-  if (!(error instanceof UserError) || error.cause) logger.error("User action failed", error);
+  if (hasTechnicalCause(error)) logger.error("User action failed", error);
   showToast({ message: getUserMessage(error), isError: true });
 }
 

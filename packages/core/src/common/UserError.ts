@@ -10,3 +10,8 @@ export class UserError extends Error {
 export function getUserMessage(error: unknown): string {
   return error instanceof UserError ? error.message : "Something went wrong. Please try again.";
 }
+
+/** False for a plain refusal, such as invalid input, which needs no log entry. */
+export function hasTechnicalCause(error: unknown): boolean {
+  return !(error instanceof UserError) || Boolean(error.cause);
+}

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Logger } from "../common/createLogger";
-import { UserError } from "../common/UserError";
+import { hasTechnicalCause } from "../common/UserError";
 import type { DocumentPosition, PreviewDocument } from "../preview/previewDocument";
 import type { TextRange } from "../preview/textBoundaries";
 import { loadReadingScript, type ScriptDependencies } from "./loadReadingScript";
@@ -159,7 +159,7 @@ export class PlaybackService {
         },
         (error) => {
           if (signal.aborted) return;
-          if (!(error instanceof UserError) || error.cause) logger.warn("Playback failed", error);
+          if (hasTechnicalCause(error)) logger.warn("Playback failed", error);
           this.store.setState({ status: "failed", error });
         },
       );

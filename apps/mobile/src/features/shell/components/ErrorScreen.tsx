@@ -1,5 +1,5 @@
 import { createLogger } from "@joinery/core/common/createLogger";
-import { getUserMessage, UserError } from "@joinery/core/common/UserError";
+import { getUserMessage, hasTechnicalCause } from "@joinery/core/common/UserError";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { type ReactNode, useEffect } from "react";
 import { Button } from "@/components/Button";
@@ -16,7 +16,7 @@ interface ErrorScreenProps {
 /** Replaces the app after a failed start or a render error. */
 export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactNode {
   useEffect(() => {
-    if (!(error instanceof UserError) || error.cause) logger.error("Start or render failed", error);
+    if (hasTechnicalCause(error)) logger.error("Start or render failed", error);
   }, [error]);
   return (
     <ThemeProvider preference="system">
