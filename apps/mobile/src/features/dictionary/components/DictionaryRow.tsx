@@ -1,3 +1,4 @@
+import { formatNumber } from "@joinery/core/common/formatCount";
 import { router } from "expo-router";
 import { BookOpenTextIcon } from "phosphor-react-native/src/icons/BookOpenText";
 import type { ReactNode } from "react";
@@ -12,7 +13,7 @@ export function DictionaryRow(): ReactNode {
     <CardRow
       icon={BookOpenTextIcon}
       title="Pronunciation dictionary"
-      value={entryCount ? entryCount.toLocaleString("en-US") : undefined}
+      value={entryCount ? formatNumber(entryCount) : undefined}
       onPress={() => {
         closeSheet();
         router.navigate("/settings/dictionary");

@@ -1,4 +1,4 @@
-import { formatCount } from "@joinery/core/common/formatCount";
+import { formatCount, formatNumber } from "@joinery/core/common/formatCount";
 import { truncateText } from "@joinery/core/common/truncateText";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { countCharacters } from "@joinery/core/output/countCharacters";
@@ -44,7 +44,7 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
   const characterCount = useMemo(() => countCharacters(output ?? ""), [output]);
   const selectedCount = countSelectedItems(items);
   const filteredOutCount = selectedCount - countSelectedItems(visibleItems);
-  const selectionLabel = `${selectedCount.toLocaleString("en-US")} of ${formatCount(items?.length ?? 0, "selected", "selected")}`;
+  const selectionLabel = `${formatNumber(selectedCount)} of ${formatNumber(items?.length ?? 0)} selected`;
   const emptyOutputHint =
     items && selectedCount === 0 ? "Ticked items appear here as one text." : "";
 
