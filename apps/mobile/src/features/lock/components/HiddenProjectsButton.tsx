@@ -3,17 +3,17 @@ import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import { LockOpenIcon } from "phosphor-react-native/src/icons/LockOpen";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useServices } from "@/lib/services";
+import { useHasHiddenProjects } from "../hooks/useHasHiddenProjects";
 import { useIsUnlocked } from "../hooks/useIsUnlocked";
 import { LockToggleButton } from "./LockToggleButton";
 
 /** The project list's Unlock or Lock now. It renders nothing when no project is hidden. */
 export function HiddenProjectsButton(): ReactNode {
   const catalogStore = useServices().projectCatalog.store;
-  const hasHiddenProjects = useStore(catalogStore, (state) => state.hiddenProjectCount > 0);
+  const hasHiddenProjects = useHasHiddenProjects();
   const isUnlocked = useIsUnlocked();
   const { projectId } = useGlobalSearchParams<{ projectId?: string }>();
 

@@ -5,6 +5,7 @@ import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { EmptyState } from "@/components/EmptyState";
+import { useHasHiddenProjects } from "@/features/lock/hooks/useHasHiddenProjects";
 import { GetPremiumButton } from "@/features/plans/components/GetPremiumButton";
 import { SyncStatusLine } from "@/features/sync/components/SyncStatusLine";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
@@ -13,8 +14,7 @@ import { useServices } from "@/lib/services";
 import { ProjectRow } from "./ProjectRow";
 
 function EmptyProjectList(): ReactNode {
-  const catalogStore = useServices().projectCatalog.store;
-  const hasHiddenProjects = useStore(catalogStore, (state) => state.hiddenProjectCount > 0);
+  const hasHiddenProjects = useHasHiddenProjects();
   return hasHiddenProjects ? (
     <EmptyState
       icon={StackIcon}

@@ -1,12 +1,13 @@
 import type { ReplacedTextGroup } from "@joinery/core/sync/replacedTexts/ReplacedTextService";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
+import { useIsUnlocked } from "@/features/lock/hooks/useIsUnlocked";
 import { useServices } from "@/lib/services";
 
 export function useReplacedTextGroups(): UseQueryResult<ReplacedTextGroup[]> {
-  const { replacedTexts, lockStore } = useServices();
+  const { replacedTexts } = useServices();
   const revision = useStore(replacedTexts.store, (state) => state.revision);
-  const isUnlocked = useStore(lockStore, (state) => state.isUnlocked);
+  const isUnlocked = useIsUnlocked();
   return useQuery({
     queryKey: ["replacedTexts", isUnlocked, revision],
     queryFn: () => replacedTexts.listGroups(),
