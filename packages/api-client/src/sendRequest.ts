@@ -1,3 +1,4 @@
+import { type AbortableCall, AbortError, runAbortable } from "@joinery/shared/runAbortable";
 import type { AxiosRequestConfig } from "axios";
 import { ApiError } from "./ApiError";
 import type { HttpClient } from "./createHttpClient";
@@ -24,34 +25,22 @@ export async function sendRequest<Body = unknown>(
   config: AxiosRequestConfig,
   { token, signal, timeoutMode = "total" }: RequestOptions = {},
 ): Promise<Body> {
-  if (signal?.aborted) throw new ApiError({ code: "canceled" });
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  let isSettled = false;
-  const restartTimer = (): void => {
-    clearTimeout(timer);
-    // axios throttles progress events, so the last one can arrive after the response.
-    if (!isSettled) timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  };
-  signal?.addEventListener("abort", abortRequest);
-  try {
+  async function executeRequest(call: AbortableCall): Promise<Body> {
+    const restartTimeout = (): void => call.restartTimeout(REQUEST_TIMEOUT_MS);
     const response = await httpClient.request<Body>({
       ...config,
       ...(timeoutMode === "inactivity" && {
-        onUploadProgress: restartTimer,
-        onDownloadProgress: restartTimer,
+        onUploadProgress: restartTimeout,
+        onDownloadProgress: restartTimeout,
       }),
       headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
-      signal: controller.signal,
+      signal: call.signal,
     });
     return response.data;
+  }
+  try {
+    return await runAbortable(executeRequest, { timeoutMs: REQUEST_TIMEOUT_MS, signal });
   } catch (error) {
-    const isTimeout = controller.signal.aborted && !signal?.aborted;
-    throw isTimeout ? new ApiError({ code: "timeout" }) : error;
-  } finally {
-    isSettled = true;
-    clearTimeout(timer);
-    signal?.removeEventListener("abort", abortRequest);
+    throw error instanceof AbortError ? new ApiError({ code: error.reason }) : error;
   }
 }

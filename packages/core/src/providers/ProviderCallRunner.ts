@@ -6,6 +6,7 @@ import {
 } from "@joinery/shared/providers/catalog";
 import { AAC_TIMEOUT_MS, PROVIDER_TIMEOUT_MS } from "@joinery/shared/providers/limits";
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
+import { AbortError, runAbortable } from "@joinery/shared/runAbortable";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
 import { classifyError, createProviderError, type ProviderErrorKind } from "./ProviderError";
@@ -35,34 +36,6 @@ const CONNECTION_KINDS: readonly ProviderErrorKind[] = [
   "timeout",
 ];
 
-/** Rejects on timeout or cancellation even when `operation` ignores its signal. */
-async function runAbortable<Result>(
-  operation: Operation<Result>,
-  { timeoutMs, signal }: CallOptions,
-): Promise<Result> {
-  if (signal?.aborted) throw new ProviderFailure("canceled");
-  const controller = new AbortController();
-  let hasTimedOut = false;
-  const abortPromise = new Promise<never>((_, reject) => {
-    controller.signal.addEventListener("abort", () =>
-      reject(new ProviderFailure(hasTimedOut ? "provider_timeout" : "canceled")),
-    );
-  });
-  const abortCall = (): void => controller.abort();
-  const handleTimeout = (): void => {
-    hasTimedOut = true;
-    abortCall();
-  };
-  const timer = timeoutMs === undefined ? undefined : setTimeout(handleTimeout, timeoutMs);
-  signal?.addEventListener("abort", abortCall);
-  try {
-    return await Promise.race([abortPromise, operation({ signal: controller.signal })]);
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener("abort", abortCall);
-  }
-}
-
 /**
  * Every call to a provider, device engine or the AAC encoder runs through this class. Its methods
  * reject with a `ProviderError`, or with a `UserError` that the operation itself threw.
@@ -83,7 +56,7 @@ export class ProviderCallRunner {
       const apiKey = await this.dependencies.providerKeys.readKey(provider);
       if (!apiKey) throw createProviderError("missingKey", displayName, provider);
       if (call.signal.aborted) throw new ProviderFailure("canceled");
-      return operation({ ...call, apiKey });
+      return operation({ signal: call.signal, apiKey });
     });
   }
 
@@ -116,10 +89,10 @@ export class ProviderCallRunner {
   ): Promise<Result> {
     const { networkStatus, logger } = this.dependencies;
     try {
-      return await runAbortable(operation, options);
+      return await runAbortable(({ signal }) => operation({ signal }), options);
     } catch (error) {
       if (error instanceof UserError) throw error;
-      const kind = classifyError(error);
+      const kind = error instanceof AbortError ? error.reason : classifyError(error);
       if (kind === "unexpected") logger.error(`Call to ${options.displayName} failed`, error);
       const isOffline = CONNECTION_KINDS.includes(kind) && !networkStatus.isOnline();
       throw createProviderError(
