@@ -1,5 +1,5 @@
 import { inspect } from "node:util";
-import { createSyncServices } from "@joinery/core/sync/createSyncServices";
+import { createSyncServices } from "@joinery/core/createSyncServices";
 import { isAiProvider, PROVIDER_IDS } from "@joinery/shared/providers/catalog";
 import { PROVIDER_KEY_HEADER } from "@joinery/shared/providers/payloads";
 import { expect, it, vi } from "vitest";

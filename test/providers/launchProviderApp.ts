@@ -1,5 +1,5 @@
 import { createProviderClients } from "@joinery/api-client/providers/createProviderClients";
-import { createProviderServices } from "@joinery/core/providers/createProviderServices";
+import { createProviderServices } from "@joinery/core/createProviderServices";
 import type { AnalyzeImageRequest } from "@joinery/platform/imageAnalyzer";
 import type { GenerateRequest } from "@joinery/platform/textGenerator";
 import type { TranslateRequest } from "@joinery/platform/translateEngine";

@@ -1,6 +1,6 @@
 import type { RecordWrite } from "@joinery/core/records/applyWrite";
-import { isLiveItem } from "@joinery/core/sync/mergeVersions";
 import type { Item, Project, SyncRecord } from "@joinery/shared/records";
+import { isLiveItem } from "@joinery/shared/records";
 import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import type { RandomSource } from "./RandomSource";
 import type { SimulatedDevice } from "./SimulatedDevice";

@@ -1,5 +1,4 @@
-import { createAiServices } from "@joinery/core/ai/createAiServices";
-import { createProviderServices } from "@joinery/core/providers/createProviderServices";
+import { createAiServices, createProviderServices } from "@joinery/core/createProviderServices";
 import type { AnalyzeImageRequest } from "@joinery/platform/imageAnalyzer";
 import type { GenerateRequest } from "@joinery/platform/textGenerator";
 import type { TranslateRequest } from "@joinery/platform/translateEngine";

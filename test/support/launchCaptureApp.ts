@@ -1,5 +1,5 @@
-import { createCaptureServices } from "@joinery/core/capture/createCaptureServices";
 import { EventEmitter } from "@joinery/core/common/EventEmitter";
+import { createCaptureServices } from "@joinery/core/createServices";
 import type { IncomingShare } from "@joinery/platform/shareReceiver";
 import { vi } from "vitest";
 import { createTestDevice, launchTestApp } from "./createTestDevice";
@@ -43,23 +43,12 @@ export async function launchCaptureApp(device = createTestDevice()) {
     },
     readImageSources: async (projectId: string) =>
       Promise.all((await services.images.readImages(projectId)).map(readSourceUri)),
-    /** Loads every page and returns each entry's excerpt or source URI. */
+    /** Returns each entry's excerpt or source URI. */
     async readWarehouse() {
-      const { warehouse } = services;
-      while (warehouse.store.getState().hasMore) await warehouse.loadNextPage();
-      const { entries } = warehouse.store.getState();
+      const { entries } = await services.warehouse.readEntries(10_000);
       return Promise.all(
         entries.map((entry) => (entry.kind === "text" ? entry.excerpt : readSourceUri(entry.file))),
       );
-    },
-    /** Makes every commit fail until the returned function is called. */
-    failCommits() {
-      const { executeStatement } = device.sqlDatabase;
-      device.sqlDatabase.executeStatement = (sql, parameters) =>
-        sql === "COMMIT"
-          ? Promise.reject(new Error("SQLITE_FULL"))
-          : executeStatement(sql, parameters);
-      return () => void Object.assign(device.sqlDatabase, { executeStatement });
     },
   };
 }

@@ -1,5 +1,5 @@
 import { UserError } from "@joinery/core/common/UserError";
-import { createLockServices } from "@joinery/core/lock/createLockServices";
+import { createLockServices } from "@joinery/core/createAccessServices";
 import type { DeviceAuthentication } from "@joinery/platform/deviceAuthentication";
 import { vi } from "vitest";
 import { createTestDevice, grantPremium, launchTestApp } from "./createTestDevice";

@@ -1,5 +1,5 @@
 import { EventEmitter } from "@joinery/core/common/EventEmitter";
-import { createPlanServices } from "@joinery/core/plans/createPlanServices";
+import { createPlanServices } from "@joinery/core/createAccessServices";
 import { PRODUCT_IDS, StoreBilling } from "@joinery/core/plans/StoreBilling";
 import type { PaidPlan } from "@joinery/platform/billing";
 import type { NativeStore, StorePurchase } from "@joinery/platform/nativeStore";

@@ -1,8 +1,7 @@
 import { createProviderClients } from "@joinery/api-client/providers/createProviderClients";
 import { EventEmitter } from "@joinery/core/common/EventEmitter";
-import { createProviderServices } from "@joinery/core/providers/createProviderServices";
-import { createSpeechServices } from "@joinery/core/speech/createSpeechServices";
-import { createSyncServices } from "@joinery/core/sync/createSyncServices";
+import { createProviderServices, createSpeechServices } from "@joinery/core/createProviderServices";
+import { createSyncServices } from "@joinery/core/createSyncServices";
 import type { PlayRequest } from "@joinery/platform/audioPlayer";
 import type { NowPlaying } from "@joinery/platform/mediaSession";
 import type { SpeakRequest } from "@joinery/platform/speechEngine";

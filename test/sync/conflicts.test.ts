@@ -1,4 +1,4 @@
-import { ItemDraft } from "@joinery/core/items/ItemDraft";
+import { ItemDraft } from "@joinery/core/editor/ItemDraft";
 import { describe, expect, it } from "vitest";
 import {
   advanceTime,

@@ -1,5 +1,5 @@
+import { createSyncServices } from "@joinery/core/createSyncServices";
 import { ENTITY_TYPES } from "@joinery/core/records/entityRegistry";
-import { createSyncServices } from "@joinery/core/sync/createSyncServices";
 import type { SyncRecord } from "@joinery/shared/records";
 import { type createTestDevice, grantPremium, launchTestApp } from "../support/createTestDevice";
 import { createTransportAdapter, type Transport } from "./createTransportAdapter";

@@ -4,9 +4,6 @@ import { createDeviceDependencies } from "@/adapters/createDeviceDependencies";
 import { createAiStandIns } from "./ai/createAiStandIns";
 import { DEV_API_URL } from "./apiUrl";
 import { createBrowserStandIns } from "./browser/createBrowserStandIns";
-import { createCaptureStandIns } from "./capture/createCaptureStandIns";
-import { createImportStandIns } from "./import/createImportStandIns";
-import { createLockStandIns } from "./lock/createLockStandIns";
 import { createPlanStandIns } from "./plans/createPlanStandIns";
 import { createSpeechStandIns } from "./speech/createSpeechStandIns";
 
@@ -16,10 +13,7 @@ export function createDevDependencies(): ServiceDependencies {
   return {
     ...deviceDependencies,
     ...(Platform.OS === "web" && createBrowserStandIns(deviceDependencies)),
-    ...createImportStandIns(deviceDependencies),
-    ...createCaptureStandIns(deviceDependencies),
     ...createPlanStandIns(deviceDependencies),
-    ...createLockStandIns(deviceDependencies),
     ...createAiStandIns(deviceDependencies),
     ...createSpeechStandIns(deviceDependencies),
   };

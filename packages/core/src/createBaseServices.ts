@@ -14,6 +14,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { EventEmitter } from "./common/EventEmitter";
 import { Database } from "./database/Database";
 import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
+import { type InitialItem, ItemDraft } from "./editor/ItemDraft";
 import { ItemCache } from "./items/ItemCache";
 import { ItemService } from "./items/ItemService";
 import { OutputService } from "./output/OutputService";
@@ -47,6 +48,7 @@ export interface BaseDependencies {
 /** Storage, projects, items and output: the services that every feature builds on. */
 export interface BaseServices {
   database: Database;
+  commits: Database["commits"];
   records: RecordRepository;
   recordWriter: RecordWriter;
   correctedClock: CorrectedClock;
@@ -65,6 +67,7 @@ export interface BaseServices {
   projects: ProjectService;
   items: ItemService;
   output: OutputService;
+  createItemDraft(item: InitialItem): ItemDraft;
 }
 
 /** What a feature's composition function receives. Secrets go through `secretStorage`. */
@@ -97,6 +100,7 @@ export async function createBaseServices(dependencies: BaseDependencies): Promis
 
   const services = {
     database,
+    commits: database.commits,
     records,
     recordWriter: new RecordWriter(records, correctedClock),
     correctedClock,
@@ -111,10 +115,13 @@ export async function createBaseServices(dependencies: BaseDependencies): Promis
     arrangementChanges: new EventEmitter<string>(),
     mediaDownloads: new EventEmitter<string>(),
   };
+  const projects = new ProjectService(services);
+  const items = new ItemService(services);
   return {
     ...services,
-    projects: new ProjectService(services),
-    items: new ItemService(services),
+    projects,
+    items,
+    createItemDraft: (item) => new ItemDraft({ ...services, projects, items }, item),
     output: new OutputService({ ...dependencies, ...services }),
   };
 }

@@ -116,3 +116,7 @@ export const USER_TEXT_FIELDS: {
   dictEntry: ["term", "reading"],
   audioCache: [],
 };
+
+export function isLiveItem(record: SyncRecord): record is Item {
+  return record.entityType === "item" && !record.deleted;
+}

@@ -1,9 +1,9 @@
-import type { Services } from "@joinery/core/createServices";
+import type { ServiceGraph } from "@joinery/core/createServices";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 declare global {
   /** The dev build's test hooks, available inside `page.evaluate`. */
-  var joinery: { apiUrl?: string; services: Services; isStorageFull?: boolean };
+  var joinery: { apiUrl?: string; services: ServiceGraph; isStorageFull?: boolean };
 }
 
 type SeedItem = string | { text: string; color?: number; selected?: boolean };

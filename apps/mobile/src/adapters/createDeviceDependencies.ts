@@ -1,24 +1,38 @@
+import { createProviderClients } from "@joinery/api-client/providers/createProviderClients";
+import { createLogger } from "@joinery/core/common/createLogger";
 import type { ServiceDependencies } from "@joinery/core/createServices";
+import { StoreBilling } from "@joinery/core/plans/StoreBilling";
+import type { NativeStore } from "@joinery/platform/nativeStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { requireOptionalNativeModule } from "expo";
 import { setStringAsync } from "expo-clipboard";
 import { getLocales } from "expo-localization";
-import { createAiAdapters } from "./ai/createAiAdapters";
+import { Platform } from "react-native";
+import { appleTranslationEngine, mlKitEngine } from "./ai/onDeviceEngines";
+import { processTextEngine, translationSheetEngine } from "./ai/systemEngines";
 import { appLifecycle } from "./appLifecycle";
 import { backgroundScheduler } from "./backgroundScheduler";
-import { createCaptureAdapters } from "./capture/createCaptureAdapters";
+import { clipboardReader } from "./capture/clipboardReader";
+import { imageEncoder } from "./capture/imageEncoder";
+import { photoPicker } from "./capture/photoPicker";
+import { shareReceiver } from "./capture/shareReceiver";
 import { cryptography } from "./cryptography";
+import { documentPicker } from "./documentPicker";
+import { fileSharer } from "./fileSharer";
 import { fileStorage } from "./fileStorage";
-import { createImportAdapters } from "./import/createImportAdapters";
-import { createLockAdapters } from "./lock/createLockAdapters";
+import { appSwitcher } from "./lock/appSwitcher";
+import { deviceAuthentication } from "./lock/deviceAuthentication";
 import { createNetworkStatus } from "./networkStatus";
-import { createPlanAdapters } from "./plans/createPlanAdapters";
 import { secureStorage } from "./secureStorage";
 import { shareSheet } from "./shareSheet";
-import { createSpeechAdapters } from "./speech/createSpeechAdapters";
+import { audioPlayer } from "./speech/audioPlayer";
+import { SilentPlayerMediaSession } from "./speech/SilentPlayerMediaSession";
+import { speechEngine } from "./speech/speechEngine";
 import { openSqlDatabase } from "./sqlDatabase";
 
 /** The real adapter for every platform interface. */
 export function createDeviceDependencies(apiUrl: string): ServiceDependencies {
+  const nativeStore = requireOptionalNativeModule<NativeStore>("StoreBilling");
   return {
     apiUrl,
     openSqlDatabase,
@@ -34,11 +48,27 @@ export function createDeviceDependencies(apiUrl: string): ServiceDependencies {
     logSink: console,
     networkStatus: createNetworkStatus(),
     shareSheet,
-    ...createImportAdapters(),
-    ...createCaptureAdapters(),
-    ...createPlanAdapters(),
-    ...createLockAdapters(),
-    ...createAiAdapters(apiUrl),
-    ...createSpeechAdapters(),
+    documentPicker,
+    fileSharer,
+    clipboardReader,
+    imageEncoder,
+    photoPicker,
+    shareReceiver,
+    billing: new StoreBilling(nativeStore, createLogger(console, "billing")),
+    purchaseUpdates: {
+      subscribe: (listener) => void nativeStore?.addListener("onPurchasesUpdated", listener),
+    },
+    appSwitcher,
+    deviceAuthentication,
+    // React Native counts from the device's boot, so the value continues across a relaunch.
+    monotonicClock: { getUptimeMs: () => performance.now() },
+    ...createProviderClients(apiUrl),
+    deviceTranslateEngines:
+      Platform.OS === "android"
+        ? { system: processTextEngine, onDevice: mlKitEngine }
+        : { system: translationSheetEngine, onDevice: appleTranslationEngine },
+    speechEngine,
+    audioPlayer,
+    mediaSession: new SilentPlayerMediaSession(),
   };
 }

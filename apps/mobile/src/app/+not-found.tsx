@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { NotFoundScreen } from "@/features/shell/components/NotFoundScreen";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 
 export default function NotFoundRoute(): ReactNode {
   return (

@@ -1,3 +1,3 @@
-import { HomeScreen } from "@/features/projects/components/HomeScreen";
+import { HomeScreen } from "@/features/home/components/HomeScreen";
 
 export default HomeScreen;

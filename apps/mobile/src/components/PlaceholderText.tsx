@@ -1,4 +1,4 @@
-import { findPlaceholders } from "@joinery/core/output/placeholders";
+import { findPlaceholders } from "@joinery/core/templates/placeholders";
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "./Text";
 

@@ -1,4 +1,12 @@
+import type { PreviewDocument } from "@joinery/core/preview/previewDocument";
 import { type Href, router } from "expo-router";
+
+export function getPreviewHref({
+  projectId,
+  itemId,
+}: Pick<PreviewDocument, "projectId" | "itemId">): string {
+  return `/projects/${projectId}/preview${itemId ? `?itemId=${itemId}` : ""}`;
+}
 
 /** A screen opened by a link has no history, so it goes to `fallbackHref` instead. */
 export function goBack(fallbackHref: Href = "/"): void {

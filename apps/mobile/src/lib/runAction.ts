@@ -1,8 +1,8 @@
 import { createLogger } from "@joinery/core/common/createLogger";
 import { getUserMessage, hasTechnicalCause } from "@joinery/core/common/UserError";
 import { PaywallError } from "@joinery/core/plans/PaywallError";
-import { showToast } from "@/components/toast/toastStore";
 import { navigateWithContinuation } from "./continuation";
+import { showToast } from "./toastStore";
 
 const logger = createLogger(console, "action");
 

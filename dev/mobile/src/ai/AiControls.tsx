@@ -6,9 +6,9 @@ import { CardSection } from "@/components/Card";
 import { CardRow, SwitchRow } from "@/components/CardRow";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { showToast } from "@/components/toast/toastStore";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { FORCED_FAILURES, type ProviderControls } from "../providers/providerControls";
 import { providerControls } from "./aiControlStores";
 

@@ -1,4 +1,6 @@
 import type { ServiceDependencies } from "@joinery/core/createServices";
+import { browserShareReceiver } from "../capture/browserShareReceiver";
+import { browserDeviceAuthentication } from "../lock/browserDeviceAuthentication";
 import { browserFileStorage } from "./browserFileStorage";
 import { browserShareSheet } from "./browserShareSheet";
 import { createBrowserScheduler } from "./createBrowserScheduler";
@@ -6,7 +8,12 @@ import { openBrowserDatabase } from "./openBrowserDatabase";
 
 const SECURE_KEY_PREFIX = "secure.";
 
+async function readObjectUrl(uri: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
 export function createBrowserStandIns({
+  documentPicker,
   openSqlDatabase,
   settingsStorage,
 }: ServiceDependencies): Partial<ServiceDependencies> {
@@ -15,6 +22,13 @@ export function createBrowserStandIns({
     backgroundScheduler: createBrowserScheduler(),
     fileStorage: browserFileStorage,
     shareSheet: browserShareSheet,
+    shareReceiver: browserShareReceiver,
+    // The real picker works in a browser, but expo-file-system cannot read the URL that it returns.
+    documentPicker: { ...documentPicker, readDocument: readObjectUrl },
+    deviceAuthentication: browserDeviceAuthentication,
+    // A browser restarts `performance.now()` at each page load, and a device only at boot.
+    monotonicClock: { getUptimeMs: () => performance.timeOrigin + performance.now() },
+    appSwitcher: { setSnapshotObscured: async () => undefined },
     secureStorage: {
       getItem: (key) => settingsStorage.getItem(SECURE_KEY_PREFIX + key),
       setItem: (key, value) => settingsStorage.setItem(SECURE_KEY_PREFIX + key, value),

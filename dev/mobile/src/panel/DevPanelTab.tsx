@@ -1,3 +1,4 @@
+import type { ServiceGraph } from "@joinery/core/createServices";
 import { type ReactNode, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { openSheet } from "@/components/sheet/sheetStore";
@@ -9,7 +10,7 @@ import { DevPanel } from "./DevPanel";
 export function DevPanelTab(): ReactNode {
   const services = useServices();
   useEffect(() => {
-    testHooks.services = services;
+    testHooks.services = services as ServiceGraph;
   }, [services]);
   return (
     <Pressable

@@ -10,7 +10,7 @@ async function fetchLastCode(): Promise<{ email: string; code: string } | null> 
 }
 
 export function LastSignInCodeRow(): ReactNode {
-  const { data, isError } = useQuery({ queryKey: ["lastCode"], queryFn: fetchLastCode, gcTime: 0 });
+  const { data, isError } = useQuery({ queryKey: ["lastCode"], queryFn: fetchLastCode });
   if (!data) {
     const description = isError ? "The dev API isn't running" : "None sent yet";
     return <CardRow title="Last sign-in code" description={description} />;

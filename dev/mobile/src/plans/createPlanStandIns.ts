@@ -1,5 +1,5 @@
+import type { PlanDependencies } from "@joinery/core/createAccessServices";
 import type { ServiceDependencies } from "@joinery/core/createServices";
-import type { PlanDependencies } from "@joinery/core/plans/createPlanServices";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FakeBilling } from "./FakeBilling";
 

@@ -5,15 +5,15 @@ import { UserError } from "../common/UserError";
 import type { Database } from "../database/Database";
 import type { LockState, ProjectCatalog } from "../projects/ProjectCatalog";
 import type { RecordRepository } from "../records/RecordRepository";
+import type { AccountState, SessionManager } from "../session/SessionManager";
+import type { DataOwner } from "../session/session";
+import { SESSION_ENDED_MESSAGE } from "../session/session";
 import type { MediaGarbageCollector } from "../sync/media/MediaGarbageCollector";
 import { readQueueSummary } from "../sync/readQueueSummary";
 import { resetSyncProgress } from "../sync/syncCursor";
 import type { SyncMetadata } from "../sync/syncMetadata";
 import type { AuthGateway, VerifiedAccount } from "./AuthGateway";
-import type { DataOwner } from "./dataOwner";
 import { deleteAccountData } from "./deleteAccountData";
-import type { AccountState, SessionManager } from "./SessionManager";
-import { SESSION_ENDED_MESSAGE } from "./session";
 
 /** The local data belongs to another address. Nothing changes until `confirm` is called. */
 export interface PendingAccountSwitch {

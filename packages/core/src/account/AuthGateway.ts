@@ -6,8 +6,8 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import type { z } from "zod";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
+import type { DataOwner } from "../session/session";
 import { describeRequestError } from "../sync/syncMessages";
-import type { DataOwner } from "./dataOwner";
 
 export interface VerifiedAccount extends DataOwner {
   token: string;

@@ -5,8 +5,8 @@ import {
   replacedTextsTable,
   syncQueueTable,
 } from "../database/schema";
+import { readRecordObjectKeys } from "../records/mediaReferences";
 import type { RecordRepository } from "../records/RecordRepository";
-import { readRecordObjectKeys } from "../sync/media/mediaReferences";
 
 /**
  * Deletes every synced record without a tombstone, and returns their object keys. The warehouse

@@ -1,17 +1,18 @@
 import type { ImageAnalyzer } from "@joinery/platform/imageAnalyzer";
 import type { ImageEncoder } from "@joinery/platform/imageEncoder";
+import type { Localization } from "@joinery/platform/localization";
 import type { PhotoPicker } from "@joinery/platform/photoPicker";
 import type { TextGenerator } from "@joinery/platform/textGenerator";
 import { PROVIDER_NAMES } from "@joinery/shared/providers/catalog";
 import { LANGUAGE_NAMES } from "@joinery/shared/providers/languages";
 import { MAX_PROMPT_LENGTH } from "@joinery/shared/providers/limits";
 import { UserError } from "../common/UserError";
-import type { BaseContext } from "../createBaseServices";
 import type { ItemService, UndoAction } from "../items/ItemService";
 import { splitByLines } from "../items/splitText";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import { findDefaultLanguage } from "../providers/findDefaultLanguage";
 import type { ProviderCallRunner } from "../providers/ProviderCallRunner";
 import { assertTextLength } from "../providers/ProviderError";
-import { findDefaultLanguage } from "../translate/findDefaultLanguage";
 import type { AiAssignments } from "./AiAssignments";
 import { buildComposeMessages } from "./buildComposeMessages";
 import type { ComposeDrafts } from "./ComposeDrafts";
@@ -19,8 +20,10 @@ import type { ComposeDrafts } from "./ComposeDrafts";
 /** Enough detail for every provider's vision model, and far below the upload limit. */
 const MAX_PHOTO_DIMENSION = 1_568;
 
-export interface ComposeDependencies
-  extends Pick<BaseContext, "items" | "projectCatalog" | "localization"> {
+export interface ComposeDependencies {
+  items: ItemService;
+  projectCatalog: ProjectCatalog;
+  localization: Localization;
   aiAssignments: AiAssignments;
   composeDrafts: ComposeDrafts;
   providerCalls: ProviderCallRunner;

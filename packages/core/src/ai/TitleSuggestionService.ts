@@ -1,8 +1,9 @@
 import type { TextGenerator } from "@joinery/platform/textGenerator";
-import { truncateText } from "../common/truncateText";
+import { truncateText } from "../common/strings";
 import { UserError } from "../common/UserError";
-import type { BaseContext } from "../createBaseServices";
+import type { ItemCache } from "../items/ItemCache";
 import type { ProjectItem } from "../items/projectItem";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProviderCallRunner } from "../providers/ProviderCallRunner";
 import type { AiAssignments } from "./AiAssignments";
 import { extractTitles, MAX_SUGGESTED_TITLE_LENGTH, TITLE_SUGGESTION_COUNT } from "./extractTitles";
@@ -17,7 +18,9 @@ const INSTRUCTIONS = [
   "Reply with only the titles, one per line, without numbering or quotation marks.",
 ].join("\n");
 
-interface Dependencies extends Pick<BaseContext, "itemCache" | "projectCatalog"> {
+interface Dependencies {
+  itemCache: ItemCache;
+  projectCatalog: ProjectCatalog;
   aiAssignments: AiAssignments;
   providerCalls: ProviderCallRunner;
   textGenerator: TextGenerator;

@@ -1,4 +1,4 @@
-import { truncateText } from "../common/truncateText";
+import { truncateText } from "../common/strings";
 import { splitByLines } from "../items/splitText";
 
 export const TITLE_SUGGESTION_COUNT = 3;

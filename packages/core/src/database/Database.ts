@@ -1,7 +1,10 @@
 import type { SqlDatabase, SqlValue } from "@joinery/platform/sqlDatabase";
+import type { Table } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { EventEmitter } from "../common/EventEmitter";
 import { Mutex } from "../common/Mutex";
 import { UserError } from "../common/UserError";
+import type * as schema from "./schema";
 
 export interface Connection extends SqlDatabase {
   orm: SqliteRemoteDatabase;
@@ -10,7 +13,20 @@ export interface Connection extends SqlDatabase {
 export interface Transaction extends Connection {
   /** Runs `callback` after a successful commit and before any other database access. */
   runAfterCommit(callback: () => void): void;
+  /** Collects `CommitEvent.projectIds`. */
+  projectIds: Set<string>;
 }
+
+export type TableName = Extract<(typeof schema)[keyof typeof schema], Table>["_"]["name"];
+
+export interface CommitEvent {
+  tableNames: ReadonlySet<string>;
+  /** The projects whose own or child records were written. */
+  projectIds: ReadonlySet<string>;
+}
+
+/** Captures the table that a statement writes. */
+const WRITE_TARGET_PATTERN = /\b(?:INTO|UPDATE(?: OR \w+)?|DELETE FROM)\s+["`]?(\w+)/i;
 
 const WRITE_FAILURE_MESSAGE =
   "Couldn't save. Check that this device has free storage, then try again.";
@@ -28,13 +44,18 @@ function createConnection(executeStatement: SqlDatabase["executeStatement"]): Co
  * an open transaction. A callback must use its argument, since a nested call deadlocks.
  */
 export class Database {
+  /** Emits after each commit, and after its `runAfterCommit` callbacks. */
+  readonly commits = new EventEmitter<CommitEvent>();
   private readonly mutex = new Mutex();
   private readonly connection: Connection;
+  private writtenTableNames = new Set<string>();
 
   constructor(sqlDatabase: SqlDatabase) {
-    this.connection = createConnection((sql, parameters) =>
-      sqlDatabase.executeStatement(sql, parameters),
-    );
+    this.connection = createConnection((sql, parameters) => {
+      const tableName = WRITE_TARGET_PATTERN.exec(sql)?.[1];
+      if (tableName) this.writtenTableNames.add(tableName);
+      return sqlDatabase.executeStatement(sql, parameters);
+    });
   }
 
   runQuery<Result>(query: (connection: Connection) => PromiseLike<Result>): Promise<Result> {
@@ -48,11 +69,14 @@ export class Database {
     return this.mutex.runExclusive(async () => {
       const { connection } = this;
       const callbacks: (() => void)[] = [];
+      const projectIds = new Set<string>();
+      this.writtenTableNames = new Set();
       let result: Result;
       try {
         await connection.executeStatement("BEGIN IMMEDIATE");
         result = await operation({
           ...connection,
+          projectIds,
           runAfterCommit: (callback) => callbacks.push(callback),
         });
         await connection.executeStatement("COMMIT");
@@ -64,6 +88,7 @@ export class Database {
           : new UserError(WRITE_FAILURE_MESSAGE, { cause: error });
       }
       for (const callback of callbacks) callback();
+      this.commits.emit({ tableNames: this.writtenTableNames, projectIds });
       return result;
     });
   }

@@ -9,7 +9,7 @@ async function createDictionary() {
   const app = await launchTestApp();
   const dictionary = new DictionaryService(app);
   await dictionary.saveEntry(FIELDS);
-  return { app, dictionary, entry: dictionary.getEntries()[0] as DictionaryEntry };
+  return { app, dictionary, entry: (await dictionary.loadEntries())[0] as DictionaryEntry };
 }
 
 it.each([
@@ -21,7 +21,7 @@ it.each([
 ])("refuses an entry with: $expected", async ({ input, expected }) => {
   const { dictionary } = await createDictionary();
   await expect(dictionary.saveEntry({ ...FIELDS, ...input })).rejects.toThrow(expected);
-  expect(dictionary.getEntries()).toMatchObject([FIELDS]);
+  expect(await dictionary.loadEntries()).toMatchObject([FIELDS]);
 });
 
 it("stores edits, and lists entries by term after a relaunch", async () => {
@@ -37,13 +37,13 @@ it("stores edits, and lists entries by term after a relaunch", async () => {
 it("accepts case-sensitive terms that differ only by case", async () => {
   const { dictionary } = await createDictionary();
   await dictionary.saveEntry({ ...FIELDS, term: "sql" });
-  expect(dictionary.getEntries()).toHaveLength(2);
+  expect(await dictionary.loadEntries()).toHaveLength(2);
 });
 
 it("undoes a delete", async () => {
   const { dictionary, entry } = await createDictionary();
   const undoDelete = await dictionary.deleteEntry(entry);
-  expect(dictionary.getEntries()).toEqual([]);
+  expect(await dictionary.loadEntries()).toEqual([]);
   await undoDelete();
-  expect(dictionary.getEntries()).toMatchObject([{ ...FIELDS, id: entry.id }]);
+  expect(await dictionary.loadEntries()).toMatchObject([{ ...FIELDS, id: entry.id }]);
 });

@@ -1,8 +1,9 @@
-import { createStore } from "zustand/vanilla";
-import { compareStrings } from "../common/compareStrings";
+import { compareStrings } from "../common/strings";
 import { UserError } from "../common/UserError";
-import type { BaseContext } from "../createBaseServices";
+import type { Database } from "../database/Database";
 import type { RecordWrite } from "../records/applyWrite";
+import type { RecordRepository } from "../records/RecordRepository";
+import type { RecordWriter } from "../records/RecordWriter";
 import {
   createEntrySchema,
   type DictionaryEntry,
@@ -10,41 +11,32 @@ import {
   foldCase,
 } from "./dictionaryEntry";
 
-type Dependencies = Pick<BaseContext, "database" | "records" | "recordWriter" | "generateId">;
+interface Dependencies {
+  database: Database;
+  records: RecordRepository;
+  recordWriter: RecordWriter;
+  generateId(): string;
+}
 
 export class DictionaryService {
-  /** Live entries, sorted by term. Undefined until `loadEntries` has run. */
-  readonly store = createStore<{ entries?: readonly DictionaryEntry[] }>(() => ({}));
+  constructor(private readonly dependencies: Dependencies) {}
 
-  constructor(private readonly dependencies: Dependencies) {
-    dependencies.records.changes.subscribe(({ records }) => {
-      const { entries } = this.store.getState();
-      if (!entries) return;
-      const changedEntries = records.filter((record) => record.entityType === "dictEntry");
-      if (changedEntries.length > 0) this.publishEntries([...entries, ...changedEntries]);
-    });
-  }
-
-  /** Reads the database on the first call only. */
+  /** Returns the live entries, sorted by term. */
   async loadEntries(): Promise<readonly DictionaryEntry[]> {
     const { database, records } = this.dependencies;
-    return (
-      this.store.getState().entries ??
-      database.runQuery(async (connection) =>
-        this.publishEntries(await records.findRecords(connection, "dictEntry", "NOT deleted")),
-      )
+    const entries = await database.runQuery((connection) =>
+      records.findRecords(connection, "dictEntry", "NOT deleted"),
     );
-  }
-
-  /** Returns the loaded entries, except the one with `excludedId`. */
-  getEntries(excludedId?: string): DictionaryEntry[] {
-    return this.store.getState().entries?.filter(({ id }) => id !== excludedId) ?? [];
+    return entries
+      .map((entry) => ({ entry, sortKey: `${foldCase(entry.term)}\0${entry.id}` }))
+      .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+      .map(({ entry }) => entry);
   }
 
   /** Creates an entry, or replaces the one with `id`, even if sync has deleted it meanwhile. */
   async saveEntry(input: DictionaryFields, id = this.dependencies.generateId()): Promise<void> {
-    await this.loadEntries();
-    const { data: fields, error } = createEntrySchema(this.getEntries(id)).safeParse(input);
+    const otherEntries = (await this.loadEntries()).filter((entry) => entry.id !== id);
+    const { data: fields, error } = createEntrySchema(otherEntries).safeParse(input);
     if (error) throw new UserError(error.issues[0]?.message ?? error.message);
     await this.saveWrite({ entityType: "dictEntry", id, operation: "create", fields });
   }
@@ -58,16 +50,5 @@ export class DictionaryService {
   private async saveWrite(write: RecordWrite<"dictEntry">): Promise<void> {
     const { database, recordWriter } = this.dependencies;
     await database.runTransaction((transaction) => recordWriter.saveRecords(transaction, [write]));
-  }
-
-  /** Of several versions with one id, the last wins. */
-  private publishEntries(versions: readonly DictionaryEntry[]): DictionaryEntry[] {
-    const entries = [...new Map(versions.map((entry) => [entry.id, entry])).values()]
-      .filter(({ deleted }) => !deleted)
-      .map((entry) => ({ entry, sortKey: `${foldCase(entry.term)}\0${entry.id}` }))
-      .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-      .map(({ entry }) => entry);
-    this.store.setState({ entries });
-    return entries;
   }
 }

@@ -1,11 +1,12 @@
 import { grantPremium } from "@joinery/test/support/createTestDevice";
+import { failCommits } from "@joinery/test/support/failCommits";
 import {
   createPhotoUris,
   launchCaptureApp,
   UNREADABLE_URI,
 } from "@joinery/test/support/launchCaptureApp";
 import { assert, describe, expect, it, vi } from "vitest";
-import { findUnreferencedKeys } from "../sync/media/mediaReferences";
+import { findUnreferencedKeys } from "../records/mediaReferences";
 
 const LIMIT_ERROR = { message: "Limit 20 images per project" };
 
@@ -58,7 +59,7 @@ describe("adding", () => {
 
   it.each(["file", "commit"])("leaves no record or file when the %s fails", async (input) => {
     const { app, projectId } = await launchWithImages(1);
-    if (input === "commit") app.failCommits();
+    if (input === "commit") failCommits(app);
     else vi.spyOn(app.fileStorage, "writeFile").mockRejectedValue(new Error("ENOSPC"));
     await expect(app.images.addPhotos(projectId, createPhotoUris(2))).rejects.toThrow("storage");
     expect(await app.images.readImages(projectId)).toHaveLength(1);

@@ -39,6 +39,11 @@ export class ImageService {
 
   constructor(private readonly dependencies: ImageServiceDependencies) {}
 
+  /** Resolves to null until sync has downloaded the file. */
+  getFileUri(objectKey: string): Promise<string | null> {
+    return this.dependencies.fileStorage.getFileUri(objectKey);
+  }
+
   /** Returns the project's images, oldest first. Sync can bring more than the limit. */
   readImages(projectId: string): Promise<ProjectImage[]> {
     const { database, projectCatalog } = this.dependencies;

@@ -1,7 +1,7 @@
 import type { DocumentPicker, PickedDocument } from "@joinery/platform/documentPicker";
 import { MAX_TITLE_LENGTH } from "@joinery/shared/limits";
-import { splitIntoBatches } from "../common/splitIntoBatches";
-import { truncateText } from "../common/truncateText";
+import { splitIntoBatches } from "../common/collections";
+import { truncateText } from "../common/strings";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 import type { ItemService } from "../items/ItemService";

@@ -2,6 +2,7 @@ import type { SyncRecord } from "@joinery/shared/records";
 import { createStore } from "zustand/vanilla";
 import type { Database } from "../database/Database";
 import type { RecordWrite } from "../records/applyWrite";
+import { OptimisticOverlay } from "../records/OptimisticOverlay";
 import type { RecordRepository } from "../records/RecordRepository";
 import { readProjectItems } from "./itemQueries";
 import { compareItems, type ProjectItem } from "./projectItem";
@@ -9,10 +10,7 @@ import { compareItems, type ProjectItem } from "./projectItem";
 interface CacheEntry {
   referenceCount: number;
   loadPromise: Promise<void>;
-  /** Undefined until `loadPromise` resolves. */
-  committedItems?: Map<string, ProjectItem>;
-  /** Batches of uncommitted writes by item id, oldest first. */
-  pendingBatches: Set<Map<string, RecordWrite<"item">>>;
+  overlay: OptimisticOverlay<"item", ProjectItem>;
 }
 
 export interface ProjectHandle {
@@ -27,17 +25,6 @@ function areItemsEqual(first: ProjectItem, second: ProjectItem): boolean {
     first.selected === second.selected &&
     first.position === second.position
   );
-}
-
-function resolveItem(entry: CacheEntry, id: string): ProjectItem | undefined {
-  let item = entry.committedItems?.get(id);
-  for (const batch of entry.pendingBatches) {
-    const write = batch.get(id);
-    if (write?.operation === "create") item = { id, ...write.fields };
-    else if (write?.operation === "delete") item = undefined;
-    else if (write && item) item = { ...item, ...write.fields };
-  }
-  return item;
 }
 
 /** Holds the sorted items of open projects: the committed rows with uncommitted writes applied. */
@@ -81,14 +68,7 @@ export class ItemCache {
 
   /** Shows `writes` at once. Call the returned function when their transaction has settled. */
   applyPendingWrites(projectId: string, writes: readonly RecordWrite<"item">[]): () => void {
-    const entry = this.entries.get(projectId);
-    const batch = new Map(writes.map((write) => [write.id, write]));
-    entry?.pendingBatches.add(batch);
-    this.publishItems(projectId, batch.keys());
-    return () => {
-      entry?.pendingBatches.delete(batch);
-      this.publishItems(projectId, batch.keys());
-    };
+    return this.entries.get(projectId)?.overlay.applyPendingWrites(writes) ?? (() => undefined);
   }
 
   private createEntry(projectId: string): CacheEntry {
@@ -96,27 +76,26 @@ export class ItemCache {
     const loadPromise = this.database.runQuery(async (connection) => {
       const items = await readProjectItems(connection, projectId);
       if (this.entries.get(projectId) !== entry) return;
-      entry.committedItems = new Map(items.map((item) => [item.id, item]));
+      for (const item of items) entry.overlay.committedValues.set(item.id, item);
       this.store.setState({ [projectId]: items });
     });
     const entry: CacheEntry = {
       referenceCount: 0,
       loadPromise,
-      pendingBatches: new Set(),
+      overlay: new OptimisticOverlay((changedIds) => this.publishItems(projectId, changedIds)),
     };
     this.entries.set(projectId, entry);
     return entry;
   }
 
   private applyCommittedRecords(records: readonly SyncRecord[]): void {
-    for (const [projectId, { committedItems }] of this.entries) {
-      if (!committedItems) continue;
+    for (const [projectId, { overlay }] of this.entries) {
       const changedIds: string[] = [];
       for (const record of records) {
         if (record.entityType !== "item") continue;
         if (record.projectId === projectId && !record.deleted)
-          committedItems.set(record.id, record);
-        else if (!committedItems.delete(record.id)) continue;
+          overlay.committedValues.set(record.id, record);
+        else if (!overlay.committedValues.delete(record.id)) continue;
         changedIds.push(record.id);
       }
       if (changedIds.length > 0) this.publishItems(projectId, changedIds);
@@ -132,13 +111,15 @@ export class ItemCache {
     const items: ProjectItem[] = [];
     let needsSort = false;
     for (const previous of previousItems) {
-      const current = remainingIds.delete(previous.id) ? resolveItem(entry, previous.id) : previous;
+      const current = remainingIds.delete(previous.id)
+        ? entry.overlay.resolveValue(previous.id)
+        : previous;
       if (!current) continue;
       items.push(areItemsEqual(previous, current) ? previous : current);
       needsSort ||= current.position !== previous.position;
     }
     for (const id of remainingIds) {
-      const addedItem = resolveItem(entry, id);
+      const addedItem = entry.overlay.resolveValue(id);
       if (!addedItem) continue;
       items.push(addedItem);
       needsSort = true;

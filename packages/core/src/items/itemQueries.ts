@@ -1,13 +1,10 @@
-import { and, eq, max, type SQL, sql } from "drizzle-orm";
+import { max, sql } from "drizzle-orm";
 import type { Connection } from "../database/Database";
 import { itemsTable } from "../database/schema";
+import { matchLiveItems } from "../projects/projectQueries";
 import { compareItems, type ProjectItem } from "./projectItem";
 
 type ItemRow = [id: string, text: string, color: number, selected: number, position: string];
-
-export function matchLiveItems(projectId: string): SQL | undefined {
-  return and(eq(itemsTable.projectId, projectId), eq(itemsTable.deleted, false));
-}
 
 /** Returns the project's live items in display order. */
 export async function readProjectItems(

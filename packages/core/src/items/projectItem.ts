@@ -1,7 +1,7 @@
 import { MAX_ITEM_TEXT_LENGTH } from "@joinery/shared/limits";
 import type { Item } from "@joinery/shared/records";
-import { compareStrings } from "../common/compareStrings";
 import { formatCount } from "../common/formatCount";
+import { compareStrings } from "../common/strings";
 import { UserError } from "../common/UserError";
 
 /** A live item without its sync metadata. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import type { ProjectItem } from "../items/projectItem";
+import { DELIMITER_PRESETS } from "../projects/delimiters";
 import { assembleOutput, type OutputContext, resolveItemText } from "./assembleOutput";
-import { DELIMITER_PRESETS } from "./delimiters";
 
 function createItems(...fields: Partial<ProjectItem>[]): ProjectItem[] {
   return fields.map((itemFields, index) => ({

@@ -1,7 +1,7 @@
 import type { Project } from "@joinery/shared/records";
 import { COLOR_NAMES, compareItems, type ProjectItem } from "../items/projectItem";
-import { unescapeDelimiter } from "./delimiters";
-import { findPlaceholders, type PlaceholderToken } from "./placeholders";
+import { unescapeDelimiter } from "../projects/delimiters";
+import { findPlaceholders, type PlaceholderToken } from "../templates/placeholders";
 
 export interface OutputContext {
   project: Pick<Project, "title" | "delimiter">;

@@ -1,10 +1,11 @@
 import type { Project, SyncRecord } from "@joinery/shared/records";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { compareStrings } from "../common/compareStrings";
+import { compareStrings } from "../common/strings";
 import { UserError } from "../common/UserError";
 import type { Database } from "../database/Database";
 import { FREE_PROJECT_LIMIT } from "../plans/PaywallError";
 import type { PlanPolicy } from "../plans/PlanPolicy";
+import { OptimisticOverlay } from "../records/OptimisticOverlay";
 import type { RecordRepository } from "../records/RecordRepository";
 import { readLastItemUpdates } from "./projectQueries";
 
@@ -12,8 +13,6 @@ export interface ProjectEntry {
   project: Project;
   /** The latest `updatedAt` of the project and its items. */
   lastActivityAt: string;
-  /** Increases whenever items of the project may have changed. */
-  itemRevision: number;
   isReadOnly: boolean;
 }
 
@@ -22,6 +21,8 @@ interface ProjectCatalogState {
   entries: readonly ProjectEntry[];
   entriesById: ReadonlyMap<string, ProjectEntry>;
   hiddenProjectCount: number;
+  /** Increases when the app locks, and when a project is hidden in a locked app. */
+  concealmentCount: number;
 }
 
 export interface LockState {
@@ -41,10 +42,12 @@ export class ProjectCatalog {
     entries: [],
     entriesById: new Map(),
     hiddenProjectCount: 0,
+    concealmentCount: 0,
   }));
-  private readonly liveProjects = new Map<string, Project>();
-  private readonly itemActivity = new Map<string, { updatedAt: string; revision: number }>();
-  private readonly pendingUpdates = new Set<{ projectId: string; fields: Partial<Project> }>();
+  private readonly overlay = new OptimisticOverlay<"project", Project>(() => this.publishEntries());
+  private readonly liveProjects = this.overlay.committedValues;
+  /** The latest `updatedAt` of each project's items. */
+  private readonly lastItemUpdates = new Map<string, string>();
   /** The projects that stay editable without a plan. */
   private oldestProjectIds: string[] = [];
   private isPremium = false;
@@ -55,12 +58,12 @@ export class ProjectCatalog {
     const { database, records, planPolicy, lockStore } = this.dependencies;
     await database.runQuery(async (connection) => {
       for (const [projectId, updatedAt] of await readLastItemUpdates(connection)) {
-        if (updatedAt) this.itemActivity.set(projectId, { updatedAt, revision: 0 });
+        if (updatedAt) this.lastItemUpdates.set(projectId, updatedAt);
       }
       this.applyRecords(await records.findRecords(connection, "project", "NOT deleted"));
     });
     records.changes.subscribe((event) => this.applyRecords(event.records));
-    lockStore.subscribe(() => this.publishEntries());
+    lockStore.subscribe(({ isUnlocked }) => this.publishEntries(!isUnlocked));
     planPolicy.store.subscribe(() => {
       if (planPolicy.isPremium() !== this.isPremium) this.publishEntries();
     });
@@ -87,13 +90,9 @@ export class ProjectCatalog {
 
   /** Shows `fields` at once. Call the returned function when their transaction has settled. */
   applyPendingUpdate(projectId: string, fields: Partial<Project>): () => void {
-    const update = { projectId, fields };
-    this.pendingUpdates.add(update);
-    this.publishEntries();
-    return () => {
-      this.pendingUpdates.delete(update);
-      this.publishEntries();
-    };
+    return this.overlay.applyPendingWrites([
+      { entityType: "project", id: projectId, operation: "update", fields },
+    ]);
   }
 
   private applyRecords(records: readonly SyncRecord[]): void {
@@ -106,13 +105,8 @@ export class ProjectCatalog {
         else this.liveProjects.set(record.id, record);
       } else if (record.entityType === "item") {
         hasItemChanges = true;
-        const activity = this.itemActivity.get(record.projectId) ?? {
-          updatedAt: "",
-          revision: 0,
-        };
-        if (record.updatedAt > activity.updatedAt) activity.updatedAt = record.updatedAt;
-        activity.revision += 1;
-        this.itemActivity.set(record.projectId, activity);
+        if (record.updatedAt > (this.lastItemUpdates.get(record.projectId) ?? ""))
+          this.lastItemUpdates.set(record.projectId, record.updatedAt);
       }
     }
     if (hasProjectChanges) {
@@ -130,30 +124,31 @@ export class ProjectCatalog {
 
   /** Returns the published entry when it is still current, so that its subscribers do not render. */
   private createEntry(project: Project): ProjectEntry {
-    const { updatedAt = "", revision = 0 } = this.itemActivity.get(project.id) ?? {};
+    const itemUpdatedAt = this.lastItemUpdates.get(project.id) ?? "";
+    const lastActivityAt =
+      compareStrings(itemUpdatedAt, project.updatedAt) > 0 ? itemUpdatedAt : project.updatedAt;
     const isReadOnly = !this.isPremium && !this.oldestProjectIds.includes(project.id);
     const published = this.store.getState().entriesById.get(project.id);
     if (
       published?.project === project &&
-      published.itemRevision === revision &&
+      published.lastActivityAt === lastActivityAt &&
       published.isReadOnly === isReadOnly
     ) {
       return published;
     }
-    const lastActivityAt =
-      compareStrings(updatedAt, project.updatedAt) > 0 ? updatedAt : project.updatedAt;
-    return { project, lastActivityAt, itemRevision: revision, isReadOnly };
+    return { project, lastActivityAt, isReadOnly };
   }
 
-  private publishEntries(): void {
+  private publishEntries(hasLocked = false): void {
     const { isUnlocked } = this.dependencies.lockStore.getState();
     this.isPremium = this.dependencies.planPolicy.isPremium();
-    const projectsById = new Map(this.liveProjects);
-    for (const { projectId, fields } of this.pendingUpdates) {
-      const project = projectsById.get(projectId);
-      if (project) projectsById.set(projectId, { ...project, ...fields });
-    }
-    const projects = [...projectsById.values()];
+    const projects = [...this.liveProjects.keys()].flatMap(
+      (id) => this.overlay.resolveValue(id) ?? [],
+    );
+    const hiddenProjects = projects.filter((project) => project.isHidden);
+    const published = this.store.getState();
+    const isConcealing =
+      hasLocked || (!isUnlocked && hiddenProjects.some(({ id }) => published.entriesById.has(id)));
     const entries = projects
       .filter((project) => isUnlocked || !project.isHidden)
       .map((project) => this.createEntry(project))
@@ -161,7 +156,8 @@ export class ProjectCatalog {
     this.store.setState({
       entries,
       entriesById: new Map(entries.map((entry) => [entry.project.id, entry])),
-      hiddenProjectCount: projects.filter((project) => project.isHidden).length,
+      hiddenProjectCount: hiddenProjects.length,
+      concealmentCount: published.concealmentCount + Number(isConcealing),
     });
   }
 }

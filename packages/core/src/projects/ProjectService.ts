@@ -5,12 +5,12 @@ import type { EventEmitter } from "../common/EventEmitter";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 import { projectsTable } from "../database/schema";
-import { DEFAULT_DELIMITER } from "../output/delimiters";
 import type { PlanPolicy } from "../plans/PlanPolicy";
 import type { RecordWrite } from "../records/applyWrite";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
+import { DEFAULT_DELIMITER } from "./delimiters";
 import type { ProjectCatalog } from "./ProjectCatalog";
 import { type ProjectSummary, readProjectSummary } from "./projectQueries";
 

@@ -1,7 +1,6 @@
-import { count, desc, sql } from "drizzle-orm";
+import { and, count, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { Connection } from "../database/Database";
 import { itemsTable } from "../database/schema";
-import { matchLiveItems } from "../items/itemQueries";
 
 const EXCERPT_ITEM_COUNT = 8;
 const EXCERPT_LENGTH = 120;
@@ -12,6 +11,10 @@ export interface ProjectSummary {
   colors: number[];
   /** The first items on one line, selected ones first. */
   excerpt: string;
+}
+
+export function matchLiveItems(projectId: string): SQL | undefined {
+  return and(eq(itemsTable.projectId, projectId), eq(itemsTable.deleted, false));
 }
 
 /** Returns each live project's id with the latest `updatedAt` of its items. Each is one index seek. */

@@ -2,7 +2,7 @@ import { ApiError } from "@joinery/api-client/ApiError";
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
 import { launchTestApp } from "@joinery/test/support/createTestDevice";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
-import { createProviderServices } from "./createProviderServices";
+import { createProviderServices } from "../createProviderServices";
 import { assertTextLength } from "./ProviderError";
 
 const app = await launchTestApp();

@@ -1,7 +1,7 @@
 import { createTestDevice, launchTestApp } from "@joinery/test/support/createTestDevice";
 import { expect, it } from "vitest";
 import { UserError } from "../common/UserError";
-import { createProviderServices } from "./createProviderServices";
+import { createProviderServices } from "../createProviderServices";
 
 async function launchProviderKeys(device = createTestDevice()) {
   return createProviderServices(await launchTestApp(device)).providerKeys;

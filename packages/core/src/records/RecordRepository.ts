@@ -1,7 +1,7 @@
 import type { SqlValue } from "@joinery/platform/sqlDatabase";
 import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
+import { splitIntoBatches } from "../common/collections";
 import { EventEmitter } from "../common/EventEmitter";
-import { splitIntoBatches } from "../common/splitIntoBatches";
 import type { Connection, Transaction } from "../database/Database";
 import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "./entityRegistry";
 import { RowMapper, type WriteMode } from "./RowMapper";
@@ -85,8 +85,10 @@ export class RecordRepository {
     origin: RecordChangeEvent["origin"],
   ): Promise<void> {
     const recordsByMode: Record<WriteMode, SyncRecord[]> = { insert: [], upsert: [] };
-    for (const { previous, current } of versions)
+    for (const { previous, current } of versions) {
       recordsByMode[previous ? "upsert" : "insert"].push(current);
+      if (previous) addProjectId(transaction, previous);
+    }
     await writeRows(transaction, "insert", recordsByMode.insert);
     await writeRows(transaction, "upsert", recordsByMode.upsert);
     this.emitAfterCommit(transaction, { records: versions.map(({ current }) => current), origin });
@@ -114,8 +116,14 @@ export class RecordRepository {
   }
 
   private emitAfterCommit(transaction: Transaction, event: RecordChangeEvent): void {
+    for (const record of event.records) addProjectId(transaction, record);
     if (event.records.length > 0) transaction.runAfterCommit(() => this.changes.emit(event));
   }
+}
+
+function addProjectId({ projectIds }: Transaction, record: SyncRecord): void {
+  if (record.entityType === "project") projectIds.add(record.id);
+  else if ("projectId" in record) projectIds.add(record.projectId);
 }
 
 async function writeRows(

@@ -1,13 +1,13 @@
 import type { Clock } from "@joinery/platform/clock";
 import type { EntityType, RecordOf } from "@joinery/shared/records";
 import type { Transaction } from "../database/Database";
-import { enqueueTransfers } from "../sync/media/mediaQueue";
-import { getAddedObjectKeys } from "../sync/media/mediaReferences";
-import { findOrphanedItems, saveReplacedTexts } from "../sync/replacedTexts/replacedTextWrites";
-import { enqueueRecords } from "../sync/syncQueue";
 import { applyWrite, type RecordWrite } from "./applyWrite";
 import { groupByEntityType } from "./entityRegistry";
+import { enqueueTransfers } from "./mediaQueue";
+import { getAddedObjectKeys } from "./mediaReferences";
 import type { RecordRepository } from "./RecordRepository";
+import { findOrphanedItems, saveReplacedTexts } from "./replacedTextWrites";
+import { enqueueRecords } from "./syncQueue";
 
 export interface SavedRecord<Type extends EntityType = EntityType> {
   /** The row as the transaction read it; undefined for a new record. */

@@ -1,7 +1,8 @@
 import type { SqlValue } from "@joinery/platform/sqlDatabase";
 import type { EntityType, RecordOf } from "@joinery/shared/records";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
-import { groupByKey } from "../common/groupByKey";
+import { groupByKey } from "../common/collections";
+import { computeSearchText } from "../common/foldText";
 import {
   audioCacheTable,
   dictEntriesTable,
@@ -9,7 +10,6 @@ import {
   projectImagesTable,
   projectsTable,
 } from "../database/schema";
-import { computeSearchText } from "../search/foldText";
 
 interface EntityDefinition<Type extends EntityType> {
   table: SQLiteTable;

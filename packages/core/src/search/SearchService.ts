@@ -1,10 +1,10 @@
 import { removeUnstorableCharacters } from "@joinery/shared/storableText";
+import { foldText } from "../common/foldText";
 import { formatCount } from "../common/formatCount";
 import { UserError } from "../common/UserError";
 import type { Database } from "../database/Database";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import { findMatchingItems, type MatchingItem } from "./findMatchingItems";
-import { foldText } from "./foldText";
 
 export const MAX_QUERY_LENGTH = 200;
 export const FIRST_PAGE_SIZE = 50;

@@ -1,4 +1,4 @@
-import { foldText } from "./foldText";
+import { foldText } from "../common/foldText";
 
 /** Lengths count characters. The context is short enough to keep the match within three lines. */
 const LEADING_CONTEXT_LENGTH = 24;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Logger } from "../common/createLogger";
 import { hasTechnicalCause } from "../common/UserError";
+import type { Database } from "../database/Database";
 import type { DocumentPosition, PreviewDocument } from "../preview/previewDocument";
 import type { TextRange } from "../preview/textBoundaries";
 import { loadReadingScript, type ScriptDependencies } from "./loadReadingScript";
@@ -39,6 +40,7 @@ interface Session {
 }
 
 interface Dependencies extends ScriptDependencies {
+  commits: Database["commits"];
   drivers: Record<VoiceSettings["voiceKind"], SpeechDriver>;
   voiceSettingsStore: StoreApi<VoiceSettings>;
   logger: Logger;
@@ -62,9 +64,11 @@ export class PlaybackService {
       if (!shallow(settings, previousSettings) && this.store.getState().status !== "paused")
         this.startRun();
     });
-    dependencies.dictionary.store.subscribe(() => {
-      const { previewDocument } = this.store.getState();
-      if (previewDocument) this.rebuildScript(previewDocument);
+    dependencies.commits.subscribe(({ tableNames }) => {
+      if (!this.session || !tableNames.has("dict_entries")) return;
+      this.reloadDictionary().catch((error) =>
+        dependencies.logger.warn("Reading the dictionary failed", error),
+      );
     });
   }
 
@@ -165,12 +169,21 @@ export class PlaybackService {
       );
   }
 
+  private async reloadDictionary(): Promise<void> {
+    const entries = await this.dependencies.dictionary.loadEntries();
+    const { previewDocument } = this.store.getState();
+    if (previewDocument) this.rebuildScript(previewDocument, entries);
+  }
+
   /** Interrupts the voice only when the spoken text has changed. */
-  private rebuildScript(previewDocument: PreviewDocument): void {
+  private rebuildScript(
+    previewDocument: PreviewDocument,
+    entries?: ReadingScript["entries"],
+  ): void {
     const { session } = this;
     if (!session) return;
     const previousScript = session.script;
-    const script = new ReadingScript(previewDocument, this.dependencies.dictionary.getEntries());
+    const script = new ReadingScript(previewDocument, entries ?? previousScript.entries);
     if (script.sentences.length === 0) {
       this.stopPlayback();
       return;

@@ -1,5 +1,5 @@
 import type { Speaker } from "@joinery/platform/voiceSynth";
-import { findPartitionIndex } from "../common/findPartitionIndex";
+import { findPartitionIndex } from "../common/collections";
 import type { DictionaryFields } from "../dictionary/dictionaryEntry";
 import type { DocumentPosition, PreviewDocument } from "../preview/previewDocument";
 import type { TextRange } from "../preview/textBoundaries";
@@ -34,7 +34,10 @@ export class ReadingScript {
   private readonly blockOffsets: number[] = [];
   private readonly getSourceRange: (start: number, end: number) => TextRange;
 
-  constructor({ blocks }: PreviewDocument, entries: readonly DictionaryFields[]) {
+  constructor(
+    { blocks }: PreviewDocument,
+    readonly entries: readonly DictionaryFields[],
+  ) {
     let displayedText = "";
     for (const block of blocks) {
       this.blockOffsets.push(displayedText.length);

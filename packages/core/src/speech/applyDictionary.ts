@@ -1,4 +1,4 @@
-import { findPartitionIndex } from "../common/findPartitionIndex";
+import { findPartitionIndex } from "../common/collections";
 import type { DictionaryFields } from "../dictionary/dictionaryEntry";
 import type { TextRange } from "../preview/textBoundaries";
 import { findTermMatches } from "./findTermMatches";

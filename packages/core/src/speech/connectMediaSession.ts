@@ -1,13 +1,16 @@
+import type { AppLifecycle } from "@joinery/platform/appLifecycle";
 import type { MediaSession, NowPlaying } from "@joinery/platform/mediaSession";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Logger } from "../common/createLogger";
 import { Mutex } from "../common/Mutex";
-import type { BaseContext } from "../createBaseServices";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import { isPlaybackRunning, type PlaybackService } from "./PlaybackService";
 
 export const GENERIC_PLAYBACK_TITLE = "Read aloud";
 
-interface Dependencies extends Pick<BaseContext, "appLifecycle" | "projectCatalog"> {
+interface Dependencies {
+  appLifecycle: AppLifecycle;
+  projectCatalog: ProjectCatalog;
   playback: PlaybackService;
   mediaSession: MediaSession;
   logger: Logger;

@@ -1,10 +1,13 @@
 import { UserError } from "../common/UserError";
-import type { BaseContext } from "../createBaseServices";
 import type { DictionaryService } from "../dictionary/DictionaryService";
+import type { PlanPolicy } from "../plans/PlanPolicy";
 import type { PreviewDocument } from "../preview/previewDocument";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import { ReadingScript } from "./ReadingScript";
 
-export interface ScriptDependencies extends Pick<BaseContext, "planPolicy" | "projectCatalog"> {
+export interface ScriptDependencies {
+  planPolicy: PlanPolicy;
+  projectCatalog: ProjectCatalog;
   dictionary: DictionaryService;
 }
 

@@ -4,8 +4,8 @@ import { REQUEST_TIMEOUT_MS } from "@joinery/api-client/sendRequest";
 import type { Clock } from "@joinery/platform/clock";
 import { MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
 import type { SyncResponse } from "@joinery/shared/syncPayloads";
-import type { Session } from "../account/session";
 import type { CorrectedClock } from "../records/CorrectedClock";
+import type { Session } from "../session/session";
 
 const FAST_REQUEST_MS = REQUEST_TIMEOUT_MS / 4;
 

@@ -1,16 +1,16 @@
 import { ApiError } from "@joinery/api-client/ApiError";
 import type { SyncResponse } from "@joinery/shared/syncPayloads";
-import { SessionDatabase } from "../account/SessionDatabase";
-import type { Session } from "../account/session";
 import type { Database } from "../database/Database";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
+import { markEntriesRejected } from "../records/syncQueue";
+import { SessionDatabase } from "../session/SessionDatabase";
+import type { Session } from "../session/session";
 import { applyResponse } from "./applyResponse";
 import { compileRecordSchema } from "./parseRemoteRecords";
 import { type PushEntry, readPushBatch } from "./readPushBatch";
 import type { SyncRequestSender } from "./SyncRequestSender";
 import { readCursor } from "./syncCursor";
-import { markEntriesRejected } from "./syncQueue";
 
 export interface SyncRunDependencies {
   database: Database;

@@ -2,9 +2,10 @@ import { ApiError } from "@joinery/api-client/ApiError";
 import type { Clock } from "@joinery/platform/clock";
 import type { NetworkStatus } from "@joinery/platform/networkStatus";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { SessionManager } from "../account/SessionManager";
-import { SESSION_ENDED_MESSAGE, type Session } from "../account/session";
 import type { Logger } from "../common/createLogger";
+import { clearRejections } from "../records/syncQueue";
+import type { SessionManager } from "../session/SessionManager";
+import { SESSION_ENDED_MESSAGE, type Session } from "../session/session";
 import { CoalescingTask } from "./CoalescingTask";
 import type { MediaTransferService } from "./media/MediaTransferService";
 import type { RetryBackoff, SyncTrigger } from "./RetryBackoff";
@@ -12,7 +13,6 @@ import { EMPTY_QUEUE_SUMMARY, type QueueSummary, readQueueSummary } from "./read
 import { SyncRun, type SyncRunDependencies } from "./SyncRun";
 import { describeRequestError, describeTransferError } from "./syncMessages";
 import type { SyncMetadata } from "./syncMetadata";
-import { clearRejections } from "./syncQueue";
 
 export interface SyncState extends QueueSummary {
   /** Describes records only. Media transfers continue after it returns to `idle`. */

@@ -2,17 +2,17 @@ import type { Item, Project, SyncRecord } from "@joinery/shared/records";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Transaction } from "../database/Database";
 import { groupByEntityType } from "../records/entityRegistry";
+import { enqueueTransfers } from "../records/mediaQueue";
+import { getAddedObjectKeys } from "../records/mediaReferences";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { SavedRecord } from "../records/RecordWriter";
-import { enqueueTransfers } from "./media/mediaQueue";
-import { getAddedObjectKeys } from "./media/mediaReferences";
-import { mergeVersions } from "./mergeVersions";
 import {
   findOrphanedItems,
   saveReplacedProject,
   saveReplacedTexts,
-} from "./replacedTexts/replacedTextWrites";
-import { dequeueRecords, enqueueRecords } from "./syncQueue";
+} from "../records/replacedTextWrites";
+import { dequeueRecords, enqueueRecords } from "../records/syncQueue";
+import { mergeVersions } from "./mergeVersions";
 
 interface MergePlan {
   writes: SavedRecord[];

@@ -1,10 +1,10 @@
 import type { SyncResponse } from "@joinery/shared/syncPayloads";
+import { enqueueRecords } from "../records/syncQueue";
 import { applyRemoteRecords } from "./applyRemoteRecords";
 import { parseRemoteRecords } from "./parseRemoteRecords";
 import type { PushEntry } from "./readPushBatch";
 import { type ResponseContext, settlePushBatch } from "./settlePushBatch";
 import { resetSyncProgress, writeCursor } from "./syncCursor";
-import { enqueueRecords } from "./syncQueue";
 
 /** Writes the records, the queue changes and the cursor that result from sending `batch`. */
 export async function applyResponse(

@@ -1,5 +1,6 @@
 import { doesClientVersionWin } from "@joinery/shared/mergeRule";
 import type { Item, SyncRecord } from "@joinery/shared/records";
+import { isLiveItem } from "@joinery/shared/records";
 import { getFieldTimestamp, getFieldValue, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
 
 export interface MergeResult {
@@ -8,10 +9,6 @@ export interface MergeResult {
   record: SyncRecord;
   /** The versions whose text `record` does not hold. */
   replacedItems: Item[];
-}
-
-export function isLiveItem(record: SyncRecord): record is Item {
-  return record.entityType === "item" && !record.deleted;
 }
 
 /** Every write replaces a whole record, so `winner` can hold a stale `text` or `isHidden`. */

@@ -1,9 +1,9 @@
 import { MAX_SYNC_BODY_BYTES } from "@joinery/shared/limits";
 import type { SyncRecord } from "@joinery/shared/records";
-import { splitIntoBatches } from "../common/splitIntoBatches";
+import { splitIntoBatches } from "../common/collections";
 import type { Connection } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
-import { readSendableEntries } from "./syncQueue";
+import { readSendableEntries } from "../records/syncQueue";
 
 /** A UTF-16 code unit takes at most three bytes in UTF-8. The margin covers the other fields. */
 const MAX_BATCH_JSON_LENGTH = (MAX_SYNC_BODY_BYTES - 4096) / 3;

@@ -1,9 +1,13 @@
 import type { EntityType, SyncRecord } from "@joinery/shared/records";
 import type { Connection } from "../database/Database";
+import { countTransfers } from "../records/mediaQueue";
 import type { RecordRepository } from "../records/RecordRepository";
-import { countTransfers } from "./media/mediaQueue";
+import {
+  countQueuedRecords,
+  type RejectionReason,
+  readRejectedEntries,
+} from "../records/syncQueue";
 import { describeRejection } from "./syncMessages";
-import { countQueuedRecords, type RejectionReason, readRejectedEntries } from "./syncQueue";
 
 const MAX_LISTED_REJECTION_COUNT = 50;
 

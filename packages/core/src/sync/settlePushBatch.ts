@@ -1,16 +1,16 @@
 import type { SyncRecord } from "@joinery/shared/records";
 import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads";
-import { groupByKey } from "../common/groupByKey";
+import { groupByKey } from "../common/collections";
 import type { Transaction } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
-import { getFieldTimestamp, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
-import type { PushEntry } from "./readPushBatch";
 import {
   dequeueSequences,
   enqueueRecords,
   findQueuedSequences,
   markEntriesRejected,
-} from "./syncQueue";
+} from "../records/syncQueue";
+import { getFieldTimestamp, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
+import type { PushEntry } from "./readPushBatch";
 
 export interface ResponseContext {
   transaction: Transaction;

@@ -1,7 +1,7 @@
 import type { AppLifecycle } from "@joinery/platform/appLifecycle";
 import type { NetworkStatus } from "@joinery/platform/networkStatus";
-import type { SessionManager } from "../account/SessionManager";
 import type { RecordRepository } from "../records/RecordRepository";
+import type { SessionManager } from "../session/SessionManager";
 import type { RetryBackoff, SyncTrigger } from "./RetryBackoff";
 import type { SyncService } from "./SyncService";
 

@@ -1,6 +1,6 @@
 import type { Connection, Transaction } from "../database/Database";
-import { enqueueAllUploads } from "./media/mediaQueue";
-import { enqueueAllRecords } from "./syncQueue";
+import { enqueueAllUploads } from "../records/mediaQueue";
+import { enqueueAllRecords } from "../records/syncQueue";
 
 export async function readCursor(connection: Connection): Promise<string | null> {
   const [row] = await connection.executeStatement("SELECT cursor FROM sync_state");

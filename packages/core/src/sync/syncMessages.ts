@@ -1,8 +1,8 @@
 import { ApiError } from "@joinery/api-client/ApiError";
 import type { EntityType } from "@joinery/shared/records";
-import { SESSION_ENDED_MESSAGE } from "../account/session";
 import { getUserMessage } from "../common/UserError";
-import type { RejectionReason } from "./syncQueue";
+import type { RejectionReason } from "../records/syncQueue";
+import { SESSION_ENDED_MESSAGE } from "../session/session";
 
 const ENTITY_LABELS: Record<EntityType, string> = {
   project: "A project",

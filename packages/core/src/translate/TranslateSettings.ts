@@ -4,7 +4,7 @@ import { LANGUAGE_CODES, type LanguageCode } from "@joinery/shared/providers/lan
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import type { AiAssignments } from "../ai/AiAssignments";
-import { findDefaultLanguage } from "./findDefaultLanguage";
+import { findDefaultLanguage } from "../providers/findDefaultLanguage";
 
 /** A field is null until the user first changes it. */
 export const translateSettingsSchema = z.object({

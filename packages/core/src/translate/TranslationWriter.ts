@@ -1,13 +1,19 @@
 import { UserError } from "../common/UserError";
-import type { BaseContext } from "../createBaseServices";
+import type { Database } from "../database/Database";
 import type { ItemReference, ItemService, UndoAction } from "../items/ItemService";
 import { assertItemTextLength, type ProjectItem } from "../items/projectItem";
-import { escapePlaceholders } from "./escapePlaceholders";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import type { RecordRepository } from "../records/RecordRepository";
+import type { RecordWriter } from "../records/RecordWriter";
+import { escapePlaceholders } from "../templates/placeholders";
 
-type Dependencies = Pick<
-  BaseContext,
-  "database" | "records" | "recordWriter" | "projectCatalog" | "items"
->;
+interface Dependencies {
+  database: Database;
+  records: RecordRepository;
+  recordWriter: RecordWriter;
+  projectCatalog: ProjectCatalog;
+  items: ItemService;
+}
 
 /** The item no longer has the text that the caller expected. Nothing was written. */
 export class ItemChangedError extends UserError {

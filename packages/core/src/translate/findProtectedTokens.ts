@@ -1,4 +1,4 @@
-import { findPlaceholders, URL_PATTERN } from "../output/placeholders";
+import { findPlaceholders, URL_PATTERN } from "../templates/placeholders";
 
 export interface ProtectedToken {
   index: number;

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { assembleOutput } from "../output/assembleOutput";
-import { escapePlaceholders } from "./escapePlaceholders";
+import { escapePlaceholders } from "../templates/placeholders";
 import { maskTokens } from "./maskTokens";
 
 it.each([

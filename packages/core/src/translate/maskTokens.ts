@@ -1,4 +1,4 @@
-import { escapePlaceholders } from "./escapePlaceholders";
+import { escapePlaceholders } from "../templates/placeholders";
 import { findProtectedTokens, MARKER_PATTERN, type ProtectedToken } from "./findProtectedTokens";
 
 export interface Translation {

@@ -1,4 +1,5 @@
 import { createTestDevice } from "@joinery/test/support/createTestDevice";
+import { failCommits } from "@joinery/test/support/failCommits";
 import {
   createPhotoUris,
   launchCaptureApp,
@@ -67,7 +68,7 @@ it("stores a redelivered launch share only on request", async () => {
 describe("when storing fails", () => {
   it.each(["retry", "foreground", "relaunch"])("keeps the share until a %s", async (input) => {
     let app = await launchReceiver();
-    const restoreCommits = app.failCommits();
+    const restoreCommits = failCommits(app);
     await app.deliverShare({ texts: ["A"], imageUris: [IMAGE_URI] });
     expect(app.captureQueue.store.getState().failures).toHaveLength(2);
     expect(app.shareReceiver.releaseFile).not.toHaveBeenCalled();
@@ -83,7 +84,7 @@ describe("when storing fails", () => {
 
   it("keeps the share in memory when the journal cannot be written either", async () => {
     const app = await launchReceiver();
-    const restoreCommits = app.failCommits();
+    const restoreCommits = failCommits(app);
     vi.spyOn(app.settingsStorage, "setItem").mockRejectedValue(new Error("ENOSPC"));
     await app.deliverShare({ texts: ["A"] });
     restoreCommits();

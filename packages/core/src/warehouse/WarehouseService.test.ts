@@ -1,4 +1,5 @@
 import { createOpenProject, grantPremium } from "@joinery/test/support/createTestDevice";
+import { failCommits } from "@joinery/test/support/failCommits";
 import {
   type CaptureApp,
   createPhotoUris,
@@ -127,7 +128,7 @@ describe("move", () => {
     {
       input: "text",
       async prepareTarget(app) {
-        app.failCommits();
+        failCommits(app);
         return null;
       },
       expected: "free storage",
@@ -165,22 +166,22 @@ it("lists a newest-first prefix of the entries under any order of writes and pag
     async (initialCount, operations) => {
       const app = await launchCaptureApp();
       const ids: string[] = [];
+      let limit = 20;
       const undoActions = new Map<string, () => Promise<void>>();
       for (let index = 0; index < initialCount; index += 1) ids.unshift(await addEntry(app, "a"));
       for (const [operation, index] of operations) {
         const id = ids[index % ids.length];
         const [deletion] = undoActions;
         if (operation === "add") ids.unshift(await addEntry(app, "b"));
-        if (operation === "load") await app.warehouse.loadNextPage();
+        if (operation === "load") limit += 20;
         if (operation === "delete" && id && !undoActions.has(id))
           undoActions.set(id, await app.warehouse.deleteEntry(id));
         if (operation === "undo" && deletion && undoActions.delete(deletion[0]))
           await deletion[1]();
-        const { entries, hasMore } = app.warehouse.store.getState();
+        const { entries, hasMore } = await app.warehouse.readEntries(limit);
         const expectedIds = ids.filter((entryId) => !undoActions.has(entryId));
-        expect(entries.map((entry) => entry.id)).toEqual(
-          hasMore ? expectedIds.slice(0, entries.length) : expectedIds,
-        );
+        expect(entries.map((entry) => entry.id)).toEqual(expectedIds.slice(0, limit));
+        expect(hasMore).toBe(expectedIds.length > limit);
       }
       expect(await app.readWarehouse()).toHaveLength(ids.length - undoActions.size);
     },

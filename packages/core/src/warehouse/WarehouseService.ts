@@ -1,7 +1,6 @@
 import type { ClipboardReader } from "@joinery/platform/clipboardReader";
 import type { Clock } from "@joinery/platform/clock";
-import type { StoreApi } from "zustand/vanilla";
-import { truncateText } from "../common/truncateText";
+import { truncateText } from "../common/strings";
 import type { ImageService } from "../images/ImageService";
 import {
   encodeForStorage,
@@ -14,8 +13,14 @@ import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
 import type { Capture, CaptureSource } from "./capture";
 import { readClipboardSource } from "./readClipboardSource";
-import { WarehouseRepository, type WarehouseState } from "./WarehouseRepository";
 import { createEntry, createExcerpt } from "./warehouseEntry";
+import {
+  deleteRow,
+  insertRow,
+  readEntries,
+  readRow,
+  type WarehouseListing,
+} from "./warehouseQueries";
 
 const MAX_DERIVED_TITLE_LENGTH = 40;
 
@@ -34,20 +39,15 @@ function deriveTitle(text: string): string {
 }
 
 export class WarehouseService {
-  private readonly repository = new WarehouseRepository();
-  readonly store: StoreApi<WarehouseState> = this.repository.store;
-
   constructor(private readonly dependencies: WarehouseServiceDependencies) {}
 
-  loadNextPage(): Promise<void> {
-    return this.dependencies.database.runQuery((connection) =>
-      this.repository.loadNextPage(connection),
-    );
+  readEntries(limit: number): Promise<WarehouseListing> {
+    return this.dependencies.database.runQuery((connection) => readEntries(connection, limit));
   }
 
   async readText(entryId: string): Promise<string> {
     const { text } = await this.dependencies.database.runQuery((connection) =>
-      this.repository.readRow(connection, entryId),
+      readRow(connection, entryId),
     );
     return text ?? "";
   }
@@ -60,7 +60,7 @@ export class WarehouseService {
   async storeCapture({ source, ...identity }: Capture): Promise<void> {
     if (source.kind === "text") {
       return this.dependencies.database.runTransaction((transaction) =>
-        this.repository.insertRow(transaction, {
+        insertRow(transaction, {
           ...identity,
           ...source,
           excerpt: createExcerpt(source.text),
@@ -70,7 +70,7 @@ export class WarehouseService {
     const image = await encodeForStorage(this.dependencies, source.uri);
     if (!image) throw new UnreadableImageError();
     return storeImageFile(this.dependencies, image, (transaction, file) =>
-      this.repository.insertRow(transaction, { ...identity, ...file, kind: "image" }),
+      insertRow(transaction, { ...identity, ...file, kind: "image" }),
     );
   }
 
@@ -87,7 +87,7 @@ export class WarehouseService {
     const { database, projectCatalog, projects, items, images } = this.dependencies;
     return database.runTransaction(async (transaction) => {
       if (targetProjectId) projectCatalog.assertProjectEditable(targetProjectId);
-      const row = await this.repository.deleteRow(transaction, entryId);
+      const row = await deleteRow(transaction, entryId);
       const text = row.text ?? "";
       const projectId =
         targetProjectId ?? (await projects.insertProject(transaction, deriveTitle(text)));
@@ -101,10 +101,7 @@ export class WarehouseService {
   /** Keeps an image's file for Undo. */
   async deleteEntry(entryId: string): Promise<UndoAction> {
     const { database } = this.dependencies;
-    const row = await database.runTransaction((transaction) =>
-      this.repository.deleteRow(transaction, entryId),
-    );
-    return () =>
-      database.runTransaction((transaction) => this.repository.insertRow(transaction, row));
+    const row = await database.runTransaction((transaction) => deleteRow(transaction, entryId));
+    return () => database.runTransaction((transaction) => insertRow(transaction, row));
   }
 }

@@ -1,4 +1,4 @@
-import { truncateText } from "../common/truncateText";
+import { truncateText } from "../common/strings";
 import type { warehouseEntriesTable } from "../database/schema";
 import type { ImageFile } from "../images/imageFiles";
 

@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { TranslateEngine } from "@joinery/platform/translateEngine";
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
 import { onTranslateTask, type TranslationTaskRequest } from "expo-translate-text";

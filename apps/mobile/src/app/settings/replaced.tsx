@@ -1,3 +1,3 @@
-import { ReplacedTextsScreen } from "@/features/sync/components/ReplacedTextsScreen";
+import { ReplacedTextsScreen } from "@/features/recovery/components/ReplacedTextsScreen";
 
 export default ReplacedTextsScreen;

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,11 @@ import { useBackButton } from "@/hooks/useBackButton";
 import { Button } from "../Button";
 import { Text } from "../Text";
 import { closeSheet, DOUBLE_TAP_TIMEOUT_MS, useSheetStore } from "./sheetStore";
+
+export function SheetHost(): ReactNode {
+  const { content, contentKey } = useSheetStore();
+  return <Fragment key={contentKey}>{content}</Fragment>;
+}
 
 const ANIMATION_CONFIG = { duration: 200, easing: Easing.out(Easing.cubic) };
 

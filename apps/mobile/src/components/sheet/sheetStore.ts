@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
-import { hideToast, useToastStore } from "../toast/toastStore";
+import { hideToast, useToastStore } from "@/lib/toastStore";
 
 /** A sheet absorbs touches for this long after it opens and after it starts closing. */
 export const DOUBLE_TAP_TIMEOUT_MS = 300;

@@ -2,8 +2,8 @@ import { formatCount } from "@joinery/core/common/formatCount";
 import type { ItemService } from "@joinery/core/items/ItemService";
 import type { ProviderId } from "@joinery/shared/providers/catalog";
 import { router } from "expo-router";
-import { scrollToItem } from "@/features/items/scrollTargetStore";
 import { showUndoToast } from "@/lib/runAction";
+import { scrollToItem } from "@/lib/scrollTargetStore";
 
 /** Opens the key form of `provider`, or the list of providers without one. */
 export function openProviderKeys(provider?: ProviderId): void {

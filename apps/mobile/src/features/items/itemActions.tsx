@@ -15,12 +15,12 @@ import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { IconComponent } from "@/components/Icon";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { ItemEditorSheet } from "@/features/editor/components/ItemEditorSheet";
 import { copyText } from "@/features/output/copyText";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { readItemAloud } from "@/features/speech/readItemAloud";
 import { showUndoToast } from "@/lib/runAction";
 import { ItemColorSheet } from "./components/ItemColorSheet";
-import { ItemEditorSheet } from "./components/ItemEditorSheet";
 
 interface ItemAction {
   label: string;

@@ -1,5 +1,5 @@
 import type { OutputService } from "@joinery/core/output/OutputService";
-import { showToast } from "@/components/toast/toastStore";
+import { showToast } from "@/lib/toastStore";
 
 /** Copies `text` within the daily limit and confirms it. */
 export async function copyText(output: OutputService, text: string): Promise<void> {

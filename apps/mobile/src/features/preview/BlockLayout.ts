@@ -1,5 +1,6 @@
-import { findPartitionIndex } from "@joinery/core/common/findPartitionIndex";
+import { findPartitionIndex } from "@joinery/core/common/collections";
 import type { DocumentPosition, PreviewBlock } from "@joinery/core/preview/previewDocument";
+import { estimateLineCount, type RowLayout, RowOffsets } from "@/lib/listLayout";
 
 const CARD_CHROME_HEIGHT = 60;
 const DOUBLE_WIDTH_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7a3\uff01-\uff60]/g;
@@ -25,8 +26,7 @@ export class BlockLayout {
   private estimatedHeights: number[] = [];
   /** Measured over estimated height. Unlike a height, it stays useful after the text is resized. */
   private readonly correctionFactors = new Map<number, number>();
-  /** The tops of a prefix of the blocks. It grows on demand. */
-  private readonly tops = [0];
+  private readonly offsets = new RowOffsets((index) => this.getHeight(index));
 
   constructor(private readonly blocks: readonly PreviewBlock[]) {}
 
@@ -37,60 +37,50 @@ export class BlockLayout {
     this.metrics = metrics;
     this.estimatedHeights = this.blocks.map(
       ({ sourceText, card }) =>
-        this.estimateLineCount(sourceText) * metrics.lineHeight +
+        estimateLineCount(sourceText, metrics.charactersPerLine) * metrics.lineHeight +
         (card?.isFirstBlock ? CARD_CHROME_HEIGHT : 0),
     );
-    this.tops.length = 1;
+    this.offsets.invalidateFrom(0);
   }
 
   readonly setBlockHeight = (index: number, height: number): void => {
     // A list under another screen measures 0.
     if (height === 0) return;
     this.correctionFactors.set(index, height / (this.estimatedHeights[index] ?? height));
-    this.tops.length = Math.min(this.tops.length, index + 1);
+    this.offsets.invalidateFrom(index);
   };
 
-  readonly getItemLayout = (
-    _blocks: unknown,
-    index: number,
-  ): { index: number; offset: number; length: number } => ({
-    index,
-    offset: this.getTop(index),
-    length: this.getHeight(index),
-  });
+  readonly getItemLayout = (_blocks: unknown, index: number): RowLayout =>
+    this.offsets.getLayout(index);
 
   getAnchorY({ blockIndex, fraction }: ScrollAnchor): number {
-    return this.getTop(blockIndex) + fraction * this.getHeight(blockIndex);
+    return this.offsets.getOffset(blockIndex) + fraction * this.getHeight(blockIndex);
   }
 
   findAnchorAtY(y: number): ScrollAnchor {
     const lastIndex = this.blocks.length - 1;
-    const blockIndex = findPartitionIndex(lastIndex, (index) => this.getTop(index + 1) > y);
-    return { blockIndex, fraction: (y - this.getTop(blockIndex)) / this.getHeight(blockIndex) };
+    const blockIndex = findPartitionIndex(
+      lastIndex,
+      (index) => this.offsets.getOffset(index + 1) > y,
+    );
+    return {
+      blockIndex,
+      fraction: (y - this.offsets.getOffset(blockIndex)) / this.getHeight(blockIndex),
+    };
   }
 
   /** Estimates the middle of the line at `position`, since nested text cannot be measured. */
   findAnchorAtPosition({ blockIndex, offset }: DocumentPosition): ScrollAnchor {
     const text = this.blocks[blockIndex]?.getContent().text ?? "";
     const countLines = (part: string): number =>
-      this.estimateLineCount(part.replace(DOUBLE_WIDTH_CHARACTERS, "  "));
+      estimateLineCount(
+        part.replace(DOUBLE_WIDTH_CHARACTERS, "  "),
+        this.metrics.charactersPerLine,
+      );
     return { blockIndex, fraction: (countLines(text.slice(0, offset)) - 0.5) / countLines(text) };
-  }
-
-  private estimateLineCount(text: string): number {
-    let lineCount = 0;
-    for (const line of text.split("\n"))
-      lineCount += Math.ceil(line.length / this.metrics.charactersPerLine) || 1;
-    return lineCount;
   }
 
   private getHeight(index: number): number {
     return (this.estimatedHeights[index] ?? 0) * (this.correctionFactors.get(index) ?? 1);
-  }
-
-  private getTop(index: number): number {
-    const { tops } = this;
-    while (tops.length <= index) tops.push((tops.at(-1) ?? 0) + this.getHeight(tops.length - 1));
-    return tops[index] ?? 0;
   }
 }

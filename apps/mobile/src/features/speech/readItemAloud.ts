@@ -2,7 +2,7 @@ import type { Services } from "@joinery/core/createServices";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { createPreviewDocument } from "@joinery/core/preview/createPreviewDocument";
 import { router } from "expo-router";
-import { getPreviewHref } from "@/features/preview/getPreviewHref";
+import { getPreviewHref } from "@/lib/navigation";
 
 /** Starts reading `item`, then opens its preview, which shows the highlight. */
 export async function readItemAloud(services: Services, item: ProjectItem): Promise<void> {

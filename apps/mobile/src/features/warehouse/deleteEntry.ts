@@ -1,7 +1,7 @@
 import type { UndoAction } from "@joinery/core/items/ItemService";
 import type { WarehouseService } from "@joinery/core/warehouse/WarehouseService";
-import { useToastStore } from "@/components/toast/toastStore";
 import { showUndoToast } from "@/lib/runAction";
+import { useToastStore } from "@/lib/toastStore";
 
 let lastDeletion: { toast: unknown; undoActions: UndoAction[] } | undefined;
 

@@ -1,5 +1,5 @@
 import type { Token } from "markdown-it";
-import { findPartitionIndex } from "../../common/findPartitionIndex";
+import { findPartitionIndex } from "../../common/collections";
 import type { TextRange } from "../textBoundaries";
 import { createNode, type MarkdownNode } from "./markdownNode";
 

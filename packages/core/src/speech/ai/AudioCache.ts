@@ -1,15 +1,27 @@
+import type { Cryptography } from "@joinery/platform/cryptography";
+import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { VoiceSynth } from "@joinery/platform/voiceSynth";
 import { SPEECH_SAMPLE_RATE } from "@joinery/shared/providers/limits";
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
 import { getDurationSeconds, parseWav } from "@joinery/shared/providers/wav";
-import type { BaseContext } from "../../createBaseServices";
+import type { EventEmitter } from "../../common/EventEmitter";
+import type { Database } from "../../database/Database";
 import type { ProviderCallRunner } from "../../providers/ProviderCallRunner";
+import type { RecordRepository } from "../../records/RecordRepository";
+import type { RecordWriter } from "../../records/RecordWriter";
 import type { SyncService } from "../../sync/SyncService";
 import type { ClipRequest } from "./speechChunks";
 
 const BYTES_PER_SECOND = SPEECH_SAMPLE_RATE * 2;
 
-export interface AudioCacheDependencies extends BaseContext {
+export interface AudioCacheDependencies {
+  database: Database;
+  records: RecordRepository;
+  recordWriter: RecordWriter;
+  fileStorage: FileStorage;
+  cryptography: Cryptography;
+  mediaDownloads: EventEmitter<string>;
+  generateId(): string;
   providerCalls: ProviderCallRunner;
   voiceSynth: VoiceSynth;
   sync: Pick<SyncService, "runBackgroundSync">;

@@ -1,13 +1,15 @@
 import type { AacEncoder } from "@joinery/platform/aacEncoder";
 import type { FileSharer } from "@joinery/platform/fileSharer";
+import type { FileStorage } from "@joinery/platform/fileStorage";
 import { MAX_AAC_DURATION_MINUTES, MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
 import { encodeWav, type PcmAudio, parseWav } from "@joinery/shared/providers/wav";
-import { splitIntoBatches } from "../../common/splitIntoBatches";
-import { truncateText } from "../../common/truncateText";
+import { splitIntoBatches } from "../../common/collections";
+import { truncateText } from "../../common/strings";
 import { UserError } from "../../common/UserError";
-import type { BaseContext } from "../../createBaseServices";
 import type { DictionaryService } from "../../dictionary/DictionaryService";
+import type { PlanPolicy } from "../../plans/PlanPolicy";
 import type { PreviewDocument } from "../../preview/previewDocument";
+import type { ProjectCatalog } from "../../projects/ProjectCatalog";
 import type { ProviderCallRunner } from "../../providers/ProviderCallRunner";
 import { ProviderError } from "../../providers/ProviderError";
 import { loadReadingScript } from "../loadReadingScript";
@@ -25,7 +27,10 @@ const INVALID_CLIP_MESSAGE = "Some saved audio can't be used. Clear it in Settin
 
 export type ExportFormat = keyof typeof FILE_TYPES;
 
-interface Dependencies extends Pick<BaseContext, "fileStorage" | "planPolicy" | "projectCatalog"> {
+interface Dependencies {
+  fileStorage: FileStorage;
+  planPolicy: PlanPolicy;
+  projectCatalog: ProjectCatalog;
   aacEncoder: AacEncoder;
   audioCache: AudioCache;
   dictionary: DictionaryService;

@@ -1,6 +1,6 @@
 import type { SystemVoice } from "@joinery/platform/speechEngine";
 import { LANGUAGE_NAMES } from "@joinery/shared/providers/languages";
-import { compareStrings } from "../../common/compareStrings";
+import { compareStrings } from "../../common/strings";
 
 interface VoiceOption {
   id: string;

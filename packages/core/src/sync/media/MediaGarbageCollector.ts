@@ -1,8 +1,8 @@
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { StoreApi } from "zustand/vanilla";
 import type { Database } from "../../database/Database";
+import { findUnreferencedKeys } from "../../records/mediaReferences";
 import type { SyncMetadata } from "../syncMetadata";
-import { findUnreferencedKeys } from "./mediaReferences";
 
 /** Bounds the work of one launch. */
 const MAX_MARKED_KEY_COUNT = 200;

@@ -1,11 +1,11 @@
 import { ApiError } from "@joinery/api-client/ApiError";
 import type { MediaClient } from "@joinery/api-client/MediaClient";
 import type { FileStorage } from "@joinery/platform/fileStorage";
-import { SessionDatabase } from "../../account/SessionDatabase";
-import type { Session } from "../../account/session";
 import type { EventEmitter } from "../../common/EventEmitter";
 import type { Database } from "../../database/Database";
-import { dequeueTransfer, type MediaTransfer, readTransfers } from "./mediaQueue";
+import { dequeueTransfer, type MediaTransfer, readTransfers } from "../../records/mediaQueue";
+import { SessionDatabase } from "../../session/SessionDatabase";
+import type { Session } from "../../session/session";
 
 interface MediaTransferDependencies {
   database: Database;

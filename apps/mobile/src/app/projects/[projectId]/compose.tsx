@@ -1,4 +1,4 @@
 import { ComposeScreen } from "@/features/ai/components/ComposeScreen";
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 
 export default createProjectRoute(ComposeScreen);

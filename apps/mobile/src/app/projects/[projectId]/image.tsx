@@ -1,4 +1,4 @@
 import { ImageViewerScreen } from "@/features/images/components/ImageViewerScreen";
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 
 export default createProjectRoute(ImageViewerScreen);

@@ -1,4 +1,4 @@
 import { ImagesScreen } from "@/features/images/components/ImagesScreen";
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 
 export default createProjectRoute(ImagesScreen);

@@ -1,4 +1,4 @@
 import { ProjectScreen } from "@/features/items/components/ProjectScreen";
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 
 export default createProjectRoute(ProjectScreen);

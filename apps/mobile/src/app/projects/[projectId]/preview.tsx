@@ -1,4 +1,4 @@
 import { PreviewScreen } from "@/features/preview/components/PreviewScreen";
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 
 export default createProjectRoute(PreviewScreen);

@@ -1,4 +1,4 @@
-import { createProjectRoute } from "@/features/projects/components/createProjectRoute";
+import { createProjectRoute } from "@/features/shell/components/createProjectRoute";
 import { TranslateScreen } from "@/features/translate/components/TranslateScreen";
 
 export default createProjectRoute(TranslateScreen);

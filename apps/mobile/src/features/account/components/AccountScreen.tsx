@@ -11,8 +11,8 @@ import { EmptyState } from "@/components/EmptyState";
 import { ScrollScreen } from "@/components/Screen";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { showToast } from "@/components/toast/toastStore";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { SignOutSheet } from "./SignOutSheet";
 
 export function AccountScreen(): ReactNode {

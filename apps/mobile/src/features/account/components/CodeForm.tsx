@@ -7,7 +7,7 @@ import { useForm } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
 import { Text } from "@/components/Text";
-import { showToast } from "@/components/toast/toastStore";
+import { showToast } from "@/lib/toastStore";
 
 const codeFormSchema = verifyRequestSchema.pick({ code: true });
 

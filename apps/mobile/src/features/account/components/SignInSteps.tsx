@@ -2,9 +2,9 @@ import type { PendingAccountSwitch } from "@joinery/core/account/AccountService"
 import { useNavigation } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
-import { showToast } from "@/components/toast/toastStore";
 import { goBack } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { AccountSwitchPrompt } from "./AccountSwitchPrompt";
 import { CodeForm } from "./CodeForm";
 import { EmailForm } from "./EmailForm";

@@ -4,9 +4,9 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
-import { showToast } from "@/components/toast/toastStore";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { describeDataRemoval } from "../describeDataRemoval";
 
 export function SignOutSheet(): ReactNode {

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/IconButton";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { TitleSuggestionSheet } from "./TitleSuggestionSheet";

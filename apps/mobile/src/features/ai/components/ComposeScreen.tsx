@@ -11,7 +11,7 @@ import { ScrollScreen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useAssignment } from "../hooks/useAssignment";

@@ -16,10 +16,10 @@ import { ScrollScreen } from "@/components/Screen";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import { showToast } from "@/components/toast/toastStore";
 import { goBack } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { PROVIDER_ACCOUNTS } from "../providerAccounts";
 
 const PARENT_HREF = "/settings/provider-keys";

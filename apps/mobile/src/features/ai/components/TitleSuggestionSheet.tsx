@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { MenuRow } from "@/components/sheet/MenuSheet";
 import { Sheet } from "@/components/sheet/Sheet";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useAssignment } from "../hooks/useAssignment";
@@ -23,7 +23,6 @@ export function TitleSuggestionSheet({ project }: ProjectProps): ReactNode {
     queryKey: ["titleSuggestions", project.id],
     queryFn: ({ signal }) => titleSuggestions.suggestTitles(project.id, signal),
     staleTime: "static",
-    gcTime: 0,
   });
 
   async function applyTitle(title: string): Promise<void> {

@@ -16,7 +16,6 @@ export function useGeneration(projectId: string): Generation {
   const { compose } = useServices();
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: ({ signal }: AbortController) => compose.generateResult(projectId, signal),
-    gcTime: 0,
     onSuccess: (undo) => undo && showUndoToast("Result replaced", undo),
     onError(error): void {
       if (!(error instanceof ProviderError)) reportActionError(error);

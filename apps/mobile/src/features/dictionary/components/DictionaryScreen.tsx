@@ -1,4 +1,4 @@
-import { foldText } from "@joinery/core/search/foldText";
+import { foldText } from "@joinery/core/common/foldText";
 import { BookOpenTextIcon } from "phosphor-react-native/src/icons/BookOpenText";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";

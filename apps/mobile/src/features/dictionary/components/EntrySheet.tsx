@@ -18,6 +18,7 @@ import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
 import { VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { useDictionaryEntries } from "../hooks/useDictionaryEntries";
 
 const EMPTY_FIELDS = { term: "", reading: "", caseSensitive: false };
 
@@ -30,9 +31,10 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, draft }: EntrySheetProps): ReactNode {
   const { dictionary, playback } = useServices();
+  const otherEntries = useDictionaryEntries()?.filter(({ id }) => id !== entry?.id) ?? [];
   const { control, formState, getValues, handleSubmit, setFocus, trigger } = useForm({
     defaultValues: draft ?? entry ?? EMPTY_FIELDS,
-    resolver: zodResolver(createEntrySchema(dictionary.getEntries(entry?.id))),
+    resolver: zodResolver(createEntrySchema(otherEntries)),
   });
   const { isDirty, isSubmitting } = formState;
   const { field: caseField } = useController({ control, name: "caseSensitive" });

@@ -12,10 +12,10 @@ import { Notice } from "@/components/Notice";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useProjectImages } from "../hooks/useProjectImages";
+import { useProjectImages } from "../hooks/useImages";
 import { ImageGrid } from "./ImageGrid";
 import { ImageLoadStatus } from "./ImageLoadStatus";
 

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { useFileUri } from "../hooks/useFileUri";
+import { useFileUri } from "../hooks/useImages";
 
 interface StoredImageProps {
   objectKey: string;

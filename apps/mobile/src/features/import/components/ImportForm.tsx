@@ -13,13 +13,13 @@ import { CardSection } from "@/components/Card";
 import { CardRow, SwitchRow } from "@/components/CardRow";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { showToast } from "@/components/toast/toastStore";
-import { scrollToItem } from "@/features/items/scrollTargetStore";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
-import { useProject } from "@/features/projects/hooks/useProject";
+import { useProject } from "@/hooks/useProjects";
 import { openFromList } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
+import { scrollToItem } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { ImportPreview } from "./ImportPreview";
 import { ImportProgress } from "./ImportProgress";
 

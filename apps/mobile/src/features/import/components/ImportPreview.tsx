@@ -1,5 +1,5 @@
 import { formatCount } from "@joinery/core/common/formatCount";
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CardSection } from "@/components/Card";

@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import { getUserMessage } from "@joinery/core/common/UserError";
 import { ENCODING_OPTIONS, EncodingError } from "@joinery/core/import/decodeText";
 import type { PickedDocument } from "@joinery/platform/documentPicker";

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
+import { ColorSwatches } from "@/components/ColorSwatches";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
-import { ColorSwatches } from "./ColorSwatches";
 
 interface ColorFilterSheetProps {
   initialColors: readonly number[];

@@ -1,10 +1,10 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import type { ReactNode } from "react";
+import { ColorSwatches } from "@/components/ColorSwatches";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { ColorSwatches } from "./ColorSwatches";
 
 export function ItemColorSheet({ item }: { item: ProjectItem }): ReactNode {
   const { items } = useServices();

@@ -9,11 +9,11 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { runAction } from "@/lib/runAction";
+import { clearScrollTarget, scrollToItem } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
 import { useRowDrag } from "../hooks/useRowDrag";
 import { useScrollTarget } from "../hooks/useScrollTarget";
 import { RowLayoutCache } from "../RowLayoutCache";
-import { clearScrollTarget, scrollToItem } from "../scrollTargetStore";
 import { ItemRow } from "./ItemRow";
 
 // The drag gesture starts only on the handles, so it never competes with scrolling.

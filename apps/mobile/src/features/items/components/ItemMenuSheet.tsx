@@ -4,8 +4,8 @@ import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
+import { useProjectItems } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
-import { useProjectItems } from "../hooks/useProjectItems";
 import { ITEM_ACTIONS } from "../itemActions";
 
 const CUSTOMIZE_OPTION: MenuOption = {

@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import { COLOR_NAMES, type ProjectItem } from "@joinery/core/items/projectItem";
 import { DotsSixVerticalIcon } from "phosphor-react-native/src/icons/DotsSixVertical";
 import type { ReactNode } from "react";

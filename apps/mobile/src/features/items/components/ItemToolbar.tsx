@@ -1,6 +1,6 @@
 import { formatCount } from "@joinery/core/common/formatCount";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { findDelimiterPreset } from "@joinery/core/output/delimiters";
+import { findDelimiterPreset } from "@joinery/core/projects/delimiters";
 import type { Project } from "@joinery/shared/records";
 import { FunnelIcon } from "phosphor-react-native/src/icons/Funnel";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
@@ -10,7 +10,7 @@ import { Button } from "@/components/Button";
 import { Pill } from "@/components/Pill";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { DelimiterSheet } from "@/features/output/components/DelimiterSheet";
-import { useIsPremium } from "@/features/plans/hooks/useIsPremium";
+import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ColorFilterSheet } from "./ColorFilterSheet";

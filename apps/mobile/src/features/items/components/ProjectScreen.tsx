@@ -11,15 +11,15 @@ import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { AiMenuButton } from "@/features/ai/components/AiMenuButton";
+import { ItemEditorSheet } from "@/features/editor/components/ItemEditorSheet";
 import { OutputBar } from "@/features/output/components/OutputBar";
 import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
 import { ProjectMenuSheet } from "@/features/projects/components/ProjectMenuSheet";
 import { useIsTablet } from "@/hooks/useIsTablet";
+import type { ProjectProps } from "@/hooks/useProjects";
+import { useProjectItems } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useProjectItems } from "../hooks/useProjectItems";
-import { ItemEditorSheet } from "./ItemEditorSheet";
 import { ItemList } from "./ItemList";
 import { ItemToolbar } from "./ItemToolbar";
 

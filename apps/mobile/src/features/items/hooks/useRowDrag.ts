@@ -2,8 +2,8 @@ import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState } from "react";
 import type { DraggableFlatListProps } from "react-native-draggable-flatlist";
+import { clearScrollTarget } from "@/lib/scrollTargetStore";
 import type { RowLayoutCache } from "../RowLayoutCache";
-import { clearScrollTarget } from "../scrollTargetStore";
 
 /** The height of the mounted rows, in list heights. */
 const BASE_WINDOW_SIZE = 5;

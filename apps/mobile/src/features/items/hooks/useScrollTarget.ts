@@ -1,8 +1,8 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { type RefObject, useCallback, useEffect, useRef } from "react";
 import type { FlatList } from "react-native-gesture-handler";
+import { restartExpiryTimer, useScrollTargetStore } from "@/lib/scrollTargetStore";
 import type { RowLayoutCache } from "../RowLayoutCache";
-import { restartExpiryTimer, useScrollTargetStore } from "../scrollTargetStore";
 
 /**
  * Keeps the row that `scrollToItem` names in view while measured heights replace the estimates

@@ -5,9 +5,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useHasHiddenProjects, useIsUnlocked } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
-import { useHasHiddenProjects } from "../hooks/useHasHiddenProjects";
-import { useIsUnlocked } from "../hooks/useIsUnlocked";
 import { LockToggleButton } from "./LockToggleButton";
 
 /** The project list's Unlock or Lock now. It renders nothing when no project is hidden. */

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { showToast } from "@/components/toast/toastStore";
 import { useContinuation } from "@/lib/continuation";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { CurrentPasscodeStep } from "./CurrentPasscodeStep";
 import { PasscodeSetupSteps, type SetupState } from "./PasscodeSetupSteps";
 import { UnlockStep } from "./UnlockStep";

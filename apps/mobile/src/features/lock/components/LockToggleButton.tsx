@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
+import { useIsUnlocked } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
-import { useIsUnlocked } from "../hooks/useIsUnlocked";
 
 export function LockToggleButton({ onLocked }: { onLocked?(): void }): ReactNode {
   const { lock } = useServices();

@@ -3,8 +3,8 @@ import {
   type PasscodeAuthorization,
 } from "@joinery/core/lock/PasscodeSettingsService";
 import { type ReactNode, useState } from "react";
-import { showToast } from "@/components/toast/toastStore";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 import { NewPasscodeStep } from "./NewPasscodeStep";
 import { OwnerVerificationStep } from "./OwnerVerificationStep";
 

@@ -2,16 +2,14 @@ import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import { type ReactNode, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
+import { useIsUnlocked } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
-import { useIsUnlocked } from "../hooks/useIsUnlocked";
-import { useRemoveSheetOnHide } from "../hooks/useRemoveSheetOnHide";
 
 /** Covers an unlocked app in the background, so that no frame shows hidden text before it locks on return. */
 export function PrivacyOverlay(): ReactNode {
   const { appLifecycle } = useServices();
   const isForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isForeground);
   const isUnlocked = useIsUnlocked();
-  useRemoveSheetOnHide();
   if (isForeground || !isUnlocked) return null;
   return (
     <View

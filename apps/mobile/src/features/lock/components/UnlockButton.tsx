@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
-import { useHasHiddenProjects } from "../hooks/useHasHiddenProjects";
-import { useIsUnlocked } from "../hooks/useIsUnlocked";
+import { useHasHiddenProjects, useIsUnlocked } from "@/hooks/useProjects";
 
 /** Renders whenever any project is locked, so it reveals nothing about a particular one. */
 export function UnlockButton(): ReactNode {

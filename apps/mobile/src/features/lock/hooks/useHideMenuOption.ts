@@ -3,10 +3,10 @@ import { router, useGlobalSearchParams } from "expo-router";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import type { MenuOption } from "@/components/sheet/MenuSheet";
-import { showToast } from "@/components/toast/toastStore";
 import { navigateWithContinuation } from "@/lib/continuation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 
 /** Returns the project menu's Hide or Unhide. */
 export function useHideMenuOption(project: Project): MenuOption {

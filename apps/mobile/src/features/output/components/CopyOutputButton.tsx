@@ -4,9 +4,9 @@ import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { type ReactNode, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { Button } from "@/components/Button";
-import { hideToast } from "@/components/toast/toastStore";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { hideToast } from "@/lib/toastStore";
 
 const CONFIRMATION_DURATION_MS = 1_200;
 

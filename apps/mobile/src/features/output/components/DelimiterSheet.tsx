@@ -2,7 +2,7 @@ import {
   DELIMITER_PRESETS,
   findDelimiterPreset,
   unescapeDelimiter,
-} from "@joinery/core/output/delimiters";
+} from "@joinery/core/projects/delimiters";
 import { MAX_DELIMITER_LENGTH } from "@joinery/shared/limits";
 import { type ReactNode, useState } from "react";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
@@ -10,7 +10,7 @@ import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 

@@ -1,7 +1,6 @@
 import { formatCount, formatNumber } from "@joinery/core/common/formatCount";
-import { truncateText } from "@joinery/core/common/truncateText";
+import { countCharacters, truncateText } from "@joinery/core/common/strings";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { countCharacters } from "@joinery/core/output/countCharacters";
 import type { Project } from "@joinery/shared/records";
 import { router } from "expo-router";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";

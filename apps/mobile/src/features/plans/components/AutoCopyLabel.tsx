@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Text } from "@/components/Text";
 import { reportActionError } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useIsAutoCopyActive } from "../hooks/useIsAutoCopyActive";
+import { useIsAutoCopyActive } from "../hooks/usePlan";
 
 const HIGHLIGHT_DURATION_MS = 1_500;
 

@@ -2,7 +2,7 @@ import { CrownIcon } from "phosphor-react-native/src/icons/Crown";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { openFromList } from "@/lib/navigation";
-import { useIsPremium } from "../hooks/useIsPremium";
+import { useIsPremium } from "../hooks/usePlan";
 
 export function GetPremiumButton(): ReactNode {
   if (useIsPremium()) return null;

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { CardRow, SwitchRow } from "@/components/CardRow";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useIsAutoCopyActive } from "../hooks/useIsAutoCopyActive";
+import { useIsAutoCopyActive } from "../hooks/usePlan";
 import { PLAN_NAMES } from "../planLabels";
 
 export function PlanSettingsRows(): ReactNode {

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Notice } from "@/components/Notice";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
 
 export function ReadOnlyNotice({ project }: ProjectProps): ReactNode {

@@ -1,7 +1,7 @@
 import { formatCount } from "@joinery/core/common/formatCount";
 import type { ReactNode } from "react";
 import { Text } from "@/components/Text";
-import { useRemainingCopyCount } from "../hooks/useRemainingCopyCount";
+import { useRemainingCopyCount } from "../hooks/usePlan";
 
 const MAX_DISPLAYED_COUNT = 3;
 

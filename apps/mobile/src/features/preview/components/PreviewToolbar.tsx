@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { Pill } from "@/components/Pill";
 import { COLUMN_CLASSES } from "@/components/Screen";
-import type { ProjectProps } from "@/features/projects/components/createProjectRoute";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from "@joinery/core/common/splitIntoBatches";
+import { splitIntoBatches } from "@joinery/core/common/collections";
 import { MARKDOWN_THEME_IDS, type PreviewSettings } from "@joinery/core/preview/previewSettings";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactNode } from "react";

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { useLayoutStore } from "@/features/shell/layoutStore";
 import { useBackButton } from "@/hooks/useBackButton";
+import { useLayoutStore } from "@/lib/layoutStore";
 
 function setFullscreen(isFullscreen: boolean): void {
   useLayoutStore.setState({ isFullscreen });

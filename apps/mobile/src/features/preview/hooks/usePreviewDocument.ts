@@ -3,7 +3,7 @@ import type { PreviewDocument } from "@joinery/core/preview/previewDocument";
 import type { Project } from "@joinery/shared/records";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
-import { useProjectItems } from "@/features/items/hooks/useProjectItems";
+import { useProjectItems } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
 
 /**

@@ -8,9 +8,9 @@ import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { useHideMenuOption } from "@/features/lock/hooks/useHideMenuOption";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
-import type { ProjectProps } from "./createProjectRoute";
 import { RenameProjectSheet } from "./RenameProjectSheet";
 
 export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {

@@ -1,4 +1,4 @@
-import { foldText } from "@joinery/core/search/foldText";
+import { foldText } from "@joinery/core/common/foldText";
 import type { Project } from "@joinery/shared/records";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";

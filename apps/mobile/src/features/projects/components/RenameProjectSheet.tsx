@@ -4,9 +4,9 @@ import { type ReactNode, useState } from "react";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet } from "@/components/sheet/sheetStore";
 import { TextField } from "@/components/TextField";
+import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import type { ProjectProps } from "./createProjectRoute";
 
 export function RenameProjectSheet({ project }: ProjectProps): ReactNode {
   const { projects } = useServices();

@@ -1,21 +1,34 @@
 import { groupSearchResults } from "@joinery/core/search/groupSearchResults";
 import { FIRST_PAGE_SIZE } from "@joinery/core/search/SearchService";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Spinner } from "@/components/Spinner";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useServices } from "@/lib/services";
-import { useSearchResults } from "../hooks/useSearchResults";
 import { SearchEmptyState } from "./SearchEmptyState";
 import { SearchResultRow, type SearchResultRowProps } from "./SearchResultRow";
 
 export function SearchResultList({ query }: { query: string }): ReactNode {
-  const entriesById = useStore(useServices().projectCatalog.store, (state) => state.entriesById);
+  const { search, projectCatalog } = useServices();
+  const entriesById = useStore(projectCatalog.store, (state) => state.entriesById);
   const [page, setPage] = useState({ query, itemLimit: FIRST_PAGE_SIZE });
   const itemLimit = page.query === query ? page.itemLimit : FIRST_PAGE_SIZE;
-  const { data: results, error, isPlaceholderData, refetch } = useSearchResults(query, itemLimit);
+  const {
+    data: results,
+    error,
+    isPlaceholderData,
+    refetch,
+  } = useLiveQuery({
+    queryKey: ["search", query, itemLimit],
+    queryFn: ({ signal }) => search.findMatches(query, { itemLimit, signal }),
+    tableNames: ["projects", "items"],
+    enabled: useIsFocused(),
+    keepsPreviousData: true,
+  });
   const listRef = useRef<FlatList<SearchResultRowProps>>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);

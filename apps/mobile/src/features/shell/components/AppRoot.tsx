@@ -6,8 +6,8 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { ServicesContext } from "@/lib/services";
 import { FONT_ASSETS } from "@/theme/fonts";
-import { OverlayContext } from "../overlayContext";
 import { ErrorScreen } from "./ErrorScreen";
+import { OverlayContext } from "./RootLayout";
 
 const routeContext = require.context("../../../app");
 
@@ -15,10 +15,11 @@ const routeContext = require.context("../../../app");
 notifyManager.setScheduler(queueMicrotask);
 
 // Services decide what "offline" means and when to retry, and a refetch can cost the user money.
+// A result can hold text of a hidden project, so it is cached only while it is displayed.
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
-    mutations: { networkMode: "always" },
+    queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false, gcTime: 0 },
+    mutations: { networkMode: "always", gcTime: 0 },
   },
 });
 

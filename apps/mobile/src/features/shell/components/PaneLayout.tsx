@@ -4,12 +4,12 @@ import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSheetStore } from "@/components/sheet/sheetStore";
-import { ToastHost } from "@/components/toast/ToastHost";
-import { ProjectListScreen } from "@/features/projects/components/ProjectListScreen";
+import { ToastHost } from "@/components/ToastHost";
+import { ProjectListScreen } from "@/features/home/components/ProjectListScreen";
 import { PlayerLayout } from "@/features/speech/components/PlayerLayout";
 import { useIsTablet } from "@/hooks/useIsTablet";
+import { useLayoutStore } from "@/lib/layoutStore";
 import { useTheme } from "@/theme/ThemeProvider";
-import { useLayoutStore } from "../layoutStore";
 
 /** The height of the output bar's buttons and live output, which a toast must not cover. */
 const TOAST_CLEARANCE = 98;

@@ -1,40 +1,38 @@
 import { usePathname } from "expo-router";
-import { type ReactNode, use, useEffect, useLayoutEffect } from "react";
+import { createContext, type ReactNode, use, useLayoutEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { SheetHost } from "@/components/sheet/SheetHost";
+import { SheetHost } from "@/components/sheet/Sheet";
 import { closeSheet, removeSheet, useSheetStore } from "@/components/sheet/sheetStore";
-import { ToastHost } from "@/components/toast/ToastHost";
-import { hideToast } from "@/components/toast/toastStore";
+import { ToastHost } from "@/components/ToastHost";
 import { PrivacyOverlay } from "@/features/lock/components/PrivacyOverlay";
 import { useIncomingShares } from "@/features/warehouse/hooks/useIncomingShares";
+import { useQueryInvalidation } from "@/hooks/useLiveQuery";
 import { useServices } from "@/lib/services";
+import { hideToast } from "@/lib/toastStore";
 import { ThemeProvider } from "@/theme/ThemeProvider";
-import { OverlayContext } from "../overlayContext";
 import { PaneLayout } from "./PaneLayout";
+
+/** Carries the entry point's overlay through the router to the root layout. */
+export const OverlayContext = createContext<ReactNode>(null);
+
+function removeOverlays(): void {
+  removeSheet();
+  hideToast();
+}
 
 /** Draws the open sheet above `children`, which assistive technology then skips. */
 function SheetLayer({ children }: { children: ReactNode }): ReactNode {
-  const { lockStore } = useServices();
   const insets = useSafeAreaInsets();
   const isSheetOpen = useSheetStore((state) => state.isOpen);
   const pathname = usePathname();
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a change of `pathname` is the trigger.
   useLayoutEffect(closeSheet, [pathname]);
-  useEffect(
-    () =>
-      // A sheet or toast may show text of a hidden project.
-      lockStore.subscribe(({ isUnlocked }, previous) => {
-        if (isUnlocked || !previous.isUnlocked) return;
-        removeSheet();
-        hideToast();
-      }),
-    [lockStore],
-  );
+  useQueryInvalidation(removeOverlays);
 
   return (
     <>

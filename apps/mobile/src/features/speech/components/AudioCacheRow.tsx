@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
 import { FileAudioIcon } from "phosphor-react-native/src/icons/FileAudio";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { CardRow } from "@/components/CardRow";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useServices } from "@/lib/services";
 
 function formatCacheSize(sizeBytes: number): string {
@@ -11,18 +11,12 @@ function formatCacheSize(sizeBytes: number): string {
 }
 
 export function AudioCacheRow(): ReactNode {
-  const { audioCache, records } = useServices();
-  const { data: sizeBytes, refetch } = useQuery({
+  const { audioCache } = useServices();
+  const { data: sizeBytes } = useLiveQuery({
     queryKey: ["audioCacheSize"],
     queryFn: () => audioCache.readSizeBytes(),
+    tableNames: ["audio_cache"],
   });
-  useEffect(
-    () =>
-      records.changes.subscribe((event) => {
-        if (event.records.some(({ entityType }) => entityType === "audioCache")) void refetch();
-      }),
-    [records, refetch],
-  );
 
   const confirmClear = (): void =>
     openSheet(

@@ -20,7 +20,6 @@ export function ExportSheet({ previewDocument }: { previewDocument: PreviewDocum
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef<AbortController>(undefined);
   const exportMutation = useMutation({
-    gcTime: 0,
     mutationFn: (format: ExportFormat) => {
       controllerRef.current = new AbortController();
       setProgress(0);

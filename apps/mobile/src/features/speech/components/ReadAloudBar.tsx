@@ -7,7 +7,7 @@ import { BottomBar } from "@/components/BottomBar";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { COLUMN_CLASSES } from "@/components/Screen";
-import { useIsPremium } from "@/features/plans/hooks/useIsPremium";
+import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { PlayerLabel } from "./PlayerLabel";

@@ -1,6 +1,6 @@
 import type { DocumentPosition, PreviewDocument } from "@joinery/core/preview/previewDocument";
 import { useCallback, useEffect, useLayoutEffect } from "react";
-import { useIsPremium } from "@/features/plans/hooks/useIsPremium";
+import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 

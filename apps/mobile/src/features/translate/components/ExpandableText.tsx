@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import { MAX_ITEM_TEXT_LENGTH } from "@joinery/shared/limits";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { Translation } from "@joinery/core/translate/maskTokens";
 import type { TranslateStage } from "@joinery/platform/translateEngine";
 import { PROVIDER_NAMES, type TranslateEngineId } from "@joinery/shared/providers/catalog";

@@ -1,5 +1,5 @@
 import { formatCount } from "@joinery/core/common/formatCount";
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { splitByLines } from "@joinery/core/items/splitText";
 import type { Translation } from "@joinery/core/translate/maskTokens";

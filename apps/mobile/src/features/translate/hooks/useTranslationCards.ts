@@ -17,6 +17,7 @@ const RESULT_RETENTION_MS = 60 * 60_000;
 interface TranslationQuery {
   queryKey: unknown[];
   queryFn(context: { signal: AbortSignal }): Promise<Translation>;
+  meta: { projectId: string };
   staleTime: "static";
   gcTime: number;
 }
@@ -52,10 +53,6 @@ export function useTranslationCards(project: Project, source: TranslationSource)
   const [stages, setStages] = useState<Partial<Record<TranslateEngineId, TranslateStage>>>({});
 
   useEffect(() => () => translateSettings.resetEmptySelection(), [translateSettings]);
-  useEffect(() => {
-    if (!project.isHidden) return;
-    return () => queryClient.removeQueries({ queryKey: ["translation", project.id] });
-  }, [queryClient, project.id, project.isHidden]);
 
   function buildQuery(engine: TranslateEngineId): TranslationQuery {
     const request: TranslationRequest = {
@@ -76,6 +73,7 @@ export function useTranslationCards(project: Project, source: TranslationSource)
         onProgress("translating");
         return translation.translateText(request, { signal, onProgress });
       },
+      meta: { projectId: project.id },
       staleTime: "static",
       // The system translator chooses its own language, so its result may not suit a later visit.
       gcTime: engine === "system" ? 0 : RESULT_RETENTION_MS,

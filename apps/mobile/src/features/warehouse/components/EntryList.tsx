@@ -1,43 +1,40 @@
-import { useMutation } from "@tanstack/react-query";
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
-import { useStore } from "zustand";
 import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useServices } from "@/lib/services";
 import { EntryRow } from "./EntryRow";
 
+const PAGE_SIZE = 20;
+
 export function EntryList(): ReactNode {
   const { warehouse } = useServices();
-  const { entries, hasMore } = useStore(warehouse.store);
-  const { mutate: loadNextPage, isError } = useMutation({
-    mutationFn: () => warehouse.loadNextPage(),
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const { data, isError, refetch } = useLiveQuery({
+    queryKey: ["warehouseEntries", entryLimit],
+    queryFn: () => warehouse.readEntries(entryLimit),
+    tableNames: ["warehouse_entries"],
+    keepsPreviousData: true,
   });
+  const { entries = [], hasMore = true } = data ?? {};
   const listRef = useRef<FlatList>(null);
   const nowMs = useCurrentMinute();
-  const isEmpty = entries.length === 0;
+  const newestId = entries[0]?.id;
 
   useEffect(() => {
-    if (isEmpty) loadNextPage();
-  }, [isEmpty, loadNextPage]);
-  useEffect(
-    () =>
-      warehouse.store.subscribe((state, previous) => {
-        const hasNewerEntry = (state.entries[0]?.id ?? "") > (previous.entries[0]?.id ?? "");
-        if (hasNewerEntry) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-      }),
-    [warehouse],
-  );
+    if (newestId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestId]);
 
   const loadStatus = isError ? (
     <Notice
       isError
       message="Couldn't load the warehouse."
-      action={{ label: "Try again", onPress: loadNextPage }}
+      action={{ label: "Try again", onPress: refetch }}
     />
   ) : (
     <Spinner label="Loading the warehouse" />
@@ -48,7 +45,7 @@ export function EntryList(): ReactNode {
       data={entries}
       windowSize={5}
       contentContainerClassName={`${COLUMN_CLASSES} grow pt-1 pb-4`}
-      onEndReached={() => loadNextPage()}
+      onEndReached={() => hasMore && setEntryLimit(entries.length + PAGE_SIZE)}
       onEndReachedThreshold={1.5}
       renderItem={({ item, index }) => (
         <EntryRow

@@ -1,4 +1,4 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { memo, type ReactNode } from "react";

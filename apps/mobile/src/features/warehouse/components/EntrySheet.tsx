@@ -1,9 +1,7 @@
 import { formatCount } from "@joinery/core/common/formatCount";
-import { truncateText } from "@joinery/core/common/truncateText";
+import { countCharacters, truncateText } from "@joinery/core/common/strings";
 import { getUserMessage } from "@joinery/core/common/UserError";
-import { countCharacters } from "@joinery/core/output/countCharacters";
 import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
-import { useQuery } from "@tanstack/react-query";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import type { ReactNode } from "react";
@@ -17,6 +15,7 @@ import { Text } from "@/components/Text";
 import { StoredImage } from "@/features/images/components/StoredImage";
 import { copyText } from "@/features/output/copyText";
 import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { MoveEntrySheet } from "./MoveEntrySheet";
@@ -25,10 +24,10 @@ const MAX_DISPLAYED_LENGTH = 5_000;
 
 function EntryText({ entryId }: { entryId: string }): ReactNode {
   const { warehouse } = useServices();
-  const { data: text, error } = useQuery({
+  const { data: text, error } = useLiveQuery({
     queryKey: ["warehouseText", entryId],
     queryFn: () => warehouse.readText(entryId),
-    gcTime: 0,
+    tableNames: ["warehouse_entries"],
   });
   if (error) return <Notice isError message={getUserMessage(error)} />;
   if (text === undefined) return <Spinner />;

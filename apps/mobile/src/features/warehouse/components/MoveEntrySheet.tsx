@@ -1,11 +1,11 @@
-import { truncateText } from "@joinery/core/common/truncateText";
+import { truncateText } from "@joinery/core/common/strings";
 import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { router } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
-import { showToast } from "@/components/toast/toastStore";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 
 const MAX_TOAST_TITLE_LENGTH = 40;
 

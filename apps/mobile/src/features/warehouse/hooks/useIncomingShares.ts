@@ -2,8 +2,8 @@ import type { ShareEvent } from "@joinery/core/warehouse/IncomingShareService";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { closeSheet } from "@/components/sheet/sheetStore";
-import { showToast } from "@/components/toast/toastStore";
 import { useServices } from "@/lib/services";
+import { showToast } from "@/lib/toastStore";
 
 function showShareEvent(event: ShareEvent): void {
   if (event.type === "repeated") {

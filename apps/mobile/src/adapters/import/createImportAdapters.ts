@@ -1,6 +1,0 @@
-import type { ImportDependencies } from "@joinery/core/import/createImportServices";
-import { documentPicker } from "./documentPicker";
-
-export function createImportAdapters(): ImportDependencies {
-  return { documentPicker };
-}
