@@ -32,6 +32,31 @@ export function openSheet(content: ReactElement): void {
   }));
 }
 
+/**
+ * Opens a sheet and resolves to the value that it passes to `submitAnswer`, which also closes it.
+ * Resolves to undefined when the sheet is dismissed, replaced or removed by a lock.
+ */
+export function requestSheetAnswer<Answer>(
+  renderSheet: (submitAnswer: (answer: Answer) => void) => ReactElement,
+): Promise<Answer | undefined> {
+  return new Promise((resolve) => {
+    const isShown = (): boolean => {
+      const state = useSheetStore.getState();
+      return state.isOpen && state.content === content;
+    };
+    const content = renderSheet((answer) => {
+      resolve(answer);
+      if (isShown()) closeSheet();
+    });
+    openSheet(content);
+    const unsubscribe = useSheetStore.subscribe(() => {
+      if (isShown()) return;
+      unsubscribe();
+      resolve(undefined);
+    });
+  });
+}
+
 export function closeSheet(): void {
   const { isOpen, contentKey } = useSheetStore.getState();
   if (!isOpen) return;
