@@ -1,6 +1,12 @@
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
-/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the emoji selector. */
-const IGNORED_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c2\u064b-\u065f]|\ufe0f/g;
+/**
+ * Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the Arabic elongation, and
+ * invisible characters such as soft hyphens, joiners, direction marks and variation selectors.
+ */
+const IGNORED_CHARACTERS =
+  /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c2\u064b-\u065f\u0640\p{Default_Ignorable_Code_Point}]/gu;
+const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 
 /** Lowercase variants that Unicode does not decompose. */
 const BASE_CHARACTERS: Record<string, string> = {
@@ -14,22 +20,28 @@ const BASE_CHARACTERS: Record<string, string> = {
   ς: "σ",
   "‘": "'",
   "’": "'",
+  ʼ: "'",
+  "‐": "-",
+  "„": '"',
   "“": '"',
   "”": '"',
 };
 const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(BASE_CHARACTERS).join("")}]`, "g");
 
 /**
- * Removes differences of case, accents, character width and quote style. `items.search_text`
+ * Removes differences of case, accents, character width, kana and quote style. `items.search_text`
  * stores the result, so a change to it needs a migration that recomputes that column.
  */
 export function foldText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
-    .replace(IGNORED_MARKS, "")
+    .replace(IGNORED_CHARACTERS, "")
     .toLowerCase()
     .replace(VARIANT_CHARACTERS, (character) => BASE_CHARACTERS[character] ?? character)
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
+    )
     .normalize("NFC");
 }
 

@@ -1,6 +1,5 @@
-import { removeUnstorableCharacters } from "@joinery/shared/storableText";
-import { foldText } from "../common/foldText";
 import { formatCount } from "../common/formatCount";
+import { containsSearchTerms, parseSearchTerms } from "../common/searchTerms";
 import { UserError } from "../common/UserError";
 import type { Database } from "../database/Database";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
@@ -28,10 +27,6 @@ interface SearchOptions {
 interface SearchServiceDependencies {
   database: Database;
   projectCatalog: ProjectCatalog;
-}
-
-export function parseSearchTerms(query: string): string[] {
-  return [...new Set(foldText(removeUnstorableCharacters(query)).match(/\S+/g))];
 }
 
 export class SearchService {
@@ -62,10 +57,7 @@ export class SearchService {
     // The app may have locked during the scan.
     const { entries, entriesById } = projectCatalog.store.getState();
     const items = matchingItems.filter(({ projectId }) => entriesById.has(projectId));
-    const titleMatches = entries.filter(({ project }) => {
-      const foldedTitle = foldText(project.title);
-      return terms.every((term) => foldedTitle.includes(term));
-    });
+    const titleMatches = entries.filter(({ project }) => containsSearchTerms(project.title, terms));
     return {
       terms,
       projectIds: titleMatches.map(({ project }) => project.id),

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { parseSearchTerms } from "../common/searchTerms";
 import { createSnippet } from "./createSnippet";
-import { parseSearchTerms } from "./SearchService";
 
 function formatSnippet(text: string, query: string) {
   return createSnippet(text, parseSearchTerms(query))
@@ -18,6 +18,9 @@ describe("createSnippet", () => {
     { input: "ガラス", expected: "ｽﾃﾝﾄﾞ[ｶﾞﾗｽ]窓" },
     { input: "양", expected: "고[양]이".normalize("NFD") },
     { input: "ss (a+", expected: "Stra[ß]e [(a+]b)" },
+    { input: "lighthouse", expected: "a [light\u00adho\u200bu\ufeffse] lamp" },
+    { input: "ねこ", expected: "黒い[ネコ]と[ねこ]" },
+    { input: '"red fox"', expected: "red hen, [red fox]" },
     { input: "absent", expected: "plain" },
   ])("marks $input as in $expected", ({ input, expected }) => {
     expect(formatSnippet(expected.replace(/[[\]]/g, ""), input)).toBe(expected);

@@ -5,8 +5,8 @@ const LEADING_CONTEXT_LENGTH = 24;
 const CHUNK_LENGTH = 64;
 const SNIPPET_CHUNK_COUNT = 6;
 
-/** Marks, half-width voicing marks and Hangul vowels and finals fold with the character before. */
-const COMBINING_SUFFIX = "[\\p{M}\\uff9e\\uff9f\\u1160-\\u11ff]*";
+/** Marks, invisible characters and Hangul vowels and finals fold with the character before. */
+const COMBINING_SUFFIX = "[\\p{M}\\p{Default_Ignorable_Code_Point}\\uff9e\\uff9f\\u1160-\\u11ff]*";
 const CHARACTER = new RegExp(`.${COMBINING_SUFFIX}`, "gu");
 const CHUNK = new RegExp(`.{1,${CHUNK_LENGTH}}${COMBINING_SUFFIX}`, "gu");
 
@@ -60,7 +60,7 @@ function findContextStart(characters: readonly TextSegment[]): number {
 /** Returns the part of `text` around its first match, on one line, with the folded `terms` marked. */
 export function createSnippet(text: string, terms: readonly string[]): TextSegment[] {
   // A coarse pass finds the match, so that only the text around it is folded by character.
-  const chunks = markSegments(text.trim().replace(/\s{2,}|[^\S ]/g, " "), CHUNK, terms);
+  const chunks = markSegments(text.trim().replace(/\s{2,}|[^\S \ufeff]/g, " "), CHUNK, terms);
   const startChunkIndex = Math.max(0, chunks.findIndex(({ isMatch }) => isMatch) - 1);
   const endChunkIndex = startChunkIndex + SNIPPET_CHUNK_COUNT;
   const excerpt = chunks.slice(startChunkIndex, endChunkIndex).map((chunk) => chunk.text);

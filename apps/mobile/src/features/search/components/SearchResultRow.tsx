@@ -1,4 +1,3 @@
-import { createSnippet } from "@joinery/core/search/createSnippet";
 import type { SearchMatch } from "@joinery/core/search/groupSearchResults";
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
@@ -9,6 +8,7 @@ import { CardSegment } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { SearchSnippet } from "./SearchSnippet";
 
 export interface SearchResultRowProps extends SearchMatch {
   terms: readonly string[];
@@ -51,21 +51,7 @@ export const SearchResultRow = memo(function SearchResultRow({
         >
           {!itemId && <Icon icon={StackIcon} tone="secondary" />}
           <Text numberOfLines={3} className="flex-1">
-            {createSnippet(text, terms).map((segment, index) =>
-              segment.isMatch ? (
-                <Text
-                  // biome-ignore lint/suspicious/noArrayIndexKey: segments have no identity.
-                  key={index}
-                  testID="search-match"
-                  variant="button"
-                  className="rounded-sm bg-accent-5"
-                >
-                  {segment.text}
-                </Text>
-              ) : (
-                segment.text
-              ),
-            )}
+            <SearchSnippet text={text} terms={terms} />
           </Text>
           <Icon icon={CaretRightIcon} size={16} tone="secondary" />
         </Pressable>
