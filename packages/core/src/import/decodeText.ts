@@ -1,5 +1,6 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding.js";
 import { UserError } from "../common/UserError";
+import type { TextScanner } from "./TextScanner";
 
 /** The choices after an `EncodingError`. Each `encoding` is a WHATWG label. */
 export const ENCODING_OPTIONS = [
@@ -23,20 +24,53 @@ export class EncodingError extends UserError {
   }
 }
 
-/** A byte order mark takes precedence over `encoding`. */
-export function decodeText(bytes: Uint8Array, encoding = "utf-8"): string {
-  return decodeBytes(bytes, getBOMEncoding(bytes) ?? encoding);
+type Decoder = InstanceType<typeof TextDecoder>;
+
+function createDecoder(encoding: string): Decoder {
+  return new TextDecoder(encoding, { fatal: true });
 }
 
-/** Constructing a decoder costs more than decoding one short run of an RTF file. */
-const decodersByEncoding = new Map<string, InstanceType<typeof TextDecoder>>();
-
-export function decodeBytes(bytes: Uint8Array, encoding: string): string {
+function runDecoder<Result>(operation: () => Result): Result {
   try {
-    const decoder = decodersByEncoding.get(encoding) ?? new TextDecoder(encoding, { fatal: true });
-    decodersByEncoding.set(encoding, decoder);
-    return decoder.decode(bytes);
+    return operation();
   } catch {
     throw new EncodingError();
   }
+}
+
+const DECODED_CHUNK_BYTES = 32 * 1024;
+/** A program that writes CRLF to a Windows text stream produces CR CR LF. */
+const LINE_ENDINGS = /\r\r?\n|\r/g;
+
+/** Returns text with LF line endings. A byte order mark takes precedence over `encoding`. */
+export async function decodeText(
+  bytes: Uint8Array,
+  scanner: TextScanner,
+  encoding = "utf-8",
+): Promise<string> {
+  const decoder = runDecoder(() => createDecoder(getBOMEncoding(bytes) ?? encoding));
+  const chunks: string[] = [];
+  /** The CRs at the end of a chunk, which an LF in the next one may complete. */
+  let pendingText = "";
+  for (let start = 0; start < bytes.length; start += DECODED_CHUNK_BYTES) {
+    const end = start + DECODED_CHUNK_BYTES;
+    const stream = end < bytes.length;
+    const text =
+      pendingText + runDecoder(() => decoder.decode(bytes.subarray(start, end), { stream }));
+    pendingText = (stream && /\r*$/.exec(text.slice(-2))?.[0]) || "";
+    chunks.push(text.slice(0, text.length - pendingText.length).replace(LINE_ENDINGS, "\n"));
+    await scanner.yieldIfDue();
+  }
+  return chunks.join("");
+}
+
+/** Constructing a decoder costs more than decoding one short run of an RTF file. */
+const decodersByEncoding = new Map<string, Decoder>();
+
+export function decodeBytes(bytes: Uint8Array, encoding: string): string {
+  return runDecoder(() => {
+    const decoder = decodersByEncoding.get(encoding) ?? createDecoder(encoding);
+    decodersByEncoding.set(encoding, decoder);
+    return decoder.decode(bytes);
+  });
 }

@@ -13,13 +13,16 @@ export function assertImportSize(sizeBytes: number): void {
   );
 }
 
+export function assertImportItemCount(itemCount: number): void {
+  if (itemCount <= MAX_IMPORT_ITEM_COUNT) return;
+  throw new UserError(
+    `This file has more than ${formatCount(MAX_IMPORT_ITEM_COUNT, "item")}. Split it into smaller files.`,
+  );
+}
+
 export function assertImportItems(texts: readonly string[]): void {
   if (texts.length === 0) throw new UserError("This file is empty: it has no text to import.");
-  if (texts.length > MAX_IMPORT_ITEM_COUNT) {
-    throw new UserError(
-      `This file has more than ${formatCount(MAX_IMPORT_ITEM_COUNT, "item")}. Split it into smaller files.`,
-    );
-  }
+  assertImportItemCount(texts.length);
   const index = texts.findIndex((text) => text.length > MAX_ITEM_TEXT_LENGTH);
   if (index === -1) return;
   throw new UserError(

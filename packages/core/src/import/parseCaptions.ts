@@ -1,12 +1,19 @@
 import { decodeHTML, decodeHTMLStrict } from "entities/decode";
 import { UserError } from "../common/UserError";
+import type { ImportDocument } from "./importDocument";
+import { assertImportItemCount } from "./importLimits";
+import type { TextScanner } from "./TextScanner";
 
 /** Times are not imported, so a malformed one still starts a cue. */
 const TIMING_LINE = /^\s*-?\d+:[\d:.,]+\s*-->/;
 const CUE_NUMBER = /^\s*\d+\s*$/;
 const VTT_METADATA_START = /^(?:NOTE(?:\s|$)|(?:STYLE|REGION)\s*$)/;
-/** WebVTT escapes a literal `<`, but SubRip does not, so only its known tags are markup. */
-const VTT_TAGS = /<(?!\s)[^<>]*(?:>|$)/g;
+/**
+ * Authors leave `<` unescaped, as in `p<0.05`, so only complete tags are markup: a name with
+ * classes or attributes, a voice or language annotation, and a timestamp.
+ */
+const VTT_TAGS =
+  /<(?:\/?[a-z][a-z\d]*(?:\.[^\s<>]*)?(?:\s+[\w-]+=[^<>]*|\s*\/?)|(?:v|lang)[.\s][^<>]*|\d+:[\d:.]+)>/gi;
 const SRT_TAGS = /<\/?(?:[bius]|font(?:\s[^<>]*)?)>|\{\\[^{}]*\}/gi;
 
 interface CaptionSyntax {
@@ -16,38 +23,44 @@ interface CaptionSyntax {
   removeMarkup(line: string): string;
 }
 
-function extractCaptionLines(text: string, syntax: CaptionSyntax): string[] {
-  const lines = text.split("\n");
-  const firstTimingIndex = lines.findIndex((line) => TIMING_LINE.test(line));
-  if (firstTimingIndex === -1 && text.trim() !== "")
-    throw new UserError("This file has no timed captions. To import its lines, rename it to .txt.");
-  const captionLines: string[] = [];
-  let isMetadata = false;
-  for (let index = firstTimingIndex + 1; index < lines.length; index += 1) {
-    const line = lines[index]?.trim();
-    if (!line) continue;
-    const isBlockStart = !lines[index - 1]?.trim();
+async function extractCaptionLines(
+  text: string,
+  scanner: TextScanner,
+  syntax: CaptionSyntax,
+): Promise<ImportDocument> {
+  const texts: string[] = [];
+  let hasTiming = false;
+  let isInCue = false;
+  let isBlockStart = true;
+  /** Whether the last of `texts` is a cue identifier if a timing line comes next. */
+  let mayBeIdentifier = false;
+  await scanner.scanLines(text, (sourceLine) => {
+    const line = sourceLine.trim();
     const isTiming = TIMING_LINE.test(line);
-    if (isBlockStart || isTiming) isMetadata = syntax.isMetadataStart(line);
-    if (isTiming || isMetadata) continue;
-    if (TIMING_LINE.test(lines[index + 1] ?? "") && syntax.isIdentifier(line, isBlockStart))
-      continue;
-    const captionLine = syntax.removeMarkup(line).trim();
-    if (captionLine) captionLines.push(captionLine);
-  }
-  return captionLines;
+    if (isTiming && mayBeIdentifier) texts.pop();
+    assertImportItemCount(texts.length);
+    hasTiming ||= isTiming;
+    if (isTiming || (line && isBlockStart)) isInCue = hasTiming && !syntax.isMetadataStart(line);
+    const captionLine = isInCue && line && !isTiming ? syntax.removeMarkup(line).trim() : "";
+    if (captionLine) texts.push(captionLine);
+    mayBeIdentifier = captionLine !== "" && syntax.isIdentifier(line, isBlockStart);
+    isBlockStart = !line;
+  });
+  if (!hasTiming && text.trim() !== "")
+    throw new UserError("This file has no timed captions. To import its lines, rename it to .txt.");
+  return { texts };
 }
 
-export function parseSrt(text: string): string[] {
-  return extractCaptionLines(text, {
+export function parseSrt(text: string, scanner: TextScanner): Promise<ImportDocument> {
+  return extractCaptionLines(text, scanner, {
     isIdentifier: (line) => CUE_NUMBER.test(line),
     isMetadataStart: () => false,
     removeMarkup: (line) => decodeHTMLStrict(line.replace(SRT_TAGS, "")),
   });
 }
 
-export function parseVtt(text: string): string[] {
-  return extractCaptionLines(text, {
+export function parseVtt(text: string, scanner: TextScanner): Promise<ImportDocument> {
+  return extractCaptionLines(text, scanner, {
     isIdentifier: (line, isBlockStart) => isBlockStart || CUE_NUMBER.test(line),
     isMetadataStart: (line) => VTT_METADATA_START.test(line),
     removeMarkup: (line) => decodeHTML(line.replace(VTT_TAGS, "")),

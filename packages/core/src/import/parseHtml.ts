@@ -1,5 +1,7 @@
+import { MAX_ITEM_TEXT_LENGTH } from "@joinery/shared/limits";
 import { Parser } from "htmlparser2";
-import { CELL_SEPARATOR, splitVisibleLines } from "./splitVisibleLines";
+import type { ImportDocument } from "./importDocument";
+import type { TextScanner } from "./TextScanner";
 
 const INVISIBLE_ELEMENTS = new Set(
   "script style title template noscript noembed noframes iframe datalist rp desc metadata annotation".split(
@@ -11,9 +13,10 @@ const LINE_BREAKING_ELEMENTS = new Set([
   ...PREFORMATTED_ELEMENTS,
   ..."address article aside blockquote br caption center dd details dialog div dl dt".split(" "),
   ..."fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr legend li main".split(" "),
-  ..."menu nav ol option p section summary table tr ul".split(" "),
+  ..."menu nav ol option p section summary table td th tr ul".split(" "),
 ]);
-const INVISIBLE_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
+/** Word marks the bullets and numbers of its lists with `mso-list`. */
+const INVISIBLE_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden|mso-list\s*:\s*ignore/i;
 const PREFORMATTED_STYLE = /white-space\s*:\s*(?:pre|break-spaces)/i;
 const COLLAPSIBLE_WHITESPACE = /[ \t\n\f]{2,}|[\t\n\f]/g;
 
@@ -32,48 +35,92 @@ function getTextMode(
     : parentMode;
 }
 
-/** Returns the lines that a browser shows without the page's style sheets. */
-export function parseHtml(html: string): string[] {
-  const parts: string[] = [];
-  /** One entry for each open element. */
-  const modes: TextMode[] = [];
-  /** The whitespace that precedes the next text. */
-  let separator = "\n";
+/** Collects non-blank lines, and merges the lines of a table row into one text. */
+class VisibleTextBuffer {
+  readonly texts: string[] = [];
+  private line = "";
+  private hasPendingSpace = false;
+  /** The index in `texts` at which each cell of the current table row starts. */
+  private cellStarts: number[] = [];
 
-  function appendText(text: string): void {
-    parts.push(separator, text);
-    separator = "";
+  appendPreformattedText(source: string): void {
+    source.split("\n").forEach((text, index) => {
+      if (index > 0) this.endLine();
+      this.appendText(text);
+    });
   }
 
-  function appendCollapsedText(source: string): void {
+  appendCollapsedText(source: string): void {
     const text = source.replace(COLLAPSIBLE_WHITESPACE, " ");
     const start = text.startsWith(" ") ? 1 : 0;
     const end = text.endsWith(" ") ? text.length - 1 : text.length;
-    if (start > 0) separator ||= " ";
-    if (start < end) appendText(text.slice(start, end));
-    if (end < text.length) separator ||= " ";
+    if (start > 0) this.hasPendingSpace = true;
+    if (start < end) this.appendText(text.slice(start, end));
+    if (end < text.length) this.hasPendingSpace = true;
   }
 
-  function markElementBoundary(name: string, mode: TextMode | undefined): void {
-    if (mode === "invisible") return;
-    if (LINE_BREAKING_ELEMENTS.has(name)) separator = "\n";
-    else if ((name === "td" || name === "th") && separator !== "\n") separator = CELL_SEPARATOR;
+  endLine(): void {
+    const text = this.line.trimEnd();
+    if (text) this.texts.push(text);
+    this.line = "";
   }
 
-  new Parser(
+  startCell(): void {
+    this.cellStarts.push(this.texts.length);
+  }
+
+  /** A row with one cell, or one too long for an item, lays out a page: its lines stay apart. */
+  endRow(): void {
+    const { texts, cellStarts } = this;
+    this.cellStarts = [];
+    if (cellStarts.length < 2) return;
+    const rowText = cellStarts
+      .map((start, index) => texts.slice(start, cellStarts[index + 1]).join("\n"))
+      .join("\t")
+      .trimEnd();
+    if (rowText && rowText.length <= MAX_ITEM_TEXT_LENGTH)
+      texts.splice(cellStarts[0] ?? 0, texts.length, rowText);
+  }
+
+  private appendText(text: string): void {
+    this.line += this.hasPendingSpace && this.line ? ` ${text}` : text;
+    this.hasPendingSpace = false;
+  }
+}
+
+/** Returns the lines and table rows that a browser shows without the page's style sheets. */
+export async function parseHtml(html: string, scanner: TextScanner): Promise<ImportDocument> {
+  const buffer = new VisibleTextBuffer();
+  /** One entry for each open element. */
+  const modes: TextMode[] = [];
+
+  function markElementBoundary(name: string): void {
+    if (LINE_BREAKING_ELEMENTS.has(name)) buffer.endLine();
+    if (name === "tr" || name === "table") buffer.endRow();
+  }
+
+  const parser = new Parser(
     {
       onopentag(name, attributes) {
-        modes.push(getTextMode(name, attributes, modes.at(-1)));
-        markElementBoundary(name, modes.at(-1));
+        const mode = getTextMode(name, attributes, modes.at(-1));
+        modes.push(mode);
+        if (mode === "invisible") return;
+        markElementBoundary(name);
+        if (name === "td" || name === "th") buffer.startCell();
       },
-      onclosetag: (name) => markElementBoundary(name, modes.pop()),
+      onclosetag(name) {
+        if (modes.pop() !== "invisible") markElementBoundary(name);
+      },
       ontext(text) {
-        if (modes.at(-1) === "preformatted") appendText(text);
-        else if (modes.at(-1) !== "invisible") appendCollapsedText(text);
+        if (modes.at(-1) === "preformatted") buffer.appendPreformattedText(text);
+        else if (modes.at(-1) !== "invisible") buffer.appendCollapsedText(text);
       },
     },
     // In XHTML, `<script/>` and `<title/>` are complete elements.
     { recognizeSelfClosing: true },
-  ).end(html);
-  return splitVisibleLines(parts.join(""));
+  );
+  await scanner.scanRanges(html, (start, end) => parser.write(html.slice(start, end)));
+  parser.end();
+  markElementBoundary("table");
+  return { texts: buffer.texts };
 }

@@ -1,7 +1,7 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { EncodingError } from "./decodeText";
 import { MAX_IMPORT_BYTES } from "./importLimits";
-import { parseImportFile } from "./parseImportFile";
+import { parseImportDocument, parseImportFile } from "./parseImportFile";
 
 function parseFile(extension: string, input: string | Uint8Array, encoding?: string) {
   return parseImportFile({ fileName: `file.${extension}`, bytes: Buffer.from(input), encoding });
@@ -30,7 +30,7 @@ const CASES = [
   { format: "markdown", input: "```\nunclosed\n\na\n\n", expected: ["```\nunclosed\n\na"] },
 
   ...[",", ";", "\t", "|"].flatMap((separator) =>
-    ["csv", "tsv"].map((format) => ({
+    (separator === "\t" ? ["csv", "tsv"] : ["csv"]).map((format) => ({
       format,
       input: 'name_prompt_note\n mist _"a, b; ""c""\nd"_\n__\n'.replaceAll("_", separator),
       expected: ["name, prompt, note", 'mist, a, b; "c"\nd'],
@@ -73,6 +73,23 @@ const CASES = [
   },
   {
     format: "html",
+    input:
+      "<table><tr><td><p>a</p></td><td><p>b</p><p>c</p></td></tr><tr><td><p>&nbsp;</p></td><td>d</td></tr><tr><td>e<td><td>f</table>",
+    expected: ["a\tb\nc", "\td", "e\t\tf"],
+  },
+  {
+    format: "html",
+    input: "<table><tr><td><p>a</p><p>b</p><table><tr><td>c<td>d</table>e</td></tr></table>",
+    expected: ["a", "b", "c\td", "e"],
+  },
+  {
+    format: "html",
+    input:
+      "<p style='mso-list:l0 level1 lfo1'><![if !supportLists]><span style='mso-list:\nIgnore'>·<span>&nbsp;&nbsp; </span></span><![endif]>Ink</p>",
+    expected: ["Ink"],
+  },
+  {
+    format: "html",
     input: 'a<p hidden>b<b>c</b></p><i style="display: none">d</i>e',
     expected: ["ae"],
   },
@@ -96,6 +113,11 @@ const CASES = [
     expected: ["a <b>", "NOTE this"],
   },
   { format: "vtt", input: `WEBVTT\n\n${VTT_TIMING}\na\n${SRT_TIMING}\n \nb`, expected: ["a", "b"] },
+  {
+    format: "vtt",
+    input: `WEBVTT\n\n${VTT_TIMING}\nsignificant at p<0.05 in both\n<i>if</i> a<b and c>d`,
+    expected: ["significant at p<0.05 in both", "if a<b and c>d"],
+  },
 
   {
     format: "rtf",
@@ -107,12 +129,12 @@ const CASES = [
 describe("parseImportFile", () => {
   it.each(CASES)(
     "parses $format $input with any line ending and BOM",
-    ({ format, input, expected }) => {
+    async ({ format, input, expected }) => {
       for (const lineEnding of ["\n", "\r\n", "\r", "\r\r\n"]) {
         const text = input.replaceAll("\n", lineEnding);
         const utf16Bytes = Buffer.from(`\ufeff${text}`, "utf16le");
         for (const variant of [text, `\ufeff${text}`, utf16Bytes, Buffer.from(utf16Bytes).swap16()])
-          expect(parseFile(format, variant)).toEqual(expected);
+          expect(await parseFile(format, variant)).toEqual(expected);
       }
     },
   );
@@ -129,8 +151,8 @@ describe("parseImportFile", () => {
     { format: "csv", input: 'a,"b\nb"\n\nc,"d\ne,f', expected: "quote in row 3" },
     { format: "csv", input: 'a,b\nc,"d\ne,"f"\n', expected: "quote in row 2" },
     { format: "tsv", input: 'a\tb\nc\t"d', expected: "quote in row 2" },
-  ])("refuses $format $input", ({ format, input, expected }) => {
-    expect(() => parseFile(format, input)).toThrow(expected);
+  ])("refuses $format $input", async ({ format, input, expected }) => {
+    await expect(parseFile(format, input)).rejects.toThrow(expected);
   });
 
   it.each([
@@ -142,28 +164,69 @@ describe("parseImportFile", () => {
       input: `a\n${"b".repeat(100_000)}`,
       expected: "Item 2 of this file is too long",
     },
-  ])("accepts $format at a limit and refuses past it: $expected", ({ format, input, expected }) => {
-    expect(parseFile(format, input)[0]).toBe("a");
-    expect(() => parseFile(format, `${input}c`)).toThrow(expected);
-  });
+  ])(
+    "accepts $format at a limit and refuses past it: $expected",
+    async ({ format, input, expected }) => {
+      expect((await parseFile(format, input))[0]).toBe("a");
+      await expect(parseFile(format, `${input}c`)).rejects.toThrow(expected);
+    },
+  );
 
   it.each([
     { input: "name,prompt\r\nmist,wait\x85", encoding: "windows-1252", expected: "mist, wait…" },
     { input: "\xea\xee\xf2", encoding: "windows-1251", expected: "кот" },
     { input: "\x94\x4c,\x83\x7c", encoding: "shift_jis", expected: "猫, ポ" },
     { input: "a\0b\0", encoding: "utf-16le", expected: "ab" },
-  ])("refuses $encoding until it is chosen", ({ input, encoding, expected }) => {
+  ])("refuses $encoding until it is chosen", async ({ input, encoding, expected }) => {
     const bytes = Buffer.from(input, "latin1");
-    expect(() => parseFile("csv", bytes)).toThrow(EncodingError);
-    expect(parseFile("csv", bytes, encoding).at(-1)).toBe(expected);
+    await expect(parseFile("csv", bytes)).rejects.toThrow(EncodingError);
+    expect((await parseFile("csv", bytes, encoding)).at(-1)).toBe(expected);
   });
 
-  it("decodes a file correctly after another ended inside a character", () => {
-    expect(() => parseFile("txt", Uint8Array.of(0x94), "shift_jis")).toThrow(EncodingError);
-    expect(parseFile("txt", Uint8Array.of(0x4c), "shift_jis")).toEqual(["L"]);
+  it("decodes a file correctly after another ended inside a character", async () => {
+    await expect(parseFile("txt", Uint8Array.of(0x94), "shift_jis")).rejects.toThrow(EncodingError);
+    expect(await parseFile("txt", Uint8Array.of(0x4c), "shift_jis")).toEqual(["L"]);
   });
 
-  it("prefers a byte order mark to the chosen encoding", () => {
-    expect(parseFile("txt", "\ufeffé", "windows-1251")).toEqual(["é"]);
+  it("prefers a byte order mark to the chosen encoding", async () => {
+    expect(await parseFile("txt", "\ufeffé", "windows-1251")).toEqual(["é"]);
   });
+
+  it.each([
+    { format: "txt", input: "🌙 é\r\r\n", expected: "🌙 é" },
+    { format: "md", input: "🌙\r\r\né\r\n\r\n", expected: "🌙\né" },
+    { format: "csv", input: '"🌙\r\n""",é\r\n', expected: '🌙\n", é' },
+    { format: "html", input: "<p>🌙  &amp; é</p>", expected: "🌙 & é" },
+  ])("reads $format across chunk boundaries", async ({ format, input, expected }) => {
+    const texts = await parseFile(format, input.repeat(33_000));
+    expect(texts).toHaveLength(33_000);
+    expect(new Set(texts)).toEqual(new Set([expected]));
+  });
+
+  it.each([
+    { input: "---\ntitle: A\n\ntags: [b]\n---\n# C\n\nd", expected: ["# C", "d"] },
+    { input: '+++\ntitle = "A"\n+++\n\nd', expected: ["d"] },
+    { input: "---\n\nA rule\n\n---", expected: ["---", "A rule", "---"] },
+  ])("skips only the front matter of $input", async ({ input, expected }) => {
+    const file = { fileName: "a.md", bytes: Buffer.from(input), isHeaderSkipped: true };
+    expect(await parseImportFile(file)).toEqual(expected);
+  });
+
+  it.each(["txt", "md", "csv", "json", "html", "rtf", "vtt"])(
+    "reports the progress of %s and stops when canceled",
+    async (format) => {
+      let timeMs = 0;
+      using _clock = vi.spyOn(Date, "now").mockImplementation(() => (timeMs += 50));
+      const controller = new AbortController();
+      const fractions: number[] = [];
+      const onProgress = (fraction: number) => {
+        fractions.push(fraction);
+        if (fraction > 0.5) controller.abort();
+      };
+      const file = { fileName: `a.${format}`, bytes: Buffer.from('{\\rtf1 "a"\n'.repeat(4_000)) };
+      const options = { includesKeys: true, signal: controller.signal, onProgress };
+      await expect(parseImportDocument(file, options)).rejects.toThrow("canceled");
+      expect(fractions.at(-1)).toBeLessThan(0.7);
+    },
+  );
 });

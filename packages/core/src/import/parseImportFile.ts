@@ -1,44 +1,65 @@
-import { splitByLines } from "../items/splitText";
 import { decodeText, EncodingError } from "./decodeText";
-import { getImportFormat, type ImportFormat } from "./importFormats";
-import { assertImportItems, assertImportSize } from "./importLimits";
+import { type ImportDocument, selectTexts, type TextSelection } from "./importDocument";
+import { getImportFormat } from "./importFormats";
+import { assertImportSize } from "./importLimits";
 import { parseSrt, parseVtt } from "./parseCaptions";
 import { parseHtml } from "./parseHtml";
+import { parseKeys } from "./parseKeys";
 import { parseMarkdown } from "./parseMarkdown";
-import { parseCsv, parseTsv } from "./parseTable";
 import { parseRtf } from "./rtf/parseRtf";
+import { type TaskOptions, TextScanner } from "./TextScanner";
+import { parseTable } from "./table/parseTable";
 
 export interface ImportFile {
   fileName: string;
   bytes: Uint8Array;
   /** A WHATWG label. It applies when `bytes` has no byte order mark. */
   encoding?: string;
+  /** Replaces the recognized separator of a table. The empty string leaves rows unsplit. */
+  separator?: string;
 }
 
-/** A program that writes CRLF to a Windows text stream produces CR CR LF. */
-const LINE_ENDINGS = /\r\r?\n|\r/g;
-
-/** Each takes text with LF line endings. Other text formats give one item per line. */
-const TEXT_PARSERS: Partial<Record<ImportFormat, (text: string) => string[]>> = {
-  md: parseMarkdown,
-  csv: parseCsv,
-  tsv: parseTsv,
-  html: parseHtml,
-  srt: parseSrt,
-  vtt: parseVtt,
-};
-
-function parseText(text: string, format: ImportFormat): string[] {
-  if (text.includes("\0")) throw new EncodingError();
-  return (TEXT_PARSERS[format] ?? splitByLines)(text.replace(LINE_ENDINGS, "\n"));
+interface DocumentOptions extends TaskOptions {
+  /** Parses a JSON or YAML file for its keys, besides splitting it into lines. */
+  includesKeys: boolean;
 }
 
-/** Returns the text of each item in the file, or throws a `UserError` that names the cause. */
-export function parseImportFile({ fileName, bytes, encoding }: ImportFile): string[] {
+/** Rejects with a `UserError` that names the cause. */
+export async function parseImportDocument(
+  { fileName, bytes, encoding, separator }: ImportFile,
+  options: DocumentOptions,
+): Promise<ImportDocument> {
   const format = getImportFormat(fileName);
   assertImportSize(bytes.length);
-  const texts =
-    format === "rtf" ? parseRtf(bytes, encoding) : parseText(decodeText(bytes, encoding), format);
-  assertImportItems(texts);
-  return texts;
+  const scanner = new TextScanner(options);
+  if (format === "rtf") return { texts: await parseRtf(bytes, scanner, encoding) };
+  const text = await decodeText(bytes, scanner, encoding);
+  if (text.includes("\0")) throw new EncodingError();
+  switch (format) {
+    case "md":
+      return parseMarkdown(text, scanner);
+    case "csv":
+    case "tsv":
+      return parseTable(text, scanner, { format, separator });
+    case "html":
+      return parseHtml(text, scanner);
+    case "srt":
+      return parseSrt(text, scanner);
+    case "vtt":
+      return parseVtt(text, scanner);
+    case "json":
+    case "yaml":
+    case "yml": {
+      const keys = options.includesKeys ? await parseKeys(text, scanner, format) : {};
+      return { ...keys, texts: await scanner.collectLines(text) };
+    }
+    default:
+      return { texts: await scanner.collectLines(text) };
+  }
+}
+
+/** Resolves to the unescaped text of each item, or rejects with a `UserError` that names the cause. */
+export async function parseImportFile(file: ImportFile & TextSelection): Promise<string[]> {
+  const document = await parseImportDocument(file, { includesKeys: file.column !== undefined });
+  return selectTexts(document, file);
 }

@@ -1,12 +1,10 @@
-import { CELL_SEPARATOR } from "../splitVisibleLines";
-
 const LINE_BREAK_CONTROLS = ["par", "line", "row", "nestrow", "sect", "page", "column", "\n", "\r"];
 
 /** The controls that stand for text. */
 export const TEXT_BY_CONTROL = new Map<string, string>([
   ...LINE_BREAK_CONTROLS.map((name) => [name, "\n"] as const),
-  ["cell", CELL_SEPARATOR],
-  ["nestcell", CELL_SEPARATOR],
+  ["cell", "\t"],
+  ["nestcell", "\t"],
   ["tab", "\t"],
   ["emdash", "—"],
   ["endash", "–"],

@@ -2,13 +2,18 @@ import { isStorableText } from "@joinery/shared/storableText";
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { EncodingError } from "../decodeText";
+import { TextScanner } from "../TextScanner";
 import { parseRtf } from "./parseRtf";
 
 const { raw } = String;
 const PROPERTY_OPTIONS = { seed: 1252, numRuns: 2_000 };
 
 function parseBody(body: string, encoding?: string) {
-  return parseRtf(Buffer.from(raw`{\rtf1\ansi\ansicpg1252 ${body}}`, "latin1"), encoding);
+  return parseRtf(
+    Buffer.from(raw`{\rtf1\ansi\ansicpg1252 ${body}}`, "latin1"),
+    new TextScanner(),
+    encoding,
+  );
 }
 
 describe("parseRtf", () => {
@@ -35,19 +40,19 @@ describe("parseRtf", () => {
       expected: ["ab", "note", "box"],
     },
     { input: "a}\r\n\0", expected: ["a"] },
-  ])("parses $input", ({ input, expected }) => {
-    expect(parseBody(input)).toEqual(expected);
+  ])("parses $input", async ({ input, expected }) => {
+    expect(await parseBody(input)).toEqual(expected);
   });
 
   it.each([raw`\ansicpg65001 caf\'e9`, raw`\ansicpg9999 caf\'e9`])(
     "refuses %s until an encoding is chosen",
-    (input) => {
-      expect(() => parseBody(input)).toThrow(EncodingError);
-      expect(parseBody(input, "windows-1252")).toEqual(["café"]);
+    async (input) => {
+      await expect(parseBody(input)).rejects.toThrow(EncodingError);
+      expect(await parseBody(input, "windows-1252")).toEqual(["café"]);
     },
   );
 
-  it("returns storable lines or an EncodingError for any bytes", () => {
+  it("returns storable lines or an EncodingError for any bytes", async () => {
     const controlNames = "u uc bin f fcharset cpg ansicpg fonttbl upr ud footnote par constructor";
     const fragment = fc.oneof(
       fc.constantFrom("{", "{", "}", "\\", "\\'", "\\*", "\\'8f", "\n", " "),
@@ -56,36 +61,36 @@ describe("parseRtf", () => {
         .map(([name, parameter]) => `\\${name}${parameter}`),
       fc.uint8Array().map((bytes) => String.fromCharCode(...bytes)),
     );
-    const property = fc.property(fc.array(fragment, { size: "medium" }), (fragments) => {
+    const property = fc.asyncProperty(fc.array(fragment, { size: "medium" }), async (fragments) => {
       let lines: string[] = [];
       try {
-        lines = parseBody(fragments.join(""));
+        lines = await parseBody(fragments.join(""));
       } catch (error) {
         expect(error).toBeInstanceOf(EncodingError);
       }
       expect(lines.filter((line) => line.trim() === "" || !isStorableText(line))).toEqual([]);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it("finds the text at any nesting depth, with or without the closing braces", () => {
+  it("finds the text at any nesting depth, with or without the closing braces", async () => {
     const opening = fc.constantFrom("{", "{\\b ", "{\\f1\\uc2 ");
-    const property = fc.property(
+    const property = fc.asyncProperty(
       opening,
       fc.nat(200_000),
       fc.nat(200_000),
-      (text, depth, count) => {
-        expect(parseBody(`${text.repeat(depth)}deep${"}".repeat(count)}`)).toEqual(["deep"]);
+      async (text, depth, count) => {
+        expect(await parseBody(`${text.repeat(depth)}deep${"}".repeat(count)}`)).toEqual(["deep"]);
       },
     );
-    fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 10 });
+    await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 10 });
   });
 
-  it("restores any line from its Unicode escapes", () => {
-    const property = fc.property(fc.string({ unit: "grapheme" }), (text) => {
+  it("restores any line from its Unicode escapes", async () => {
+    const property = fc.asyncProperty(fc.string({ unit: "grapheme" }), async (text) => {
       const escapes = text.split("").map((unit) => `\\u${(unit.charCodeAt(0) << 16) >> 16}?`);
-      expect(parseBody(`[${escapes.join("")}]`)).toEqual([`[${text}]`]);
+      expect(await parseBody(`[${escapes.join("")}]`)).toEqual([`[${text}]`]);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });

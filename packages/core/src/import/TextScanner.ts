@@ -1,0 +1,71 @@
+import { TimeSlicer } from "@joinery/shared/TimeSlicer";
+import { MAX_IMPORT_ITEM_COUNT } from "./importLimits";
+
+/** The slowest parser takes about 20 ms for a chunk of this length on Hermes. */
+const CHUNK_LENGTH = 4_096;
+
+export interface TaskOptions {
+  /** Makes the task reject with an `AbortError`. */
+  signal?: AbortSignal;
+  /** `fraction` is between 0 and 1. */
+  onProgress?(fraction: number): void;
+}
+
+/** Feeds a parser its input in time slices, and reports the progress of each pass. */
+export class TextScanner {
+  private readonly slicer: TimeSlicer;
+  private fraction = 0;
+
+  constructor(private readonly options: TaskOptions = {}) {
+    this.slicer = new TimeSlicer(options.signal);
+  }
+
+  /** The reported progress never decreases, so a short second pass does not restart it. */
+  yieldIfDue(fraction = 0): Promise<void> {
+    this.fraction = Math.max(this.fraction, fraction);
+    if (this.slicer.isDue()) this.options.onProgress?.(this.fraction);
+    return this.slicer.yieldIfDue();
+  }
+
+  /** Calls `handleRange` with consecutive ranges of `text` that split no surrogate pair. */
+  async scanRanges(text: string, handleRange: (start: number, end: number) => void): Promise<void> {
+    for (let start = 0; start < text.length;) {
+      let end = Math.min(start + CHUNK_LENGTH, text.length);
+      if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
+      handleRange(start, end);
+      await this.yieldIfDue(end / text.length);
+      start = end;
+    }
+  }
+
+  async scanValues<Value>(
+    values: readonly Value[],
+    handleValue: (value: Value) => void,
+  ): Promise<void> {
+    for (const value of values) {
+      handleValue(value);
+      if (this.slicer.isDue()) await this.yieldIfDue();
+    }
+  }
+
+  /** `text` has LF line endings. */
+  scanLines(text: string, handleLine: (line: string) => void): Promise<void> {
+    let lineStart = 0;
+    return this.scanRanges(text, (_, end) => {
+      if (lineStart >= end) return;
+      const lineBreakIndex = text.indexOf("\n", end - 1);
+      const lineEnd = lineBreakIndex === -1 ? text.length : lineBreakIndex;
+      for (const line of text.slice(lineStart, lineEnd).split("\n")) handleLine(line);
+      lineStart = lineEnd + 1;
+    });
+  }
+
+  /** Returns the non-blank lines with their indentation, up to one past the item limit. */
+  async collectLines(text: string, formatLine = (line: string): string => line): Promise<string[]> {
+    const lines: string[] = [];
+    await this.scanLines(text, (line) => {
+      if (lines.length <= MAX_IMPORT_ITEM_COUNT && line.trim() !== "") lines.push(formatLine(line));
+    });
+    return lines;
+  }
+}
