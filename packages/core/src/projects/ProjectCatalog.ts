@@ -8,6 +8,7 @@ import type { PlanPolicy } from "../plans/PlanPolicy";
 import { OptimisticOverlay } from "../records/OptimisticOverlay";
 import type { RecordRepository } from "../records/RecordRepository";
 import { readLastItemUpdates } from "./projectQueries";
+import { UnlockRequiredError } from "./UnlockRequiredError";
 
 export interface ProjectEntry {
   project: Project;
@@ -69,11 +70,12 @@ export class ProjectCatalog {
     });
   }
 
-  /** Throws for a missing, deleted or locked project, without revealing which. */
+  /** Throws the same message for a missing, deleted or locked project. */
   getProject(projectId: string): Project {
     const entry = this.store.getState().entriesById.get(projectId);
-    if (!entry) throw new UserError("This project is no longer available.");
-    return entry.project;
+    if (entry) return entry.project;
+    const ErrorClass = this.liveProjects.has(projectId) ? UnlockRequiredError : UserError;
+    throw new ErrorClass("This project is no longer available.");
   }
 
   assertProjectEditable(projectId: string): void {
