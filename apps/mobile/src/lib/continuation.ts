@@ -5,7 +5,7 @@ import { goBack } from "./navigation";
 /** The screens that interrupt an action to obtain what it lacks. */
 type InterruptingRoute = "/paywall" | "/lock";
 
-const continuations = new Map<InterruptingRoute, (() => unknown) | undefined>();
+const continuations = new Map<InterruptingRoute, (() => unknown)[]>();
 
 /** Opens `pathname`. `continuation` runs once that screen has succeeded and closed. */
 export function navigateWithContinuation(
@@ -13,7 +13,9 @@ export function navigateWithContinuation(
   params: Record<string, string>,
   continuation?: () => unknown,
 ): void {
-  continuations.set(pathname, continuation);
+  // One lock can interrupt several running actions. The Paywall names only the latest one.
+  const earlierContinuations = (pathname === "/lock" && continuations.get(pathname)) || [];
+  continuations.set(pathname, earlierContinuations.concat(continuation ?? []));
   router.navigate({ pathname, params });
 }
 
@@ -22,10 +24,11 @@ export function useContinuation(pathname: InterruptingRoute): () => void {
   const hasSucceededRef = useRef(false);
   useEffect(
     () => () => {
-      const continuation = continuations.get(pathname);
+      const pendingContinuations = continuations.get(pathname) ?? [];
       continuations.delete(pathname);
+      if (!hasSucceededRef.current) return;
       // Deferred, because the route change closes any sheet that is open.
-      if (hasSucceededRef.current && continuation) setTimeout(continuation, 0);
+      for (const continuation of pendingContinuations) setTimeout(continuation, 0);
     },
     [pathname],
   );

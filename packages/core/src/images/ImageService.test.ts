@@ -6,6 +6,7 @@ import {
   UNREADABLE_URI,
 } from "@joinery/test/support/launchCaptureApp";
 import { assert, describe, expect, it, vi } from "vitest";
+import { UnlockRequiredError } from "../projects/UnlockRequiredError";
 import { findUnreferencedKeys } from "../records/mediaReferences";
 
 const LIMIT_ERROR = { message: "Limit 20 images per project" };
@@ -152,6 +153,29 @@ describe("project access", () => {
     ])
       await expect(change()).rejects.toMatchObject({ reason: "readOnlyProject" });
     expect(await app.images.readImages(projectId)).toHaveLength(1);
+  });
+
+  it.each([0, 2])("adds each photo once when the app locks after %i of them", async (input) => {
+    const app = await launchCaptureApp();
+    grantPremium(app);
+    app.lockStore.setState({ isUnlocked: true });
+    const projectId = await app.projects.createProject("Secret");
+    await app.projects.setHidden(projectId, true);
+    app.photoPicker.pickPhotos.mockResolvedValue(createPhotoUris(4));
+    const unsubscribe = app.images.pendingStore.subscribe(({ photos }) => {
+      if (photos.length === 4 - input) app.lockStore.setState({ isUnlocked: false });
+    });
+    const error = await app.images.addFromLibrary(projectId).catch((reason) => reason);
+    unsubscribe();
+    expect(error).toBeInstanceOf(UnlockRequiredError);
+    expect(await app.fileStorage.listFiles()).toHaveLength(input);
+    expect(app.images.pendingStore.getState().photos).toEqual([]);
+
+    const secondError = await error.resumeAction().catch((reason: unknown) => reason);
+    app.lockStore.setState({ isUnlocked: true });
+    await secondError.resumeAction();
+    expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(4));
+    expect(app.photoPicker.pickPhotos).toHaveBeenCalledOnce();
   });
 
   it("adds nothing to a project that is deleted during encoding", async () => {

@@ -4,6 +4,7 @@ import { UserError } from "../common/UserError";
 import type { Connection, Transaction } from "../database/Database";
 import type { UndoAction } from "../items/ItemService";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import { runResumableStep } from "../projects/UnlockRequiredError";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
@@ -52,7 +53,7 @@ export class ImageService {
     );
   }
 
-  /** Opens the photo picker for as many photos as the project has room for, and adds them. */
+  /** Opens the photo picker for at most the remaining image count, and adds the photos. */
   async addFromLibrary(projectId: string): Promise<void> {
     const { database, photoPicker, projectCatalog } = this.dependencies;
     projectCatalog.assertProjectEditable(projectId);
@@ -64,31 +65,13 @@ export class ImageService {
   }
 
   /** Commits each photo in order. Unreadable ones are reported last; other errors end the batch. */
-  async addPhotos(projectId: string, sourceUris: readonly string[]): Promise<void> {
-    const { projectCatalog, generateId } = this.dependencies;
+  addPhotos(projectId: string, sourceUris: readonly string[]): Promise<void> {
+    const { generateId } = this.dependencies;
     const photos = sourceUris.map((sourceUri) => ({ id: generateId(), projectId, sourceUri }));
-    this.pendingStore.setState((state) => ({ photos: [...state.photos, ...photos] }));
-    const encodings = sourceUris
-      .slice(0, ENCODING_CONCURRENCY)
-      .map((sourceUri) => encodeForStorage(this.dependencies, sourceUri));
-    let unreadableCount = 0;
-    try {
-      for (const [index, photo] of photos.entries()) {
-        const image = await encodings.shift();
-        const nextUri = sourceUris[index + ENCODING_CONCURRENCY];
-        if (nextUri !== undefined) encodings.push(encodeForStorage(this.dependencies, nextUri));
-        if (image) {
-          await storeImageFile(this.dependencies, image, (transaction, file) => {
-            projectCatalog.assertProjectEditable(projectId);
-            return this.appendImage(transaction, projectId, file);
-          });
-        } else unreadableCount += 1;
-        this.removePendingPhotos([photo]);
-      }
-    } finally {
-      this.removePendingPhotos(photos);
-    }
-    if (unreadableCount > 0) throw new UnreadableImageError(unreadableCount);
+    const progress = { processedCount: 0, unreadableCount: 0 };
+    return runResumableStep(() =>
+      this.storePhotos(photos.slice(progress.processedCount), progress),
+    );
   }
 
   /** Adds `file` at the end of a project inside `transaction`. The caller checks that it is editable. */
@@ -121,7 +104,35 @@ export class ImageService {
       });
   }
 
-  /** Returns the project's images. Throws when there is no room for another. */
+  private async storePhotos(
+    photos: readonly PendingPhoto[],
+    progress: { processedCount: number; unreadableCount: number },
+  ): Promise<void> {
+    const encodePhoto = ({ sourceUri }: PendingPhoto): ReturnType<typeof encodeForStorage> =>
+      encodeForStorage(this.dependencies, sourceUri);
+    this.pendingStore.setState((state) => ({ photos: [...state.photos, ...photos] }));
+    const encodings = photos.slice(0, ENCODING_CONCURRENCY).map(encodePhoto);
+    try {
+      for (const [index, photo] of photos.entries()) {
+        const image = await encodings.shift();
+        const nextPhoto = photos[index + ENCODING_CONCURRENCY];
+        if (nextPhoto) encodings.push(encodePhoto(nextPhoto));
+        if (image) {
+          await storeImageFile(this.dependencies, image, (transaction, file) => {
+            this.dependencies.projectCatalog.assertProjectEditable(photo.projectId);
+            return this.appendImage(transaction, photo.projectId, file);
+          });
+        } else progress.unreadableCount += 1;
+        progress.processedCount += 1;
+        this.removePendingPhotos([photo]);
+      }
+    } finally {
+      this.removePendingPhotos(photos);
+    }
+    if (progress.unreadableCount > 0) throw new UnreadableImageError(progress.unreadableCount);
+  }
+
+  /** Returns the project's images. Throws when their count has reached the limit. */
   private async assertBelowLimit(
     connection: Connection,
     projectId: string,

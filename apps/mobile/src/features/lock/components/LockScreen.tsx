@@ -14,6 +14,7 @@ const actionSchema = z.enum(LOCK_ACTIONS).catch("unlock");
 
 const TITLES = {
   unlock: "Hidden projects",
+  continue: "Hidden projects",
   set: "Set a passcode",
   change: "Change passcode",
   remove: "Remove passcode",

@@ -6,9 +6,18 @@ import { CurrentPasscodeStep } from "./CurrentPasscodeStep";
 import { PasscodeSetupSteps, type SetupState } from "./PasscodeSetupSteps";
 import { UnlockStep } from "./UnlockStep";
 
-export const LOCK_ACTIONS = ["unlock", "set", "change", "remove", "enableBiometrics"] as const;
+export const LOCK_ACTIONS = [
+  "unlock",
+  "continue",
+  "set",
+  "change",
+  "remove",
+  "enableBiometrics",
+] as const;
 
 const DESCRIPTIONS = {
+  unlock: "Hidden projects lock again after 60 seconds away from Joinery, or when it restarts.",
+  continue: "Unlock to continue. Hidden projects lock after 60 seconds away from Joinery.",
   set: "You can choose a new one next.",
   change: "You can choose a new one next.",
   remove: "Hidden projects stay hidden until you set a passcode again.",
@@ -25,10 +34,11 @@ export function LockSteps({ action, initialSetupState }: LockStepsProps): ReactN
   const { lock, passcodeSettings } = useServices();
   const [setupState, setSetupState] = useState(initialSetupState);
   const continueAction = useContinuation("/lock");
+  const isUnlocking = action === "unlock" || action === "continue";
   const startReset = (): void => setSetupState({ needsVerification: true });
 
   async function finishSetup(passcode: string): Promise<void> {
-    if (action === "unlock") await lock.unlockWithPasscode(passcode);
+    if (isUnlocking) await lock.unlockWithPasscode(passcode);
     continueAction();
   }
 
@@ -47,7 +57,14 @@ export function LockSteps({ action, initialSetupState }: LockStepsProps): ReactN
   }
 
   if (setupState) return <PasscodeSetupSteps initialState={setupState} onSaved={finishSetup} />;
-  if (action === "unlock") return <UnlockStep onUnlock={continueAction} onForgot={startReset} />;
+  if (isUnlocking)
+    return (
+      <UnlockStep
+        description={DESCRIPTIONS[action]}
+        onUnlock={continueAction}
+        onForgot={startReset}
+      />
+    );
   return (
     <CurrentPasscodeStep
       description={DESCRIPTIONS[action]}

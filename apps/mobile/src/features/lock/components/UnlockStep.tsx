@@ -8,12 +8,13 @@ import { useAuthenticationCapabilities } from "../hooks/useAuthenticationCapabil
 import { CurrentPasscodeStep } from "./CurrentPasscodeStep";
 
 interface UnlockStepProps {
+  description: string;
   onUnlock(): void;
   onForgot(): void;
 }
 
 /** Prompts for biometrics at once when they are enabled. The keypad is the fallback. */
-export function UnlockStep({ onUnlock, onForgot }: UnlockStepProps): ReactNode {
+export function UnlockStep({ description, onUnlock, onForgot }: UnlockStepProps): ReactNode {
   const { lock } = useServices();
   const isBiometricEnabled = useStore(lock.passcodeStore, (status) => status.isBiometricEnabled);
   const biometricType = useAuthenticationCapabilities()?.biometricType;
@@ -35,7 +36,7 @@ export function UnlockStep({ onUnlock, onForgot }: UnlockStepProps): ReactNode {
 
   return (
     <CurrentPasscodeStep
-      description="Your hidden projects show until you lock them or leave Joinery."
+      description={description}
       extraKey={method && { ...method, onPress: promptForBiometrics }}
       onSubmit={(passcode) => lock.unlockWithPasscode(passcode).then(onUnlock)}
       onForgot={onForgot}

@@ -1,0 +1,20 @@
+import { UserError } from "../common/UserError";
+
+/** The action needs hidden content while the app is locked. The app responds with an unlock prompt. */
+export class UnlockRequiredError extends UserError {
+  /** Continues the action after the unlock. Without it, the whole action runs again. */
+  resumeAction?: () => Promise<unknown>;
+}
+
+/**
+ * Runs the part of an action that follows a picker or other slow step. When a lock interrupts
+ * `step`, only `step` runs again after the unlock, so it must skip what it has already committed.
+ */
+export async function runResumableStep<Result>(step: () => Promise<Result>): Promise<Result> {
+  try {
+    return await step();
+  } catch (error) {
+    if (error instanceof UnlockRequiredError) error.resumeAction ??= () => runResumableStep(step);
+    throw error;
+  }
+}
