@@ -53,11 +53,20 @@ describe("move", () => {
   it("appends the exact text as an item, once", async () => {
     const app = await launchCaptureApp();
     const project = await createOpenProject(app, ["A"]);
-    const text = `  雨夜 %d\r\n${"long ".repeat(1_000)}`;
+    const text = `  雨夜 50%\r\n${"long ".repeat(1_000)}`;
     const entryId = await addEntry(app, text);
     await Promise.allSettled([1, 2].map(() => app.warehouse.moveEntry(entryId, project.projectId)));
     expect(project.getTexts()).toEqual(["A", text]);
     expect(await app.readWarehouse()).toEqual([]);
+  });
+
+  it("escapes placeholders, so that the output is the captured text", async () => {
+    const app = await launchCaptureApp();
+    const project = await createOpenProject(app, ["%d"]);
+    const text = 'date +%Y-%m-%d; printf("%d%%")';
+    const { itemId } = await app.warehouse.moveEntry(await addEntry(app, text), project.projectId);
+    expect(await app.output.getOutput(project.projectId)).toBe(`1\n${text}`);
+    expect(itemId).toBe(project.getItems()[1]?.id);
   });
 
   it("hands an image's file to the project and queues its upload", async () => {
@@ -66,7 +75,7 @@ describe("move", () => {
       app.sqlDatabase.executeStatement("SELECT direction FROM media_transfers");
     const entryId = await addEntry(app, IMAGE_URI);
     expect(await readTransfers()).toEqual([]);
-    const projectId = await app.warehouse.moveEntry(entryId, null);
+    const { projectId } = await app.warehouse.moveEntry(entryId, null);
     expect(await app.readImageSources(projectId)).toEqual([IMAGE_URI]);
     expect(app.imageEncoder.encodeImage).toHaveBeenCalledOnce();
     expect(await readTransfers()).toEqual([["upload"]]);
@@ -78,7 +87,7 @@ describe("move", () => {
     { input: IMAGE_URI, expected: "Untitled project" },
   ])("titles a new project $expected", async ({ input, expected }) => {
     const app = await launchCaptureApp();
-    const projectId = await app.warehouse.moveEntry(await addEntry(app, input), null);
+    const { projectId } = await app.warehouse.moveEntry(await addEntry(app, input), null);
     expect(app.projectCatalog.getProject(projectId).title).toBe(expected);
   });
 

@@ -11,6 +11,7 @@ import {
 import type { ItemService, UndoAction } from "../items/ItemService";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
+import { escapePlaceholders } from "../templates/placeholders";
 import type { Capture, CaptureSource } from "./capture";
 import { readClipboardSource } from "./readClipboardSource";
 import { createEntry, createExcerpt } from "./warehouseEntry";
@@ -18,6 +19,7 @@ import {
   deleteRow,
   insertRow,
   readEntries,
+  readLastItemId,
   readRow,
   type WarehouseListing,
 } from "./warehouseQueries";
@@ -31,6 +33,12 @@ interface WarehouseServiceDependencies extends ImageFileDependencies {
   projects: ProjectService;
   items: ItemService;
   images: ImageService;
+}
+
+export interface MoveResult {
+  projectId: string;
+  /** The new item, or null for an image. */
+  itemId: string | null;
 }
 
 function deriveTitle(text: string): string {
@@ -80,10 +88,10 @@ export class WarehouseService {
   }
 
   /**
-   * Moves the entry into `targetProjectId`, or into a new project when that is null, and returns
-   * the project's id. It is one transaction, so a refusal leaves the entry and creates no project.
+   * Moves the entry into `targetProjectId`, or into a new project when that is null. It is one
+   * transaction, so a refusal leaves the entry and creates no project.
    */
-  moveEntry(entryId: string, targetProjectId: string | null): Promise<string> {
+  moveEntry(entryId: string, targetProjectId: string | null): Promise<MoveResult> {
     const { database, projectCatalog, projects, items, images } = this.dependencies;
     return database.runTransaction(async (transaction) => {
       if (targetProjectId) projectCatalog.assertProjectEditable(targetProjectId);
@@ -92,9 +100,12 @@ export class WarehouseService {
       const projectId =
         targetProjectId ?? (await projects.insertProject(transaction, deriveTitle(text)));
       const entry = createEntry(row);
-      if (entry.kind === "text") await items.appendItems(transaction, projectId, [text]);
-      else await images.appendImage(transaction, projectId, entry.file);
-      return projectId;
+      if (entry.kind === "image") {
+        await images.appendImage(transaction, projectId, entry.file);
+        return { projectId, itemId: null };
+      }
+      await items.appendItems(transaction, projectId, [escapePlaceholders(text)]);
+      return { projectId, itemId: await readLastItemId(transaction, projectId) };
     });
   }
 
