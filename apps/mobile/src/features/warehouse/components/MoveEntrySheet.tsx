@@ -13,7 +13,7 @@ export function MoveEntrySheet({ entry }: { entry: WarehouseEntry }): ReactNode 
   const { warehouse, projectCatalog } = useServices();
 
   async function moveEntry(targetProjectId: string | null): Promise<void> {
-    const projectId = await warehouse.moveEntry(entry.id, targetProjectId);
+    const { projectId } = await warehouse.moveEntry(entry.id, targetProjectId);
     const { title } = projectCatalog.getProject(projectId);
     const href = `/projects/${projectId}${entry.kind === "image" ? "/images" : ""}`;
     showToast({
