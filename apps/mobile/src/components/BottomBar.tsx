@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_CLASSES } from "./Screen";
+import { useToastInset } from "./ToastHost";
 
 interface BottomBarProps {
   label: string;
@@ -11,10 +12,12 @@ interface BottomBarProps {
 /** A raised panel at the bottom edge, for the screen's primary action. */
 export function BottomBar({ label, children }: BottomBarProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastInset("bottom");
   return (
     <View
       role="region"
       aria-label={label}
+      onLayout={handleLayout}
       className="rounded-t-[20px] border-border border-x border-t bg-card"
       style={{
         paddingBottom: Math.max(insets.bottom, 16),

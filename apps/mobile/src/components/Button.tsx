@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
+import { Pressable } from "./Pressable";
 import { Spinner } from "./Spinner";
 import { Text, type Tone } from "./Text";
 
@@ -42,7 +42,7 @@ export function Button({
       aria-label={accessibleName}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-full py-2 active:opacity-70 ${classes} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       {isBusy ? (

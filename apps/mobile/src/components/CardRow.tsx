@@ -1,7 +1,8 @@
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
+import { Pressable } from "./Pressable";
 import { Text, type Tone } from "./Text";
 
 const ROW_CLASSES = "min-h-12 flex-row items-center gap-3 border-border border-t px-3.5";
@@ -59,11 +60,7 @@ export function CardRow({ value, trailing, onPress, ...labelProps }: CardRowProp
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:bg-gray-4`}
-    >
+    <Pressable role="button" onPress={onPress} className={`${ROW_CLASSES} active:bg-gray-4`}>
       {content}
       {!labelProps.isDestructive && <Icon icon={CaretRightIcon} size={16} tone="secondary" />}
     </Pressable>

@@ -1,7 +1,8 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "./Icon";
+import { Pressable } from "./Pressable";
 
 interface CheckboxProps {
   label: string;

@@ -1,9 +1,10 @@
 import { COLOR_NAMES } from "@joinery/core/items/projectItem";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { ColorDot } from "./ColorDot";
 import { Icon } from "./Icon";
+import { Pressable } from "./Pressable";
 
 interface ColorSwatchesProps {
   selectedColors: readonly number[];

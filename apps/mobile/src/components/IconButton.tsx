@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
+import { Pressable } from "./Pressable";
 import type { Tone } from "./Text";
 
 const VARIANT_CLASSES = {
@@ -16,6 +16,8 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
   isDisabled?: boolean;
+  /** Acts on every tap, for a stepper. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -25,13 +27,15 @@ export function IconButton({
   variant = "plain",
   tone,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={`items-center justify-center rounded-full active:opacity-50 ${VARIANT_CLASSES[variant]} ${isDisabled ? "opacity-30" : ""}`}
     >
       <Icon icon={icon} size={22} tone={variant === "filled" ? "on-primary" : tone} />

@@ -1,7 +1,8 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface PillProps {
@@ -35,7 +36,7 @@ export function Pill({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === "button" ? undefined : isActive}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
     >
       <View

@@ -1,16 +1,23 @@
+import { useIsFocused } from "expo-router";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
-import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-import { hideToast, useToastStore } from "@/lib/toastStore";
+import { createContext, type ReactNode, use, useEffect, useLayoutEffect, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View, type ViewStyle } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hideStaleToast, hideToast, useToastStore } from "@/lib/toastStore";
 import { Icon } from "./Icon";
 import { Pill } from "./Pill";
+import { useSheetStore } from "./sheet/sheetStore";
 import { Text } from "./Text";
+
+const TOAST_MARGIN = 8;
+const FLOATING_BUTTON_HEIGHT = 48;
 
 /** Shows the current toast. Touches outside its button reach the screen below. */
 export function ToastHost({
   position,
 }: {
-  position: Pick<ViewStyle, "top" | "bottom">;
+  position: Pick<ViewStyle, "top" | "right" | "bottom">;
 }): ReactNode {
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
@@ -41,6 +48,43 @@ export function ToastHost({
         )}
       </View>
     </View>
+  );
+}
+
+type ToastInsets = { bottom?: number; right?: number };
+
+const ToastInsetsContext = createContext<(insets: ToastInsets) => void>(() => undefined);
+
+/** Returns the `onLayout` handler of a panel at `edge` of its screen, which toasts then avoid. */
+export function useToastInset(edge: keyof ToastInsets): (event: LayoutChangeEvent) => void {
+  const setInsets = use(ToastInsetsContext);
+  useEffect(() => () => setInsets({}), [setInsets]);
+  return ({ nativeEvent: { layout } }) =>
+    setInsets({ [edge]: edge === "bottom" ? layout.height : layout.width });
+}
+
+function ScreenToastHost({ bottom, right = 0 }: ToastInsets): ReactNode {
+  const safeAreaInsets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const isSheetOpen = useSheetStore((state) => state.isOpen);
+  if (!useIsFocused() || isSheetOpen) return null;
+  const actionHeight = bottom ?? Math.max(safeAreaInsets.bottom, 16) + FLOATING_BUTTON_HEIGHT;
+  return (
+    <ToastHost
+      position={{ right, bottom: Math.max(actionHeight, keyboardHeight) + TOAST_MARGIN }}
+    />
+  );
+}
+
+/** Wraps each screen of the stack, and shows toasts clear of its panels and the keyboard. */
+export function ToastLayout({ children }: { children: ReactNode }): ReactNode {
+  const [insets, setInsets] = useState<ToastInsets>({});
+  useLayoutEffect(hideStaleToast, []);
+  return (
+    <ToastInsetsContext value={setInsets}>
+      {children}
+      <ScreenToastHost {...insets} />
+    </ToastInsetsContext>
   );
 }
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
+import { usePressStore } from "./pressStore";
 
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 6_000;
@@ -10,10 +11,16 @@ interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The `pressCount` at which `toast` appeared. */
+  pressCount?: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null }));
 
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState({ toast, pressCount: usePressStore.getState().pressCount });
   AccessibilityInfo.announceForAccessibility(toast.message);
   setTimeout(
     () => {
@@ -25,4 +32,9 @@ export function showToast(toast: Toast): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Hides the toast unless it reports the result of the latest press. */
+export function hideStaleToast(): void {
+  if (useToastStore.getState().pressCount !== usePressStore.getState().pressCount) hideToast();
 }

@@ -34,7 +34,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={THEMES[scheme]}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View style={VARIABLES[scheme]} className="flex-1 bg-background">
+      <View style={VARIABLES[scheme]} className="web:!overflow-clip flex-1 bg-background">
         {children}
       </View>
     </ThemeContext>

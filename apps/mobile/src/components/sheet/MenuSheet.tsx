@@ -1,8 +1,9 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { runAction } from "@/lib/runAction";
 import { Icon, type IconComponent } from "../Icon";
+import { Pressable } from "../Pressable";
 import { Text } from "../Text";
 import { Sheet } from "./Sheet";
 import { closeSheet } from "./sheetStore";

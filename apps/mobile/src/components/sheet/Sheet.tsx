@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Fragment, type ReactNode, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/useBackButton";
 import { Button } from "../Button";
+import { Pressable } from "../Pressable";
 import { Text } from "../Text";
-import { closeSheet, DOUBLE_TAP_TIMEOUT_MS, useSheetStore } from "./sheetStore";
+import { closeSheet, useSheetStore } from "./sheetStore";
 
 export function SheetHost(): ReactNode {
   const { content, contentKey } = useSheetStore();
@@ -14,6 +15,12 @@ export function SheetHost(): ReactNode {
 }
 
 const ANIMATION_CONFIG = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** A closing sheet passes all input to the screen. `inert` does that in a browser. */
+const CLOSING_PROPS = {
+  "aria-hidden": true,
+  inert: true,
+  style: { pointerEvents: "none" },
+} as const;
 
 function SheetHandle(): ReactNode {
   return <View className="mt-3 mb-1 h-1 w-10 self-center rounded-full bg-gray-7" />;
@@ -48,21 +55,19 @@ export function Sheet({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.value + 1) * 0.45 }));
   const requestClose = onCloseRequest ?? closeSheet;
 
-  const [isOpening, setIsOpening] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   useBackButton(isOpen, requestClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
   return (
-    <View aria-hidden={!isOpen} className="absolute inset-0 items-center">
+    <View
+      collapsable={false}
+      className="absolute inset-0 items-center"
+      {...(!isOpen && CLOSING_PROPS)}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: "black" }, backdropStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => requestClose()} className="flex-1" />
+        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} className="flex-1" />
       </Animated.View>
       {/* A browser scrolls an `overflow: hidden` container to a field that is focused while it slides in. */}
       <View style={styles.column} className="web:[&>div]:!overflow-clip">
@@ -102,8 +107,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-      {/* The second tap of a double tap must not reach the control that has replaced its target. */}
-      {(isOpening || !isOpen) && <View collapsable={false} className="absolute inset-0" />}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { Keyboard } from "react-native";
 import { create } from "zustand";
 import { hideToast, useToastStore } from "@/lib/toastStore";
 
-/** A sheet absorbs touches for this long after it opens and after it starts closing. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+/** Longer than the closing animation. */
+const UNMOUNT_DELAY_MS = 300;
 
 interface SheetState {
   content: ReactElement | null;
@@ -64,7 +64,7 @@ export function closeSheet(): void {
   useSheetStore.setState({ isOpen: false });
   setTimeout(() => {
     if (useSheetStore.getState().contentKey === contentKey) removeSheet();
-  }, DOUBLE_TAP_TIMEOUT_MS);
+  }, UNMOUNT_DELAY_MS);
 }
 
 /** Closes the sheet without an animation. */

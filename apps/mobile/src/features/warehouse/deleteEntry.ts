@@ -5,7 +5,7 @@ import { useToastStore } from "@/lib/toastStore";
 
 let lastDeletion: { toast: unknown; undoActions: UndoAction[] } | undefined;
 
-/** Joins the Undo on display, because a double tap also hits the row that moves up. */
+/** Consecutive deletions share one Undo, because no recovery list holds warehouse entries. */
 export async function deleteEntry(warehouse: WarehouseService, entryId: string): Promise<void> {
   const undoActions = [await warehouse.deleteEntry(entryId)];
   if (lastDeletion?.toast === useToastStore.getState().toast)

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/EmptyState";
-import { useIsTablet } from "@/hooks/useIsTablet";
+import { useIsTablet } from "@/hooks/useWindowLayout";
 import { ProjectListScreen } from "./ProjectListScreen";
 
 /** On a tablet the list is in the sidebar, and this is the pane beside it. */

@@ -8,8 +8,8 @@ import { EmptyState } from "@/components/EmptyState";
 import { GetPremiumButton } from "@/features/plans/components/GetPremiumButton";
 import { SyncStatusLine } from "@/features/sync/components/SyncStatusLine";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
-import { useIsTablet } from "@/hooks/useIsTablet";
 import { useHasHiddenProjects } from "@/hooks/useProjects";
+import { useIsTablet } from "@/hooks/useWindowLayout";
 import { useServices } from "@/lib/services";
 import { ProjectRow } from "./ProjectRow";
 

@@ -4,11 +4,12 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
+import { Pressable } from "@/components/Pressable";
 import { Screen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";

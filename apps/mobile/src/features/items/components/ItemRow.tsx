@@ -2,11 +2,12 @@ import { truncateText } from "@joinery/core/common/strings";
 import { COLOR_NAMES, type ProjectItem } from "@joinery/core/items/projectItem";
 import { DotsSixVerticalIcon } from "phosphor-react-native/src/icons/DotsSixVertical";
 import type { ReactNode } from "react";
-import { type AccessibilityActionEvent, Pressable, View } from "react-native";
+import { type AccessibilityActionEvent, View } from "react-native";
 import { Checkbox } from "@/components/Checkbox";
 import { ColorDot } from "@/components/ColorDot";
 import { Icon } from "@/components/Icon";
 import { PlaceholderText } from "@/components/PlaceholderText";
+import { Pressable } from "@/components/Pressable";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { reportActionError, runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
@@ -102,6 +103,7 @@ export function ItemRow({
         aria-label={`Reorder ${text}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
+        isRepeatable
         onPressIn={startDrag}
         className="w-12 items-center justify-center web:touch-none"
       >

@@ -11,7 +11,7 @@ import { OverlayContext } from "./RootLayout";
 
 const routeContext = require.context("../../../app");
 
-// With the default `setTimeout`, the second tap of a double tap can precede the render of `isPending`.
+// With the default `setTimeout`, a second Return key can precede the render of `isPending`.
 notifyManager.setScheduler(queueMicrotask);
 
 // Services decide what "offline" means and when to retry, and a refetch can cost the user money.

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { DoubleTapOverlay } from "@/components/Pressable";
 import { SheetHost } from "@/components/sheet/Sheet";
 import { closeSheet, removeSheet, useSheetStore } from "@/components/sheet/sheetStore";
 import { ToastHost } from "@/components/ToastHost";
@@ -63,6 +64,7 @@ export function RootLayout(): ReactNode {
             <PaneLayout />
             {overlay}
           </SheetLayer>
+          <DoubleTapOverlay />
           <PrivacyOverlay />
         </ThemeProvider>
       </KeyboardProvider>

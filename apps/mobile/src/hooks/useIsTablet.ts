@@ -1,7 +1,0 @@
-import { useWindowDimensions } from "react-native";
-
-const MIN_TABLET_WIDTH = 768;
-
-export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= MIN_TABLET_WIDTH;
-}

@@ -1,4 +1,0 @@
-import { create } from "zustand";
-
-/** `isFullscreen` hides the tablet's sidebar. */
-export const useLayoutStore = create(() => ({ isFullscreen: false }));
