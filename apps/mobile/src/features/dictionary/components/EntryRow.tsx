@@ -1,8 +1,9 @@
 import type { DictionaryEntry } from "@joinery/core/dictionary/dictionaryEntry";
 import { SpeakerHighIcon } from "phosphor-react-native/src/icons/SpeakerHigh";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
+import { Pressable } from "@/components/Pressable";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { runAction } from "@/lib/runAction";

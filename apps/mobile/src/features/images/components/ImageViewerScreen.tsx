@@ -68,6 +68,7 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
             variant="outlined"
             icon={CaretLeftIcon}
             label="Previous image"
+            isRepeatable
             isDisabled={index === 0}
             onPress={() => showAdjacentImage(-1)}
           />
@@ -85,6 +86,7 @@ export function ImageViewerScreen({ project }: ProjectProps): ReactNode {
             variant="outlined"
             icon={CaretRightIcon}
             label="Next image"
+            isRepeatable
             isDisabled={index === images.length - 1}
             onPress={() => showAdjacentImage(1)}
           />

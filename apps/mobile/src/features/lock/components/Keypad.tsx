@@ -1,7 +1,8 @@
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace";
 import type { ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon, type IconComponent } from "@/components/Icon";
+import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 
 const DIGIT_ROWS = ["123", "456", "789"];
@@ -22,7 +23,8 @@ function Key({ label, icon, isDisabled, onPress }: KeyProps): ReactNode {
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable
+      onPress={onPress}
       className={`items-center justify-center rounded-full active:bg-gray-6 ${icon ? "" : "border border-border bg-card"} ${isDisabled ? "opacity-40" : ""}`}
       style={{ width: size, height: size }}
     >

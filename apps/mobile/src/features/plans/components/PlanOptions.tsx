@@ -2,8 +2,9 @@ import { computeAnnualSavingsPercent } from "@joinery/core/plans/computeAnnualSa
 import type { PaidPlan, PlanOffer } from "@joinery/platform/billing";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/Icon";
+import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { BILLING_PERIODS, PLAN_NAMES } from "../planLabels";
 

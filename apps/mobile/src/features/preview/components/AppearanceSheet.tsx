@@ -30,6 +30,7 @@ function StepperRow({ title, setting, stepCount }: StepperRowProps): ReactNode {
           <IconButton
             icon={MinusIcon}
             label={`Decrease ${title.toLowerCase()}`}
+            isRepeatable
             isDisabled={step === 1}
             onPress={() => previewSettingsStore.setState({ [setting]: step - 1 })}
           />
@@ -44,6 +45,7 @@ function StepperRow({ title, setting, stepCount }: StepperRowProps): ReactNode {
           <IconButton
             icon={PlusIcon}
             label={`Increase ${title.toLowerCase()}`}
+            isRepeatable
             isDisabled={step === stepCount}
             onPress={() => previewSettingsStore.setState({ [setting]: step + 1 })}
           />

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { useBackButton } from "@/hooks/useBackButton";
-import { useLayoutStore } from "@/lib/layoutStore";
+import { useLayoutStore } from "@/hooks/useWindowLayout";
 
 function setFullscreen(isFullscreen: boolean): void {
   useLayoutStore.setState({ isFullscreen });

@@ -1,9 +1,10 @@
 import { truncateText } from "@joinery/core/common/strings";
 import type { ReplacedTextGroup } from "@joinery/core/recovery/ReplacedTextService";
 import { type ReactNode, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { CardSegment } from "@/components/Card";
 import { Pill } from "@/components/Pill";
+import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
 import { openFromList } from "@/lib/navigation";

@@ -1,8 +1,8 @@
 import { CloudIcon } from "phosphor-react-native/src/icons/Cloud";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 import { useStore } from "zustand";
 import { Icon } from "@/components/Icon";
+import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";

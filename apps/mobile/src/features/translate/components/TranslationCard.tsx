@@ -5,11 +5,12 @@ import { PROVIDER_NAMES, type TranslateEngineId } from "@joinery/shared/provider
 import { openURL } from "expo-linking";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Pill } from "@/components/Pill";
+import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { ProgressRow } from "@/features/ai/components/ProgressRow";
 import { ProviderErrorRow } from "@/features/ai/components/ProviderErrorRow";
