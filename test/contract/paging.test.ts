@@ -17,6 +17,7 @@ describeSyncServers("paging", ({ account }) => {
     const response = await postSync(account);
 
     expect(response).toEqual({
+      protocolVersion: 2,
       serverTime: "1970-01-01T00:00:00.000000Z",
       changes: [],
       hasMore: false,

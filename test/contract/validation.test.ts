@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import {
   MAX_ITEM_TEXT_LENGTH,
   MAX_SYNC_BODY_BYTES,
@@ -25,6 +26,9 @@ describeSyncServers("request validation", ({ account }) => {
     });
   }
 
+  const postEncodedBody = (body, encoding = "gzip") =>
+    postBody(body, { ...account.headers, "Content-Encoding": encoding });
+
   it("answers 401 without a token", async () => {
     expect(await readFailure(postBody(EMPTY_REQUEST, {}))).toBe("401 unauthorized");
   });
@@ -50,6 +54,49 @@ describeSyncServers("request validation", ({ account }) => {
 
     expect((await postBody(encodeBody(body))).status).toBe(200);
     expect(await readFailure(postBody(encodeBody(`${body} `)))).toBe("413 payload_too_large");
+  });
+
+  it("accepts gzip up to 4 MB after decompression", async () => {
+    const changes = createItems(2, { text: "翻訳" });
+    const body = Buffer.alloc(MAX_SYNC_BODY_BYTES + 1, " ");
+    body.write(JSON.stringify({ since: null, changes }));
+
+    expect(await readFailure(postEncodedBody(gzipSync(body)))).toBe("413 payload_too_large");
+    expect(await pullAllRecords(account)).toEqual([]);
+    expect((await postEncodedBody(gzipSync(body.subarray(0, -1)), "GZIP")).status).toBe(200);
+    expect(await pullAllRecords(account)).toEqual(changes);
+  });
+
+  it("stops decompressing a 3 GB body at the limit", async () => {
+    const body = Buffer.concat(Array(3_000).fill(gzipSync(Buffer.alloc(1_000_000))));
+
+    expect(await readFailure(postEncodedBody(body))).toBe("413 payload_too_large");
+  });
+
+  it.each([
+    { name: "plain text as gzip", input: EMPTY_REQUEST, expected: "400 invalid_request" },
+    {
+      name: "truncated gzip",
+      input: gzipSync(EMPTY_REQUEST).subarray(0, -4),
+      expected: "400 invalid_request",
+    },
+    { name: "Brotli", input: EMPTY_REQUEST, encoding: "br", expected: "415 unsupported_encoding" },
+  ])("answers $expected to $name", async ({ input, encoding, expected }) => {
+    expect(await readFailure(postEncodedBody(input, encoding))).toBe(expected);
+  });
+
+  it.each([undefined, 1, 2])("answers protocolVersion %s with 2", async (protocolVersion) => {
+    const changes = createItems(1);
+
+    expect((await postSync(account, { protocolVersion, changes })).protocolVersion).toBe(2);
+    expect(await pullAllRecords(account)).toEqual(changes);
+  });
+
+  it("stores nothing from a later protocolVersion", async () => {
+    const body = JSON.stringify({ protocolVersion: 3, since: null, changes: createItems(1) });
+
+    expect(await readFailure(postBody(body))).toBe("400 unsupported_protocol_version");
+    expect(await pullAllRecords(account)).toEqual([]);
   });
 
   it("answers 413 to 2,001 changes and stores none", async () => {

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { readdir, utimes, writeFile } from "node:fs/promises";
+import { readdir, rm, utimes, writeFile } from "node:fs/promises";
 import { request } from "node:http";
 import { join } from "node:path";
 import { DAY_MS } from "@joinery/server/common/durations";
@@ -37,6 +37,51 @@ describe("transfers", () => {
       "content-disposition": 'attachment; filename="page.html"',
       "x-content-type-options": "nosniff",
     });
+  });
+
+  it.each([
+    { input: "bytes=4-", expected: [206, "bytes 4-9/10", "456789"] },
+    { input: "bytes=0-0", expected: [206, "bytes 0-0/10", "0"] },
+    { input: "bytes=8-99", expected: [206, "bytes 8-9/10", "89"] },
+    { input: "bytes=-3", expected: [206, "bytes 7-9/10", "789"] },
+    { input: "bytes=10-", expected: [416, "bytes */10", expect.stringContaining("invalid_range")] },
+    { input: "bytes=0-1,4-5", expected: [200, null, "0123456789"] },
+    { input: "lines=0-1", expected: [200, null, "0123456789"] },
+  ])("answers Range: $input", async ({ input, expected }) => {
+    await putMedia(account, "key", "0123456789");
+    const response = await getMedia("key", { headers: { ...account.headers, Range: input } });
+
+    expect([response.status, response.headers.get("Content-Range"), await response.text()]).toEqual(
+      expected,
+    );
+  });
+
+  it("ignores a Range whose If-Range names a replaced version", async () => {
+    await putMedia(account, "key", "first");
+    const entityTag = (await getMedia("key")).headers.get("ETag");
+    const headers = { ...account.headers, Range: "bytes=2-", "If-Range": entityTag };
+    expect(await readMediaText("key", { headers })).toBe("rst");
+
+    await putMedia(account, "key", "second");
+    expect(await readMediaText("key", { headers })).toBe("second");
+  });
+
+  it("lists the referenced keys that lack a row or a file", async () => {
+    const listMissingKeys = async ({ headers }) =>
+      (await (await fetch(`${server.url}/missing-media`, { headers })).json()).objectKeys;
+    await putMedia(account, "noFile", "bytes");
+    await rm(join(server.mediaDirectory, account.accountId), { recursive: true });
+    for (const key of ["noRow", "stored"]) await putMedia(account, key, "bytes");
+    await server.database.pool.query("DELETE FROM media_objects WHERE key = 'noRow'");
+    const changes = ["noFile", "noRow", "stored", "absent", "absent", "deleted"].map((objectKey) =>
+      createRecord("projectImage", { objectKey, deleted: objectKey === "deleted" }),
+    );
+    await postSync(account, { changes });
+
+    expect(await listMissingKeys(account)).toEqual(["absent", "noFile", "noRow"]);
+    expect(await listMissingKeys(await server.signIn())).toEqual([]);
+    for (const key of await listMissingKeys(account)) await putMedia(account, key, "bytes");
+    expect(await listMissingKeys(account)).toEqual([]);
   });
 
   it("scopes keys to the account and distinguishes their case", async () => {

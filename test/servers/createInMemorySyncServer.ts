@@ -1,8 +1,10 @@
 import { createSessionMiddleware } from "@joinery/server/accounts/createSessionMiddleware";
+import { admitRequests } from "@joinery/server/admission/admitRequests";
 import { createErrorHandler } from "@joinery/server/common/createErrorHandler";
 import { createLogger } from "@joinery/server/common/createLogger";
 import { type HttpServer, startHttpServer } from "@joinery/server/lifecycle/startHttpServer";
 import { createSyncRoutes } from "@joinery/server/sync/createSyncRoutes";
+import { Hono } from "hono";
 import { InMemorySyncRepository } from "./InMemorySyncRepository";
 import { createSyncService, type SyncBackend, type SyncBackendOptions } from "./SyncBackend";
 
@@ -32,8 +34,11 @@ export function createInMemorySyncServer(options: SyncBackendOptions = {}): InMe
       repository.accounts.set(accountId, structuredClone(snapshot));
     },
     async startListening() {
-      const app = createSyncRoutes(syncService, createSessionMiddleware({ authenticateToken }));
-      app.onError(createErrorHandler(createLogger("error")));
+      const requireSession = createSessionMiddleware({ authenticateToken });
+      const app = new Hono()
+        .use(admitRequests())
+        .route("/", createSyncRoutes(syncService, requireSession))
+        .onError(createErrorHandler(createLogger("error")));
       httpServer = await startHttpServer(app, "127.0.0.1", 0);
       return httpServer.url;
     },

@@ -6,6 +6,8 @@ import { AccountRepository } from "./accounts/AccountRepository";
 import { AccountService } from "./accounts/AccountService";
 import { createAccountRoutes } from "./accounts/createAccountRoutes";
 import { createSessionMiddleware } from "./accounts/createSessionMiddleware";
+import { type AdmissionSettings, admitRequests } from "./admission/admitRequests";
+import { RateLimiter } from "./admission/RateLimiter";
 import { AacExportService } from "./audio/AacExportService";
 import { createAudioRoutes } from "./audio/createAudioRoutes";
 import { createErrorHandler } from "./common/createErrorHandler";
@@ -19,18 +21,15 @@ import { MediaFileStore } from "./media/MediaFileStore";
 import { MediaService } from "./media/MediaService";
 import { createProviderRoutes } from "./providers/createProviderRoutes";
 import type { ProviderSettings } from "./providers/providerSettings";
-import { deleteExpiredRateLimits } from "./rateLimits/deleteExpiredRateLimits";
-import { RateLimiter } from "./rateLimits/RateLimiter";
 import { createPostgresSyncRepository } from "./sync/createPostgresSyncRepository";
 import { createSyncRoutes } from "./sync/createSyncRoutes";
 import { SyncService } from "./sync/SyncService";
 
-export interface ServerDependencies extends ProviderSettings {
+export interface ServerDependencies extends ProviderSettings, AdmissionSettings {
   database: Database;
   mailer: Mailer;
   logger: Logger;
   mediaDirectory: string;
-  trustedProxies?: string[];
   maxAccountRecordCount?: number;
   maxAccountMediaBytes?: number;
   maxBufferedAudioBytes?: number;
@@ -50,13 +49,14 @@ export function createServer({
   mediaDirectory,
   providerBaseUrls,
   providerTimeoutMs,
-  trustedProxies = [],
+  trustedProxies,
+  admissionLimits,
   maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
   maxAccountMediaBytes = MAX_ACCOUNT_MEDIA_BYTES,
   maxBufferedAudioBytes,
   getTimeMs = Date.now,
 }: ServerDependencies): Server {
-  const rateLimiter = new RateLimiter(database.pool, trustedProxies);
+  const rateLimiter = new RateLimiter(database);
   const mediaFiles = new MediaFileStore(mediaDirectory);
   const mediaService = new MediaService({ database, mediaFiles, maxAccountMediaBytes, getTimeMs });
   const accountService = new AccountService({
@@ -76,7 +76,7 @@ export function createServer({
   const handleError = createErrorHandler(logger);
 
   const app = new Hono()
-    .use(logRequests(logger), secureHeaders())
+    .use(logRequests(logger), secureHeaders(), admitRequests({ trustedProxies, admissionLimits }))
     .route("/", createHealthRoutes(database))
     .route("/", createAccountRoutes(accountService, requireSession, rateLimiter))
     .route("/", createSyncRoutes(syncService, requireSession))
@@ -90,7 +90,7 @@ export function createServer({
     app,
     async deleteExpiredData(): Promise<void> {
       await accountService.deleteExpiredCredentials();
-      await deleteExpiredRateLimits(database);
+      await rateLimiter.deleteExpiredCounters();
       await mediaService.deleteExpiredFiles();
     },
   };

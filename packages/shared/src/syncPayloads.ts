@@ -1,5 +1,10 @@
 import { z } from "zod";
 
+/** A request or response without `protocolVersion` has version 1. */
+export const SYNC_PROTOCOL_VERSION = 2;
+
+const protocolVersionSchema = z.int().positive().optional();
+
 /** An earlier `serverTime`. It has microsecond precision, so it must not pass through `Date`. */
 const cursorSchema = z.iso.datetime({ offset: true });
 
@@ -7,6 +12,7 @@ const cursorSchema = z.iso.datetime({ offset: true });
 const changesSchema = z.array(z.unknown());
 
 export const syncRequestSchema = z.object({
+  protocolVersion: protocolVersionSchema,
   since: cursorSchema.nullable(),
   changes: changesSchema,
   pageSize: z.int().positive().optional(),
@@ -19,6 +25,7 @@ const rejectedChangeSchema = z.object({
 });
 
 export const syncResponseSchema = z.object({
+  protocolVersion: protocolVersionSchema,
   serverTime: cursorSchema,
   changes: changesSchema,
   hasMore: z.boolean().default(false),
@@ -27,6 +34,10 @@ export const syncResponseSchema = z.object({
   isCursorUnknown: z.boolean().default(false),
 });
 
+/** The keys that live records reference and for which the server has no object. */
+export const missingMediaResponseSchema = z.object({ objectKeys: z.array(z.string()) });
+
+export type MissingMediaResponse = z.output<typeof missingMediaResponseSchema>;
 export type SyncRequest = z.output<typeof syncRequestSchema>;
 export type SyncResponse = z.output<typeof syncResponseSchema>;
 export type RejectedChange = z.output<typeof rejectedChangeSchema>;

@@ -1,13 +1,12 @@
 import { hash, randomBytes, randomInt } from "node:crypto";
 import type { VerifyResponse } from "@joinery/shared/authPayloads";
 import type { Logger } from "pino";
+import type { RateLimiter, RateLimitRule } from "../admission/RateLimiter";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../common/durations";
-import { HttpError } from "../common/HttpError";
+import { createUnauthorizedError, HttpError } from "../common/HttpError";
 import type { Mailer } from "../mail/Mailer";
 import type { MediaFileStore } from "../media/MediaFileStore";
-import type { RateLimiter, RateLimitRule } from "../rateLimits/RateLimiter";
 import type { AccountRepository, Session } from "./AccountRepository";
-import { createUnauthorizedError } from "./createUnauthorizedError";
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_CODE_ATTEMPT_COUNT = 5;
@@ -16,8 +15,8 @@ const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
 
 const CODE_RULES_PER_EMAIL: RateLimitRule[] = [
-  { name: "code_email_hour", maxRequestCount: 5, windowSeconds: 3_600 },
-  { name: "code_email_day", maxRequestCount: 10, windowSeconds: 86_400 },
+  { name: "code_email_hour", maxPointCount: 5, windowSeconds: 3_600 },
+  { name: "code_email_day", maxPointCount: 10, windowSeconds: 86_400 },
 ];
 
 interface AccountServiceDependencies {
@@ -40,7 +39,7 @@ export class AccountService {
   async sendCode(email: string): Promise<void> {
     const { repository, rateLimiter, mailer, logger, getTimeMs } = this.dependencies;
     const emailHash = computeHash(email);
-    for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.countRequest(rule, emailHash);
+    for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.consumePoints(rule, emailHash);
     const code = String(randomInt(1_000_000)).padStart(6, "0");
     // Sending first keeps the previous code valid when delivery fails.
     try {
@@ -48,7 +47,7 @@ export class AccountService {
     } catch (error) {
       logger.error({ error }, "Sending a sign-in code failed");
       // Retries during an SMTP outage must not lock the address out after it.
-      for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.uncountRequest(rule, emailHash);
+      for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.restorePoints(rule, emailHash);
       throw new HttpError(502, "mail_failed", "The SMTP server did not accept the message");
     }
     const expiresAt = new Date(getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS);

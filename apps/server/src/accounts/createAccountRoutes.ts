@@ -1,8 +1,7 @@
 import { codeRequestSchema, verifyRequestSchema } from "@joinery/shared/authPayloads";
 import { Hono } from "hono";
-import { limitBody } from "../common/limitBody";
-import { validateJson } from "../common/validateJson";
-import type { RateLimiter } from "../rateLimits/RateLimiter";
+import type { RateLimiter } from "../admission/RateLimiter";
+import { readJsonBody } from "../common/jsonBody";
 import type { AccountService } from "./AccountService";
 import type { SessionMiddleware } from "./createSessionMiddleware";
 
@@ -16,23 +15,23 @@ export function createAccountRoutes(
   return new Hono()
     .post(
       "/auth/code",
-      limitBody(MAX_BODY_BYTES),
-      validateJson(codeRequestSchema),
-      rateLimiter.limitByIpAddress({ name: "code_ip", maxRequestCount: 60, windowSeconds: 3_600 }),
+      rateLimiter.limitByNetwork({ name: "code_ip", maxPointCount: 60, windowSeconds: 3_600 }),
       async (context) => {
-        await accountService.sendCode(context.req.valid("json").email);
+        const { email } = await readJsonBody(context, {
+          schema: codeRequestSchema,
+          maxBytes: MAX_BODY_BYTES,
+        });
+        await accountService.sendCode(email);
         return context.body(null, 204);
       },
     )
-    .post(
-      "/auth/verify",
-      limitBody(MAX_BODY_BYTES),
-      validateJson(verifyRequestSchema),
-      async (context) => {
-        const { email, code } = context.req.valid("json");
-        return context.json(await accountService.verifyCode(email, code));
-      },
-    )
+    .post("/auth/verify", async (context) => {
+      const { email, code } = await readJsonBody(context, {
+        schema: verifyRequestSchema,
+        maxBytes: MAX_BODY_BYTES,
+      });
+      return context.json(await accountService.verifyCode(email, code));
+    })
     .post("/auth/logout", requireSession, async (context) => {
       await accountService.revokeSession(context.get("session"));
       return context.body(null, 204);

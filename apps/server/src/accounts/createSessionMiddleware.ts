@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from "hono";
+import { createUnauthorizedError } from "../common/HttpError";
 import type { Session } from "./AccountRepository";
 import type { AccountService } from "./AccountService";
-import { createUnauthorizedError } from "./createUnauthorizedError";
 
 export type SessionMiddleware = MiddlewareHandler<{ Variables: { session: Session } }>;
 
@@ -12,7 +12,9 @@ export function createSessionMiddleware(
   return async (context, next) => {
     const token = context.req.header("Authorization")?.match(/^Bearer +(\S+)$/i)?.[1];
     if (!token) throw createUnauthorizedError();
-    context.set("session", await accountService.authenticateToken(token));
+    const session = await accountService.authenticateToken(token);
+    context.get("lease").assignAccount(session.accountId);
+    context.set("session", session);
     await next();
   };
 }

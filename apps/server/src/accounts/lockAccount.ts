@@ -1,5 +1,5 @@
+import { createUnauthorizedError } from "../common/HttpError";
 import type { Transaction } from "../database/Database";
-import { createUnauthorizedError } from "./createUnauthorizedError";
 
 // Every push runs this, and the query builder would build it again for each transaction.
 const LOCK_ACCOUNT = `

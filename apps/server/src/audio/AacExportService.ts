@@ -3,14 +3,14 @@ import { AAC_TIMEOUT_MS, MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/l
 import { type PcmAudio, parseWav } from "@joinery/shared/providers/wav";
 import pLimit from "p-limit";
 import { assertClientConnected } from "../common/assertClientConnected";
-import { HttpError } from "../common/HttpError";
-import { createBodyTooLargeError } from "../common/limitBody";
+import { createPayloadTooLargeError, HttpError } from "../common/HttpError";
 import { encodeAac } from "./encodeAac";
 
 const SAMPLE_RATES = [22_050, 24_000, 32_000, 44_100, 48_000];
 
 function assertWithinInputLimit(byteCount: number): void {
-  if (byteCount > MAX_AAC_INPUT_BYTES) throw createBodyTooLargeError(MAX_AAC_INPUT_BYTES);
+  if (byteCount > MAX_AAC_INPUT_BYTES)
+    throw createPayloadTooLargeError(`body exceeds ${MAX_AAC_INPUT_BYTES} bytes`);
 }
 
 /** Copies each chunk on arrival, because one large concatenation would block the event loop. */

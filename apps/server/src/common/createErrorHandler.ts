@@ -1,15 +1,11 @@
 import type { ErrorPayload } from "@joinery/shared/errorPayload";
 import type { ErrorHandler } from "hono";
-import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import { HttpError } from "./HttpError";
 
 export function createErrorHandler(logger: Logger): ErrorHandler {
   function convertError(error: unknown): HttpError {
     if (error instanceof HttpError) return error;
-    if (error instanceof HTTPException && error.status === 400) {
-      return new HttpError(400, "invalid_request", error.message);
-    }
     logger.error({ error }, "Request failed");
     return new HttpError(500, "internal_error", "Internal server error");
   }

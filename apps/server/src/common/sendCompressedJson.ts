@@ -8,13 +8,13 @@ const MIN_COMPRESSED_LENGTH = 1024;
 const CHUNK_BYTES = 512 * 1024;
 
 /** In order of preference. */
-const ENCODERS: Record<string, (text: string) => Promise<Buffer<ArrayBuffer>>> = {
-  br: (text) =>
-    promisify(brotliCompress)(text, {
+const ENCODERS: Record<string, (bytes: Buffer) => Promise<Buffer<ArrayBuffer>>> = {
+  br: (bytes) =>
+    promisify(brotliCompress)(bytes, {
       chunkSize: CHUNK_BYTES,
       params: { [constants.BROTLI_PARAM_QUALITY]: 1 },
     }),
-  gzip: (text) => promisify(gzip)(text, { chunkSize: CHUNK_BYTES, level: 2 }),
+  gzip: (bytes) => promisify(gzip)(bytes, { chunkSize: CHUNK_BYTES, level: 2 }),
 };
 
 function selectEncoding(context: Context): string {
@@ -32,7 +32,12 @@ function selectEncoding(context: Context): string {
 export async function sendCompressedJson(context: Context, json: string): Promise<Response> {
   const headers = { "Content-Type": "application/json", Vary: "Accept-Encoding" };
   const encoding = json.length < MIN_COMPRESSED_LENGTH ? "identity" : selectEncoding(context);
-  const encodeText = ENCODERS[encoding];
-  if (!encodeText) return context.body(json, 200, headers);
-  return context.body(await encodeText(json), 200, { ...headers, "Content-Encoding": encoding });
+  const encodeBytes = ENCODERS[encoding];
+  const lease = context.get("lease");
+  const bytes = Buffer.from(json);
+  lease.reserveResource("memoryBytes", bytes.length);
+  if (!encodeBytes) return context.body(bytes, 200, headers);
+  const encodedBytes = await encodeBytes(bytes);
+  lease.reserveResource("memoryBytes", encodedBytes.length);
+  return context.body(encodedBytes, 200, { ...headers, "Content-Encoding": encoding });
 }

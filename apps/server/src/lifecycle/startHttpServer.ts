@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import type { Hono } from "hono";
 import { MINUTE_MS } from "../common/durations";
-import { discardUnreadBody } from "./discardUnreadBody";
+import { discardUnreadBody } from "../common/requestBody";
 
 /** Longer than a provider request. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;
@@ -18,12 +18,15 @@ export interface HttpServer {
 /** Port 0 selects an ephemeral port. */
 export async function startHttpServer(app: Hono, host: string, port: number): Promise<HttpServer> {
   const server = createServer(
-    // A 25 MB upload can take long, and proxies commonly reuse a connection for 60 s.
-    { requestTimeout: 60 * MINUTE_MS, keepAliveTimeout: 65_000 },
+    // Bodies have a minimum rate instead of a deadline. Proxies commonly reuse a connection for 60 s.
+    { requestTimeout: 0, headersTimeout: MINUTE_MS, keepAliveTimeout: 65_000 },
     getRequestListener(
       async (request, bindings) => {
         const response = await app.fetch(request, bindings);
-        await discardUnreadBody(bindings as HttpBindings);
+        const { incoming, outgoing } = bindings as HttpBindings;
+        const pendingDiscard = incoming.complete ? undefined : discardUnreadBody(incoming);
+        // Without keep-alive, sending the response closes the connection.
+        if (!outgoing.shouldKeepAlive) await pendingDiscard;
         return response;
       },
       // The adapter's own cleanup closes the connection after 500 ms.

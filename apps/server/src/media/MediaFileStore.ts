@@ -20,6 +20,11 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
   if (error.code !== "ENOENT") throw error;
 }
 
+/** Hashing keeps keys that differ only in case distinct on a case-insensitive file system. */
+function getFileName(key: string): string {
+  return hash("sha256", key);
+}
+
 async function flushDirectory(path: string): Promise<void> {
   // Windows cannot fsync a directory.
   if (process.platform === "win32") return;
@@ -36,12 +41,15 @@ export class MediaFileStore {
   }
 
   /** Disposing the result deletes the file, unless `commitFile` has moved it. */
-  async writeTemporaryFile(chunks: AsyncIterable<Uint8Array>): Promise<TemporaryFile> {
+  async writeTemporaryFile(
+    chunks: AsyncIterable<Uint8Array>,
+    { flush }: { flush: boolean },
+  ): Promise<TemporaryFile> {
     await mkdir(this.temporaryDirectory, { recursive: true });
     const path = join(this.temporaryDirectory, randomUUID());
     const deleteFile = (): Promise<void> => rm(path, { force: true });
     try {
-      await writeFile(path, chunks, { mode: 0o600, flush: true });
+      await writeFile(path, chunks, { mode: 0o600, flush });
       return { path, byteCount: (await stat(path)).size, [Symbol.asyncDispose]: deleteFile };
     } catch (error) {
       await deleteFile();
@@ -59,6 +67,13 @@ export class MediaFileStore {
 
   openFile(accountId: string, key: string): Promise<FileHandle | undefined> {
     return open(this.getObjectPath(accountId, key), "r").catch(ignoreMissingFile);
+  }
+
+  /** Reads the account's directory once, and returns a predicate on object keys. */
+  async createExistenceCheck(accountId: string): Promise<(key: string) => boolean> {
+    const accountDirectory = join(this.directory, accountId);
+    const fileNames = new Set(await readdir(accountDirectory).catch(ignoreMissingFile));
+    return (key) => fileNames.has(getFileName(key));
   }
 
   deleteFile(accountId: string, key: string): Promise<void> {
@@ -79,8 +94,7 @@ export class MediaFileStore {
     }
   }
 
-  /** Hashing keeps keys that differ only in case distinct on a case-insensitive file system. */
   private getObjectPath(accountId: string, key: string): string {
-    return join(this.directory, accountId, hash("sha256", key));
+    return join(this.directory, accountId, getFileName(key));
   }
 }

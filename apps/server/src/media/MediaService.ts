@@ -1,14 +1,15 @@
 import type { FileHandle } from "node:fs/promises";
-import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
+import { TimeSlicer } from "@joinery/shared/TimeSlicer";
 import { lockAccount } from "../accounts/lockAccount";
 import { DAY_MS } from "../common/durations";
 import { HttpError } from "../common/HttpError";
-import { createBodyTooLargeError } from "../common/limitBody";
+import type { Upload } from "../common/requestBody";
 import type { Database } from "../database/Database";
 import type { MediaFileStore } from "./MediaFileStore";
 import {
   deleteUnreferencedObjects,
   findAccountsWithUnreferencedObjects,
+  listReferencedKeys,
   sumOtherObjectBytes,
   upsertObject,
 } from "./mediaQueries";
@@ -22,31 +23,49 @@ interface MediaServiceDependencies {
   getTimeMs(): number;
 }
 
-interface Upload {
-  chunks: AsyncIterable<Uint8Array>;
-  /** The Content-Length header, or 0 for a chunked upload. */
-  declaredByteCount: number;
-}
-
 export class MediaService {
   constructor(private readonly dependencies: MediaServiceDependencies) {}
 
-  async saveObject(accountId: string, key: string, upload: Upload): Promise<void> {
+  /** The account's other uploads in progress count toward the quota. */
+  async saveObject(accountId: string, key: string, { openBody, lease }: Upload): Promise<void> {
     const { database, mediaFiles, getTimeMs } = this.dependencies;
-    const usedByteCount = await sumOtherObjectBytes(database.orm, accountId, key);
-    this.assertWithinLimits(upload.declaredByteCount, usedByteCount);
-    await using file = await mediaFiles.writeTemporaryFile(
-      this.limitChunks(upload.chunks, usedByteCount),
-    );
-    const { byteCount } = file;
-    await database.runTransaction(async (transaction) => {
-      await lockAccount(transaction, accountId);
-      // Concurrent uploads may have used the quota since the first check.
-      this.assertWithinLimits(byteCount, await sumOtherObjectBytes(transaction, accountId, key));
-      const lastReferencedAt = new Date(getTimeMs());
-      await upsertObject(transaction, { accountId, key, byteCount, lastReferencedAt });
-      await mediaFiles.commitFile(file, accountId, key);
+    const chunks = await lease.runExclusively(async () => {
+      const storedByteCount = await sumOtherObjectBytes(database.orm, accountId, key);
+      return openBody((byteCount) => {
+        const pendingByteCount = lease.getConcurrentUsage("temporaryFileBytes");
+        this.assertWithinQuota(storedByteCount + pendingByteCount + byteCount);
+        lease.reserveResource("temporaryFileBytes", byteCount);
+      });
     });
+    await using file = await mediaFiles.writeTemporaryFile(chunks, { flush: true });
+    const { byteCount } = file;
+    await lease.runExclusively(async () => {
+      await database.runTransaction(async (transaction) => {
+        await lockAccount(transaction, accountId);
+        // Uploads in other processes may have committed since the first check.
+        this.assertWithinQuota(
+          byteCount + (await sumOtherObjectBytes(transaction, accountId, key)),
+        );
+        const lastReferencedAt = new Date(getTimeMs());
+        await upsertObject(transaction, { accountId, key, byteCount, lastReferencedAt });
+        await mediaFiles.commitFile(file, accountId, key);
+      });
+      lease.reserveResource("temporaryFileBytes", 0);
+    });
+  }
+
+  /** Returns the keys that live records reference and that lack a row or a file, as after a restore. */
+  async findMissingKeys(accountId: string): Promise<string[]> {
+    const { database, mediaFiles } = this.dependencies;
+    const references = await listReferencedKeys(database.orm, accountId);
+    const hasFile = await mediaFiles.createExistenceCheck(accountId);
+    const timeSlicer = new TimeSlicer();
+    const missingKeys: string[] = [];
+    for (const { key, hasRow } of references) {
+      if (!hasRow || !hasFile(key)) missingKeys.push(key);
+      if (timeSlicer.isDue()) await timeSlicer.yieldIfDue();
+    }
+    return missingKeys;
   }
 
   /** The caller closes the handle. */
@@ -71,24 +90,11 @@ export class MediaService {
     }
   }
 
-  private assertWithinLimits(byteCount: number, usedByteCount: number): void {
+  private assertWithinQuota(byteCount: number): void {
     const { maxAccountMediaBytes } = this.dependencies;
-    if (byteCount > MAX_MEDIA_OBJECT_BYTES) throw createBodyTooLargeError(MAX_MEDIA_OBJECT_BYTES);
-    if (usedByteCount + byteCount > maxAccountMediaBytes) {
+    if (byteCount > maxAccountMediaBytes) {
       const message = `The account's media would exceed ${maxAccountMediaBytes} bytes`;
       throw new HttpError(413, "quota_exceeded", message);
-    }
-  }
-
-  private async *limitChunks(
-    chunks: AsyncIterable<Uint8Array>,
-    usedByteCount: number,
-  ): AsyncIterable<Uint8Array> {
-    let byteCount = 0;
-    for await (const chunk of chunks) {
-      byteCount += chunk.byteLength;
-      this.assertWithinLimits(byteCount, usedByteCount);
-      yield chunk;
     }
   }
 }

@@ -1,25 +1,62 @@
+import type { FileHandle } from "node:fs/promises";
 import { Readable } from "node:stream";
-import type { HttpBindings } from "@hono/node-server";
+import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
 import { objectKeySchema } from "@joinery/shared/records";
-import { Hono } from "hono";
+import type { MissingMediaResponse } from "@joinery/shared/syncPayloads";
+import { type Context, Hono } from "hono";
+import parseRange, { type Range } from "range-parser";
 import type { SessionMiddleware } from "../accounts/createSessionMiddleware";
-import { HttpError } from "../common/HttpError";
+import { createInvalidRequestError, HttpError } from "../common/HttpError";
+import { createBodyOpener } from "../common/requestBody";
+import { sendCompressedJson } from "../common/sendCompressedJson";
 import type { MediaService } from "./MediaService";
+
+const UNSATISFIABLE_RANGE = -1;
+/** The buffers of the file stream, the web stream and the socket. */
+const DOWNLOAD_BUFFER_BYTES = 256 * 1024;
 
 function parseObjectKey(value: string): string {
   const result = objectKeySchema.safeParse(value);
   if (result.success) return result.data;
-  throw new HttpError(400, "invalid_request", `key: ${result.error.issues[0]?.message}`);
+  throw createInvalidRequestError(`key: ${result.error.issues[0]?.message}`);
 }
 
-/** Reports a client's disconnection as its error instead of the server's. */
-async function* readBodyChunks({ incoming }: HttpBindings): AsyncIterable<Uint8Array> {
-  try {
-    // Destroying the stream would close the socket before the error response is sent.
-    yield* incoming.iterator({ destroyOnReturn: false });
-  } catch {
-    throw new HttpError(400, "invalid_request", "The request body is incomplete");
+/** Returns undefined, for the whole file, unless the request has one byte range of this version. */
+function selectRange({ req }: Context, byteCount: number, entityTag: string): Range | undefined {
+  const header = req.header("Range");
+  const isSameVersion = (req.header("If-Range") ?? entityTag) === entityTag;
+  if (!header?.startsWith("bytes=") || !isSameVersion) return undefined;
+  const ranges = parseRange(byteCount, header);
+  if (ranges === UNSATISFIABLE_RANGE) {
+    throw new HttpError(416, "invalid_range", `Range is outside the object's ${byteCount} bytes`, {
+      "Content-Range": `bytes */${byteCount}`,
+    });
   }
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+/** Closes `file`, at the latest when the response body ends. */
+async function sendFile(context: Context, file: FileHandle, key: string): Promise<Response> {
+  await using cleanup = new AsyncDisposableStack();
+  cleanup.use(file);
+  const { size, mtimeMs } = await file.stat();
+  const entityTag = `"${size}-${mtimeMs}"`;
+  const range = selectRange(context, size, entityTag);
+  const status = range ? 206 : 200;
+  const headers = {
+    "Content-Type": "application/octet-stream",
+    "Content-Length": String(range ? range.end - range.start + 1 : size),
+    "Content-Disposition": `attachment; filename="${key}"`,
+    "Cache-Control": "no-store",
+    "Accept-Ranges": "bytes",
+    ETag: entityTag,
+    ...(range && { "Content-Range": `bytes ${range.start}-${range.end}/${size}` }),
+  };
+  // Hono routes HEAD to the GET handler and discards the body without canceling it.
+  if (context.req.method === "HEAD") return context.body(null, status, headers);
+  cleanup.move();
+  const body = Readable.toWeb(file.createReadStream(range), { strategy: { highWaterMark: 1 } });
+  return context.body(body as ReadableStream, status, headers);
 }
 
 export function createMediaRoutes(
@@ -30,25 +67,22 @@ export function createMediaRoutes(
     .put("/media/:key", requireSession, async (context) => {
       const key = parseObjectKey(context.req.param("key"));
       await mediaService.saveObject(context.get("session").accountId, key, {
-        chunks: readBodyChunks(context.env as HttpBindings),
-        declaredByteCount: Number(context.req.header("Content-Length") ?? 0),
+        openBody: createBodyOpener(context, MAX_MEDIA_OBJECT_BYTES),
+        lease: context.get("lease"),
       });
       return context.body(null, 204);
     })
     .get("/media/:key", requireSession, async (context) => {
       const key = parseObjectKey(context.req.param("key"));
+      context.get("lease").reserveResource("memoryBytes", DOWNLOAD_BUFFER_BYTES);
       const file = await mediaService.openObject(context.get("session").accountId, key);
-      const headers = {
-        "Content-Type": "application/octet-stream",
-        "Content-Length": String((await file.stat()).size),
-        "Content-Disposition": `attachment; filename="${key}"`,
-        "Cache-Control": "no-store",
-      };
-      // Hono routes HEAD here and discards the body, which would leave the file open.
-      if (context.req.method === "HEAD") {
-        await file.close();
-        return context.body(null, 200, headers);
-      }
-      return context.body(Readable.toWeb(file.createReadStream()) as ReadableStream, 200, headers);
-    });
+      return sendFile(context, file, key);
+    })
+    .get("/missing-media", requireSession, (context) =>
+      context.get("lease").runExclusively(async () => {
+        const objectKeys = await mediaService.findMissingKeys(context.get("session").accountId);
+        const response: MissingMediaResponse = { objectKeys };
+        return sendCompressedJson(context, JSON.stringify(response));
+      }),
+    );
 }

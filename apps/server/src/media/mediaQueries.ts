@@ -1,6 +1,9 @@
-import { and, eq, lte, ne, notExists, type SQL, sum } from "drizzle-orm";
+import { and, eq, isNotNull, lte, ne, notExists, type SQL, sql, sum } from "drizzle-orm";
 import type { NodePgDatabase } from "drizzle-orm/node-postgres";
 import { mediaObjectsTable, recordsTable } from "../database/schema";
+
+/** Bounds the memory of one `listReferencedKeys` result. */
+const MAX_LISTED_KEY_COUNT = 100_000;
 
 /** Returns the size of the account's objects, without the one that an upload to `key` replaces. */
 export async function sumOtherObjectBytes(
@@ -26,6 +29,27 @@ export async function upsertObject(
       target: [mediaObjectsTable.accountId, mediaObjectsTable.key],
       set: object,
     });
+}
+
+/** Lists the keys that the account's live records reference, and whether each has an object row. */
+export function listReferencedKeys(
+  connection: NodePgDatabase,
+  accountId: string,
+): Promise<{ key: string; hasRow: boolean }[]> {
+  const { objectKey } = recordsTable;
+  return connection
+    .selectDistinctOn([objectKey], {
+      key: sql<string>`${objectKey}`,
+      hasRow: sql<boolean>`${mediaObjectsTable.key} IS NOT NULL`,
+    })
+    .from(recordsTable)
+    .leftJoin(
+      mediaObjectsTable,
+      and(eq(mediaObjectsTable.accountId, accountId), eq(mediaObjectsTable.key, objectKey)),
+    )
+    .where(and(eq(recordsTable.accountId, accountId), isNotNull(objectKey)))
+    .orderBy(objectKey)
+    .limit(MAX_LISTED_KEY_COUNT);
 }
 
 function buildUnreferencedCondition(connection: NodePgDatabase, since: Date): SQL | undefined {

@@ -8,9 +8,9 @@ import {
 } from "@joinery/shared/providers/payloads";
 import { type Context, Hono, type MiddlewareHandler } from "hono";
 import type { Logger } from "pino";
-import { limitBody } from "../common/limitBody";
-import { validateJson } from "../common/validateJson";
-import type { RateLimiter } from "../rateLimits/RateLimiter";
+import type { z } from "zod";
+import type { RateLimiter } from "../admission/RateLimiter";
+import { readJsonBody } from "../common/jsonBody";
 import { generateCompletion } from "./generateCompletion";
 import type { ProviderSettings } from "./providerSettings";
 import { synthesizeSpeech } from "./synthesizeSpeech";
@@ -22,14 +22,25 @@ import type { UpstreamCall } from "./upstreamCall";
 const MAX_TEXT_BODY_BYTES = 256 * 1024;
 const MAX_IMAGE_BODY_BYTES = MAX_TEXT_BODY_BYTES + Math.ceil((MAX_ANALYZED_IMAGE_BYTES * 4) / 3);
 
+/** The received bytes, the parsed string, and the SDK's request as a string and as bytes. */
+const BODY_COPY_COUNT = 4;
+
+function readPayload<Payload>(
+  context: Context,
+  schema: z.ZodType<Payload>,
+  maxBytes = MAX_TEXT_BODY_BYTES,
+): Promise<Payload> {
+  return readJsonBody(context, { schema, maxBytes, copyCount: BODY_COPY_COUNT });
+}
+
 /** These routes need no session. Each has its own rate limit, so one feature cannot starve another. */
 export function createProviderRoutes(
   dependencies: ProviderSettings & { logger: Logger; rateLimiter: RateLimiter },
 ): Hono {
   const runner = new UpstreamCallRunner(dependencies);
 
-  function limitPerMinute(name: string, maxRequestCount: number): MiddlewareHandler {
-    return dependencies.rateLimiter.limitByIpAddress({ name, maxRequestCount, windowSeconds: 60 });
+  function limitPerMinute(name: string, maxPointCount: number): MiddlewareHandler {
+    return dependencies.rateLimiter.limitByNetwork({ name, maxPointCount, windowSeconds: 60 });
   }
 
   async function respondWithText<Payload extends { provider: ProviderId }>(
@@ -44,37 +55,24 @@ export function createProviderRoutes(
   }
 
   return new Hono()
-    .post(
-      "/providers/translate",
-      limitPerMinute("translate", 300),
-      limitBody(MAX_TEXT_BODY_BYTES),
-      validateJson(translateRequestSchema),
-      (context) => respondWithText(context, context.req.valid("json"), translateText),
-    )
-    .post(
-      "/providers/generate",
-      limitPerMinute("generate", 120),
-      limitBody(MAX_TEXT_BODY_BYTES),
-      validateJson(generateRequestSchema),
-      (context) => respondWithText(context, context.req.valid("json"), generateCompletion),
-    )
-    .post(
-      "/providers/analyze-image",
-      limitPerMinute("analyze-image", 30),
-      limitBody(MAX_IMAGE_BODY_BYTES),
-      validateJson(analyzeImageRequestSchema),
-      (context) => respondWithText(context, context.req.valid("json"), generateCompletion),
-    )
-    .post(
-      "/providers/speech",
-      limitPerMinute("speech", 600),
-      limitBody(MAX_TEXT_BODY_BYTES),
-      validateJson(speechRequestSchema),
-      async (context) => {
-        const wavBytes = await runner.runCall(context.req, "gemini", (call) =>
-          synthesizeSpeech(context.req.valid("json"), call),
-        );
-        return context.body(wavBytes, 200, { "Content-Type": "audio/wav" });
-      },
-    );
+    .post("/providers/translate", limitPerMinute("translate", 300), async (context) => {
+      const payload = await readPayload(context, translateRequestSchema);
+      return respondWithText(context, payload, translateText);
+    })
+    .post("/providers/generate", limitPerMinute("generate", 120), async (context) => {
+      const payload = await readPayload(context, generateRequestSchema);
+      return respondWithText(context, payload, generateCompletion);
+    })
+    .post("/providers/analyze-image", limitPerMinute("analyze-image", 30), async (context) => {
+      const payload = await readPayload(context, analyzeImageRequestSchema, MAX_IMAGE_BODY_BYTES);
+      return respondWithText(context, payload, generateCompletion);
+    })
+    .post("/providers/speech", limitPerMinute("speech", 600), async (context) => {
+      const payload = await readPayload(context, speechRequestSchema);
+      const wavBytes = await runner.runCall(context.req, "gemini", (call) =>
+        synthesizeSpeech(payload, call),
+      );
+      context.get("lease").reserveResource("memoryBytes", wavBytes.length);
+      return context.body(wavBytes, 200, { "Content-Type": "audio/wav" });
+    });
 }

@@ -1,7 +1,7 @@
 import { MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
 import type { SyncRecord } from "@joinery/shared/records";
-import type { SyncRequest } from "@joinery/shared/syncPayloads";
-import { HttpError } from "../common/HttpError";
+import { SYNC_PROTOCOL_VERSION, type SyncRequest } from "@joinery/shared/syncPayloads";
+import { createPayloadTooLargeError, HttpError } from "../common/HttpError";
 import { parseCursor } from "./cursor";
 import { planMerge } from "./planMerge";
 import type { AccountTransaction, PageLimits, SyncRepository } from "./SyncRepository";
@@ -26,6 +26,17 @@ interface SyncSession {
   newestTimeUs: number;
 }
 
+function assertSupportedRequest({ protocolVersion = 1, changes }: SyncRequest): void {
+  // Storing a later version's records would drop their unknown fields, and a resend would lose the tie.
+  if (protocolVersion > SYNC_PROTOCOL_VERSION) {
+    const message = `protocolVersion is ${protocolVersion}; the maximum is ${SYNC_PROTOCOL_VERSION}`;
+    throw new HttpError(400, "unsupported_protocol_version", message);
+  }
+  if (changes.length > MAX_SYNC_CHANGE_COUNT) {
+    throw createPayloadTooLargeError(`changes exceeds ${MAX_SYNC_CHANGE_COUNT} entries`);
+  }
+}
+
 export class SyncService {
   constructor(private readonly dependencies: SyncServiceDependencies) {}
 
@@ -33,10 +44,7 @@ export class SyncService {
   async handleRequest(session: SyncSession, request: SyncRequest): Promise<string> {
     const { repository, getTimeMs } = this.dependencies;
     const { since, changes, pageSize = MAX_SYNC_CHANGE_COUNT } = request;
-    if (changes.length > MAX_SYNC_CHANGE_COUNT) {
-      const message = `changes has ${changes.length} entries; the limit is ${MAX_SYNC_CHANGE_COUNT}`;
-      throw new HttpError(413, "payload_too_large", message);
-    }
+    assertSupportedRequest(request);
     const sinceUs = parseCursor(since);
     const { records, rejectedChanges } = validateChanges(changes, getTimeMs());
     const limits = {

@@ -1,6 +1,6 @@
 import type { SyncRecord } from "@joinery/shared/records";
 import type { Pool, PoolClient } from "pg";
-import { createUnauthorizedError } from "../accounts/createUnauthorizedError";
+import { createUnauthorizedError } from "../common/HttpError";
 import type { Page, PageLimits, StoredVersion, WriteBatch } from "./SyncRepository";
 
 // Timestamps are selected as float8, which holds them exactly, because pg returns bigint as text.

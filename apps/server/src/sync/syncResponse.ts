@@ -1,5 +1,9 @@
 import { MAX_SYNC_BODY_BYTES, MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
-import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads";
+import {
+  type RejectedChange,
+  SYNC_PROTOCOL_VERSION,
+  type SyncResponse,
+} from "@joinery/shared/syncPayloads";
 import { formatCursor } from "./cursor";
 import type { Page, StoredVersion } from "./SyncRepository";
 
@@ -59,6 +63,7 @@ export function serializeResponse(
   timeMs: number,
 ): string {
   const envelope: Omit<SyncResponse, "changes"> = {
+    protocolVersion: SYNC_PROTOCOL_VERSION,
     serverTime: formatCursor(hasMore ? page.endTimeUs : newestTimeUs),
     hasMore,
     isCursorUnknown: page.startTimeUs !== request.sinceUs,

@@ -1,0 +1,173 @@
+import { setImmediate } from "node:timers/promises";
+import pLimit, { type LimitFunction } from "p-limit";
+import { createRateLimitError, HttpError } from "../common/HttpError";
+
+const RESOURCES = ["requestCount", "memoryBytes", "temporaryFileBytes", "exportCount"] as const;
+
+type Resource = (typeof RESOURCES)[number];
+type ResourceAmounts = Record<Resource, number>;
+
+export interface AdmissionLimits {
+  /** A network may use half of the capacity that other networks do not use. */
+  process: ResourceAmounts;
+  /** A client is an account, or the signed-out requests of one network. */
+  client: ResourceAmounts;
+}
+
+const MEBIBYTE = 1024 * 1024;
+const RETRY_DELAY_SECONDS = 5;
+/** Less than the default size of the connection pool. */
+const MAX_NETWORK_CONCURRENCY = 8;
+
+export const DEFAULT_ADMISSION_LIMITS: AdmissionLimits = {
+  process: {
+    requestCount: 1_024,
+    memoryBytes: 192 * MEBIBYTE,
+    temporaryFileBytes: 4_096 * MEBIBYTE,
+    exportCount: 32,
+  },
+  client: {
+    requestCount: 64,
+    memoryBytes: 64 * MEBIBYTE,
+    temporaryFileBytes: 256 * MEBIBYTE,
+    exportCount: 2,
+  },
+};
+
+/** The requests in progress of one network or one client. */
+interface Scope {
+  key: string;
+  usage: ResourceAmounts;
+  limitConcurrency: LimitFunction;
+}
+
+interface AdmissionState {
+  limits: AdmissionLimits;
+  processUsage: ResourceAmounts;
+  scopes: Map<string, Scope>;
+}
+
+function createEmptyUsage(): ResourceAmounts {
+  return { requestCount: 0, memoryBytes: 0, temporaryFileBytes: 0, exportCount: 0 };
+}
+
+/** The resources that one request has reserved. Past a limit, its methods throw 429 or 503. */
+class RequestLease {
+  private readonly usage = createEmptyUsage();
+  private readonly network: Scope;
+  private client: Scope | undefined;
+
+  constructor(
+    private readonly state: AdmissionState,
+    readonly clientNetwork: string,
+  ) {
+    this.network = this.getScope(`network:${clientNetwork}`, MAX_NETWORK_CONCURRENCY);
+    this.assertNetworkCapacity("requestCount", 1);
+    state.scopes.set(this.network.key, this.network);
+    this.setUsage("requestCount", 1);
+  }
+
+  /** Must precede the other methods, which otherwise attribute the request to a signed-out client. */
+  assignAccount(accountId: string): void {
+    this.assignClient(`account:${accountId}`);
+  }
+
+  /** Replaces this request's reservation of `resource`. A reduction always succeeds. */
+  reserveResource(resource: Resource, amount: number): void {
+    if (amount > this.usage[resource]) {
+      this.assertClientCapacity(resource, amount);
+      this.assertNetworkCapacity(resource, amount);
+    }
+    this.setUsage(resource, amount);
+  }
+
+  assertClientCapacity(resource: Resource, amount: number): void {
+    if (this.getConcurrentUsage(resource) + amount > this.state.limits.client[resource]) {
+      throw createRateLimitError(resource, RETRY_DELAY_SECONDS);
+    }
+  }
+
+  /** Returns the amount that the client's other requests have reserved. */
+  getConcurrentUsage(resource: Resource): number {
+    return this.getClient().usage[resource] - this.usage[resource];
+  }
+
+  /**
+   * Serializes the client's CPU-bound and database work, so that it occupies one pooled connection
+   * at most. `operation` must not wait for the client's socket or call this method.
+   */
+  runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const { limitConcurrency } = this.getClient();
+    const isQueued = limitConcurrency.activeCount > 0;
+    return limitConcurrency(async () => {
+      // Queued operations would otherwise run as consecutive microtasks and starve the event loop.
+      if (isQueued) await setImmediate();
+      return this.network.limitConcurrency(operation);
+    });
+  }
+
+  releaseResources(): void {
+    for (const resource of RESOURCES) this.setUsage(resource, 0);
+    for (const scope of [this.network, this.client]) {
+      if (scope?.usage.requestCount === 0) this.state.scopes.delete(scope.key);
+    }
+  }
+
+  private assertNetworkCapacity(resource: Resource, amount: number): void {
+    const { limits, processUsage } = this.state;
+    const otherNetworksUsage = processUsage[resource] - this.network.usage[resource];
+    const networkLimit = (limits.process[resource] - otherNetworksUsage) / 2;
+    if (amount > networkLimit) {
+      throw new HttpError(503, "server_busy", `The process's ${resource} limit is reached`, {
+        "Retry-After": String(RETRY_DELAY_SECONDS),
+      });
+    }
+    if (this.network.usage[resource] - this.usage[resource] + amount > networkLimit) {
+      throw createRateLimitError(resource, RETRY_DELAY_SECONDS);
+    }
+  }
+
+  private setUsage(resource: Resource, amount: number): void {
+    const delta = amount - this.usage[resource];
+    this.usage[resource] = amount;
+    this.state.processUsage[resource] += delta;
+    this.network.usage[resource] += delta;
+    if (this.client) this.client.usage[resource] += delta;
+  }
+
+  private getClient(): Scope {
+    return this.client ?? this.assignClient(`signedOut:${this.clientNetwork}`);
+  }
+
+  private assignClient(key: string): Scope {
+    const client = this.getScope(key, 1);
+    if (client.usage.requestCount >= this.state.limits.client.requestCount) {
+      throw createRateLimitError("requestCount", RETRY_DELAY_SECONDS);
+    }
+    client.usage.requestCount += 1;
+    this.state.scopes.set(key, client);
+    this.client = client;
+    return client;
+  }
+
+  private getScope(key: string, concurrency: number): Scope {
+    const scope = this.state.scopes.get(key);
+    return scope ?? { key, usage: createEmptyUsage(), limitConcurrency: pLimit(concurrency) };
+  }
+}
+
+export type { RequestLease };
+
+/** Bounds the resources of the requests in progress, per process, network and client. */
+export class AdmissionController {
+  private readonly state: AdmissionState;
+
+  constructor(limits = DEFAULT_ADMISSION_LIMITS) {
+    this.state = { limits, processUsage: createEmptyUsage(), scopes: new Map() };
+  }
+
+  /** The caller calls `releaseResources` once. */
+  admitRequest(clientNetwork: string): RequestLease {
+    return new RequestLease(this.state, clientNetwork);
+  }
+}

@@ -1,0 +1,70 @@
+import type { IncomingMessage, ServerResponse } from "node:http";
+import { isIPv4, type Socket } from "node:net";
+import type { HttpBindings } from "@hono/node-server";
+import type { MiddlewareHandler } from "hono";
+import ipaddr from "ipaddr.js";
+import proxyAddress from "proxy-addr";
+import {
+  AdmissionController,
+  type AdmissionLimits,
+  type RequestLease,
+} from "./AdmissionController";
+
+declare module "hono" {
+  interface ContextVariableMap {
+    lease: RequestLease;
+  }
+}
+
+export interface AdmissionSettings {
+  /** The addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string[];
+  admissionLimits?: AdmissionLimits;
+}
+
+/** Returns an IPv4 address unchanged, and the /64 of an IPv6 address, which one host controls. */
+function getClientNetwork(
+  incoming: IncomingMessage,
+  isTrustedProxy: ReturnType<typeof proxyAddress.compile>,
+): string {
+  const address = proxyAddress(incoming, isTrustedProxy);
+  if (isIPv4(address)) return address;
+  if (!ipaddr.isValid(address)) return "unknown";
+  const parsedAddress = ipaddr.process(address);
+  return parsedAddress instanceof ipaddr.IPv6
+    ? parsedAddress.parts.slice(0, 4).join(":")
+    : parsedAddress.toString();
+}
+
+/** An unread response stays in memory, so the lease lasts until it is sent or the socket closes. */
+function releaseAfterResponse(lease: RequestLease, socket: Socket, outgoing: ServerResponse): void {
+  const releaseLease = (): void => {
+    socket.off("close", releaseLease);
+    outgoing.off("finish", releaseLease);
+    lease.releaseResources();
+  };
+  // A pipelined response that is still queued emits no event when its socket closes.
+  socket.setMaxListeners(0).on("close", releaseLease);
+  outgoing.on("finish", releaseLease);
+  if (socket.destroyed) releaseLease();
+}
+
+/** Sets the `lease` variable, or responds with 429 or 503. */
+export function admitRequests({
+  trustedProxies = [],
+  admissionLimits,
+}: AdmissionSettings = {}): MiddlewareHandler {
+  const controller = new AdmissionController(admissionLimits);
+  const isTrustedProxy = proxyAddress.compile(trustedProxies);
+  return async (context, next) => {
+    const { incoming, outgoing } = context.env as HttpBindings;
+    const { socket } = incoming;
+    const lease = controller.admitRequest(getClientNetwork(incoming, isTrustedProxy));
+    context.set("lease", lease);
+    try {
+      await next();
+    } finally {
+      releaseAfterResponse(lease, socket, outgoing);
+    }
+  };
+}
