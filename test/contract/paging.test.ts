@@ -55,6 +55,21 @@ describeSyncServers("paging", ({ account }) => {
     expect(await pullAllRecords(account, page.serverTime)).toEqual([items[1], items[2], newItem]);
   });
 
+  it("limits a page to pageBytes, except for its first record and the appended winners", async () => {
+    const items = createItems(4, { text: "翻".repeat(1_000) });
+    const recordBytes = Buffer.byteLength(JSON.stringify(items[0])) + 1;
+    await postSync(account, { changes: items });
+
+    for (const { expected, ...request } of [
+      { pageBytes: 1, expected: [items[0]] },
+      { pageBytes: 2 * recordBytes - 1, expected: [items[0]] },
+      { pageBytes: 2 * recordBytes, expected: items.slice(0, 2) },
+      { pageBytes: 1, changes: [items[3]], expected: [items[0], items[3]] },
+    ]) {
+      expect(await postSync(account, request)).toMatchObject({ changes: expected, hasMore: true });
+    }
+  });
+
   it("limits a response to 2,000 changes, appended winners included", async () => {
     const items = createItems(MAX_SYNC_CHANGE_COUNT + 1);
     await postSync(account, { changes: items.slice(0, -1) });

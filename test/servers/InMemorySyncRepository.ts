@@ -59,7 +59,8 @@ export class InMemorySyncRepository implements SyncRepository {
     const payloads: string[] = [];
     for (const row of rows.values()) {
       if (row.serverTimeUs <= startTimeUs) continue;
-      if (payloads.length === maxRecordCount || page.byteCount + row.byteCount > maxBytes) break;
+      if (payloads.length === maxRecordCount) break;
+      if (payloads.length > 0 && page.byteCount + row.byteCount > maxBytes) break;
       payloads.push(row.payload);
       page.byteCount += row.byteCount;
       page.endTimeUs = row.serverTimeUs;

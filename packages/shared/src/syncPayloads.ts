@@ -16,6 +16,8 @@ export const syncRequestSchema = z.object({
   since: cursorSchema.nullable(),
   changes: changesSchema,
   pageSize: z.int().positive().optional(),
+  /** Limits the page's uncompressed JSON. A larger record is a page by itself. */
+  pageBytes: z.int().positive().optional(),
 });
 
 const rejectedChangeSchema = z.object({

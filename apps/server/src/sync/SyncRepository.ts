@@ -3,6 +3,7 @@ import type { AccountState } from "../accounts/lockAccount";
 
 export interface PageLimits {
   maxRecordCount: number;
+  /** Does not apply to the page's first record. */
   maxBytes: number;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
+import { MAX_SYNC_BODY_BYTES, MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
 import type { SyncRecord } from "@joinery/shared/records";
 import { SYNC_PROTOCOL_VERSION, type SyncRequest } from "@joinery/shared/syncPayloads";
 import { createPayloadTooLargeError, HttpError } from "../common/HttpError";
@@ -26,6 +26,11 @@ interface SyncSession {
   newestTimeUs: number;
 }
 
+interface ResponseLimits extends PageLimits {
+  /** Applies to the page and the appended winners together. */
+  maxChangeBytes: number;
+}
+
 function assertSupportedRequest({ protocolVersion = 1, changes }: SyncRequest): void {
   // Storing a later version's records would drop their unknown fields, and a resend would lose the tie.
   if (protocolVersion > SYNC_PROTOCOL_VERSION) {
@@ -43,13 +48,20 @@ export class SyncService {
   /** Applies the request's changes and returns the response body as JSON. */
   async handleRequest(session: SyncSession, request: SyncRequest): Promise<string> {
     const { repository, getTimeMs } = this.dependencies;
-    const { since, changes, pageSize = MAX_SYNC_CHANGE_COUNT } = request;
+    const {
+      since,
+      changes,
+      pageSize = MAX_SYNC_CHANGE_COUNT,
+      pageBytes = MAX_SYNC_BODY_BYTES,
+    } = request;
     assertSupportedRequest(request);
     const sinceUs = parseCursor(since);
     const { records, rejectedChanges } = validateChanges(changes, getTimeMs());
+    const maxChangeBytes = computeChangeByteLimit(rejectedChanges, records.length);
     const limits = {
       maxRecordCount: Math.min(pageSize, MAX_SYNC_CHANGE_COUNT),
-      maxBytes: computeChangeByteLimit(rejectedChanges, records.length),
+      maxBytes: Math.min(pageBytes, maxChangeBytes),
+      maxChangeBytes,
     };
     const outcome =
       records.length === 0
@@ -76,7 +88,7 @@ export class SyncService {
     transaction: AccountTransaction,
     records: SyncRecord[],
     sinceUs: number,
-    limits: PageLimits,
+    limits: ResponseLimits,
   ): Promise<SyncOutcome> {
     const { maxAccountRecordCount, getTimeMs } = this.dependencies;
     let { account } = transaction;
@@ -109,7 +121,7 @@ export class SyncService {
     const { serverTimesUs, isTruncated } = selectAppendedWinners(
       plan.winningVersions,
       page,
-      limits.maxBytes,
+      limits.maxChangeBytes,
     );
     return {
       page,

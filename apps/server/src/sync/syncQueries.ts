@@ -31,7 +31,7 @@ const READ_PAGE = `
         WHERE account_id = $1 AND server_time_us > page_start.time_us
         ORDER BY server_time_us LIMIT $3
       ) AS candidates
-      WHERE running_byte_count <= $4
+      WHERE running_byte_count <= greatest($4, octet_length(payload) + 1)
     ) AS page
   WHERE accounts.id = $1`;
 
