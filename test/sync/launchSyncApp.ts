@@ -1,6 +1,6 @@
 import { createSyncServices } from "@joinery/core/createSyncServices";
-import { ENTITY_TYPES } from "@joinery/core/records/entityRegistry";
 import type { SyncRecord } from "@joinery/shared/records";
+import { ENTITY_TYPES } from "@joinery/shared/records";
 import { type createTestDevice, grantPremium, launchTestApp } from "../support/createTestDevice";
 import { createTransportAdapter, type Transport } from "./createTransportAdapter";
 

@@ -3,6 +3,8 @@ import {
   MAX_DELIMITER_LENGTH,
   MAX_DICTIONARY_FIELD_LENGTH,
   MAX_ITEM_TEXT_LENGTH,
+  MAX_SELECTION_ITEM_COUNT,
+  MAX_SELECTION_NAME_LENGTH,
   MAX_TITLE_LENGTH,
 } from "./limits";
 import { isStorableText } from "./storableText";
@@ -29,94 +31,165 @@ function createTextSchema(maxLength: number): z.ZodString {
     .refine(isStorableText, "Text contains U+0000 or a lone surrogate");
 }
 
-const commonFields = {
-  id: idSchema,
-  updatedAt: timestampSchema,
-  deleted: z.boolean(),
-};
+export interface TimestampedField {
+  name: string;
+  /** `<name>UpdatedAt` */
+  timestampName: string;
+}
 
-const projectSchema = z.object({
-  entityType: z.literal("project"),
-  ...commonFields,
-  title: createTextSchema(MAX_TITLE_LENGTH),
-  isHidden: z.boolean(),
-  /** When `isHidden` last changed. Clients read an absent value as `updatedAt`. */
-  isHiddenUpdatedAt: timestampSchema.optional(),
-  delimiter: createTextSchema(MAX_DELIMITER_LENGTH),
-  styleAB: z.enum(["A", "B"]),
-  createdAt: timestampSchema,
-});
+interface EntityDescription<Schema = z.ZodObject> {
+  schema: Schema;
+  /** Fields that the user types. They are empty in a tombstone. */
+  userTextFields: readonly string[];
+  /** `deleted` and every field that can change after creation. */
+  timestampedFields: readonly TimestampedField[];
+  /** True when the entity has a `projectId`. */
+  isProjectChild: boolean;
+}
 
-const itemSchema = z
-  .object({
-    entityType: z.literal("item"),
-    ...commonFields,
-    projectId: idSchema,
-    text: createTextSchema(MAX_ITEM_TEXT_LENGTH),
-    color: z.int().min(0).max(7),
-    selected: z.boolean(),
-    position: z.number(),
-    textUpdatedAt: timestampSchema.optional(),
-  })
-  .transform((item) =>
-    Object.assign(item, {
-      textUpdatedAt: item.textUpdatedAt ?? item.updatedAt,
+const commonShape = { id: idSchema, updatedAt: timestampSchema, deleted: z.boolean() };
+
+type EntityShape<Type extends string, Shape, Field extends string> = {
+  entityType: z.ZodLiteral<Type>;
+} & typeof commonShape &
+  Shape &
+  Record<`${Field | "deleted"}UpdatedAt`, z.ZodOptional<typeof timestampSchema>>;
+
+/** Each `userText` and `mutable` field gets an optional `<field>UpdatedAt` and merges by it. */
+function describeEntity<
+  Type extends string,
+  UserText extends z.ZodRawShape,
+  Mutable extends z.ZodRawShape,
+  Immutable extends z.ZodRawShape,
+>(
+  entityType: Type,
+  { userText, mutable, immutable }: { userText: UserText; mutable: Mutable; immutable: Immutable },
+): EntityDescription<
+  z.ZodObject<
+    EntityShape<Type, UserText & Mutable & Immutable, keyof (UserText & Mutable) & string>
+  >
+> {
+  const timestampedFields = ["deleted", ...Object.keys({ ...userText, ...mutable })].map(
+    (name) => ({
+      name,
+      timestampName: `${name}UpdatedAt`,
     }),
   );
+  const shape = {
+    entityType: z.literal(entityType),
+    ...commonShape,
+    ...userText,
+    ...mutable,
+    ...immutable,
+    ...Object.fromEntries(
+      timestampedFields.map(({ timestampName }) => [timestampName, timestampSchema.optional()]),
+    ),
+  };
+  return {
+    schema: z.object(shape) as never,
+    userTextFields: Object.keys(userText),
+    timestampedFields,
+    isProjectChild: "projectId" in shape,
+  };
+}
 
-const projectImageSchema = z.object({
-  entityType: z.literal("projectImage"),
-  ...commonFields,
-  projectId: idSchema,
-  objectKey: objectKeySchema,
-  width: z.int32().nonnegative(),
-  height: z.int32().nonnegative(),
-  createdAt: timestampSchema,
-});
+export const ENTITIES = {
+  project: describeEntity("project", {
+    userText: {
+      title: createTextSchema(MAX_TITLE_LENGTH),
+      delimiter: createTextSchema(MAX_DELIMITER_LENGTH),
+    },
+    mutable: { isHidden: z.boolean(), styleAB: z.enum(["A", "B"]) },
+    immutable: { createdAt: timestampSchema },
+  }),
+  item: describeEntity("item", {
+    userText: { text: createTextSchema(MAX_ITEM_TEXT_LENGTH) },
+    mutable: {
+      projectId: idSchema,
+      color: z.int().min(0).max(7),
+      selected: z.boolean(),
+      position: z.number(),
+    },
+    immutable: {},
+  }),
+  projectImage: describeEntity("projectImage", {
+    userText: {},
+    mutable: {},
+    immutable: {
+      projectId: idSchema,
+      objectKey: objectKeySchema,
+      width: z.int32().nonnegative(),
+      height: z.int32().nonnegative(),
+      createdAt: timestampSchema,
+    },
+  }),
+  savedSelection: describeEntity("savedSelection", {
+    userText: { name: createTextSchema(MAX_SELECTION_NAME_LENGTH) },
+    mutable: {},
+    immutable: {
+      projectId: idSchema,
+      itemIds: z.array(idSchema).max(MAX_SELECTION_ITEM_COUNT),
+      createdAt: timestampSchema,
+    },
+  }),
+  dictEntry: describeEntity("dictEntry", {
+    userText: {
+      term: createTextSchema(MAX_DICTIONARY_FIELD_LENGTH),
+      reading: createTextSchema(MAX_DICTIONARY_FIELD_LENGTH),
+    },
+    mutable: { caseSensitive: z.boolean() },
+    immutable: {},
+  }),
+  audioCache: describeEntity("audioCache", {
+    userText: {},
+    mutable: {},
+    immutable: {
+      textHash: createTextSchema(128),
+      voice: createTextSchema(128),
+      format: z.enum(["wav", "aac"]),
+      objectKey: objectKeySchema,
+      durationSec: z.number().nonnegative(),
+    },
+  }),
+};
 
-const dictEntrySchema = z.object({
-  entityType: z.literal("dictEntry"),
-  ...commonFields,
-  term: createTextSchema(MAX_DICTIONARY_FIELD_LENGTH),
-  reading: createTextSchema(MAX_DICTIONARY_FIELD_LENGTH),
-  caseSensitive: z.boolean(),
-});
+export type EntityType = keyof typeof ENTITIES;
+type EntitySchema = (typeof ENTITIES)[EntityType]["schema"];
 
-const audioCacheSchema = z.object({
-  entityType: z.literal("audioCache"),
-  ...commonFields,
-  textHash: createTextSchema(128),
-  voice: createTextSchema(128),
-  format: z.enum(["wav", "aac"]),
-  objectKey: objectKeySchema,
-  durationSec: z.number().nonnegative(),
-});
+/** A project precedes its children. */
+export const ENTITY_TYPES = Object.keys(ENTITIES) as EntityType[];
 
-export const syncRecordSchema = z.discriminatedUnion("entityType", [
-  projectSchema,
-  itemSchema,
-  projectImageSchema,
-  dictEntrySchema,
-  audioCacheSchema,
-]);
+export const syncRecordSchema = z.discriminatedUnion(
+  "entityType",
+  Object.values(ENTITIES).map(({ schema }) => schema) as [EntitySchema, ...EntitySchema[]],
+);
 
 export type SyncRecord = z.output<typeof syncRecordSchema>;
-export type EntityType = SyncRecord["entityType"];
 export type RecordOf<Type extends EntityType> = Extract<SyncRecord, { entityType: Type }>;
 export type Project = RecordOf<"project">;
 export type Item = RecordOf<"item">;
+export type ProjectChildType = Extract<SyncRecord, { projectId: string }>["entityType"];
 
-/** Fields that the user types. They are empty in a tombstone. */
-export const USER_TEXT_FIELDS: {
-  [Type in EntityType]: readonly (keyof RecordOf<Type> & string)[];
-} = {
-  project: ["title", "delimiter"],
-  item: ["text"],
-  projectImage: [],
-  dictEntry: ["term", "reading"],
-  audioCache: [],
-};
+export const PROJECT_CHILD_TYPES = ENTITY_TYPES.filter(
+  (entityType): entityType is ProjectChildType => ENTITIES[entityType].isProjectChild,
+);
 
 export function isLiveItem(record: SyncRecord): record is Item {
   return record.entityType === "item" && !record.deleted;
+}
+
+/** Returns a project's own id, a child's `projectId`, or null for any other record. */
+export function getProjectId(record: SyncRecord): string | null {
+  if (record.entityType === "project") return record.id;
+  return "projectId" in record ? record.projectId : null;
+}
+
+export function getFieldValue(record: SyncRecord, name: string): unknown {
+  return (record as Record<string, unknown>)[name];
+}
+
+export function clearUserText(record: SyncRecord): SyncRecord {
+  const clearedRecord: Record<string, unknown> = { ...record };
+  for (const name of ENTITIES[record.entityType].userTextFields) clearedRecord[name] = "";
+  return clearedRecord as SyncRecord;
 }

@@ -1,5 +1,6 @@
+import { computeSearchText } from "../common/foldText";
 import { UserError } from "../common/UserError";
-import type { Database } from "./Database";
+import type { Database, Transaction } from "./Database";
 import migrations from "./migrations/bundle.json";
 
 const CONNECTION_PRAGMAS = [
@@ -13,12 +14,30 @@ const CONNECTION_PRAGMAS = [
   "cache_size = -64000",
 ];
 
+const ITEMS_PER_BATCH = 500;
+
 /** Returns the number of applied migrations, which is 0 for a new database. */
 export async function readSchemaVersion(database: Database): Promise<number> {
   const rows = await database.runQuery((connection) =>
     connection.executeStatement("PRAGMA user_version"),
   );
   return Number(rows[0]?.[0]);
+}
+
+/** Visits only non-ASCII texts, whose length in bytes and in characters differs. */
+async function recomputeSearchTexts(transaction: Transaction): Promise<void> {
+  for (let lastRowId: number | undefined = 0; lastRowId !== undefined;) {
+    const rows = (await transaction.executeStatement(
+      `SELECT rowid, text FROM items
+       WHERE rowid > ? AND length(text) != length(CAST(text AS BLOB)) ORDER BY rowid LIMIT ?`,
+      [lastRowId, ITEMS_PER_BATCH],
+    )) as [rowId: number, text: string][];
+    await transaction.executeStatement(
+      "UPDATE items SET search_text = value ->> 1 FROM json_each(?) WHERE items.rowid = value ->> 0",
+      [JSON.stringify(rows.map(([rowId, text]) => [rowId, computeSearchText(text)]))],
+    );
+    lastRowId = rows.at(-1)?.[0];
+  }
 }
 
 /** Applies the migrations after `schemaVersion` in one transaction. */
@@ -35,6 +54,7 @@ export async function migrateDatabase(database: Database, schemaVersion: number)
   await database.runTransaction(async (transaction) => {
     for (const statement of migrations.slice(schemaVersion).flat())
       await transaction.executeStatement(statement);
+    await recomputeSearchTexts(transaction);
     // The previous version skipped fields and entity types that it did not know, so pull them again.
     await transaction.executeStatement("UPDATE sync_state SET cursor = NULL");
     await transaction.executeStatement(`PRAGMA user_version = ${migrations.length}`);

@@ -7,13 +7,14 @@ const recordColumns = {
   id: text("id").primaryKey(),
   updatedAt: text("updated_at").notNull(),
   deleted: integer("deleted", { mode: "boolean" }).notNull(),
+  /** The record's `<field>UpdatedAt` properties as JSON, or null when it has none. */
+  fieldTimestamps: text("field_timestamps"),
 };
 
 export const projectsTable = sqliteTable("projects", {
   ...recordColumns,
   title: text("title").notNull(),
   isHidden: integer("is_hidden", { mode: "boolean" }).notNull(),
-  isHiddenUpdatedAt: text("is_hidden_updated_at").notNull(),
   delimiter: text("delimiter").notNull(),
   styleAB: text("style_ab", { enum: ["A", "B"] }).notNull(),
   createdAt: text("created_at").notNull(),
@@ -27,7 +28,6 @@ export const itemsTable = sqliteTable(
     color: integer("color").notNull(),
     selected: integer("selected", { mode: "boolean" }).notNull(),
     position: real("position").notNull(),
-    textUpdatedAt: text("text_updated_at").notNull(),
     /** Local only: see `computeSearchText`. */
     searchText: text("search_text"),
     text: text("text").notNull(),
@@ -46,6 +46,18 @@ export const projectImagesTable = sqliteTable(
     createdAt: text("created_at").notNull(),
   },
   (table) => [index("project_images_by_project").on(table.projectId)],
+);
+
+export const savedSelectionsTable = sqliteTable(
+  "saved_selections",
+  {
+    ...recordColumns,
+    projectId: text("project_id").notNull(),
+    name: text("name").notNull(),
+    createdAt: text("created_at").notNull(),
+    itemIds: text("item_ids", { mode: "json" }).$type<string[]>().notNull(),
+  },
+  (table) => [index("saved_selections_by_project").on(table.projectId)],
 );
 
 export const dictEntriesTable = sqliteTable("dict_entries", {
@@ -77,6 +89,22 @@ export const warehouseEntriesTable = sqliteTable("warehouse_entries", {
   text: text("text"),
 });
 
+export const copyHistoryTable = sqliteTable(
+  "copy_history",
+  {
+    id: integer("id").primaryKey({ autoIncrement: true }),
+    projectId: text("project_id").notNull(),
+    copiedAt: text("copied_at").notNull(),
+    itemCount: integer("item_count").notNull(),
+    /** The start of `template`. It precedes the long columns, so that the list reads no overflow pages. */
+    excerpt: text("excerpt").notNull(),
+    itemIds: text("item_ids", { mode: "json" }).$type<readonly string[]>().notNull(),
+    /** The copied text, with fields and `%{clipboard}` unresolved. */
+    template: text("template").notNull(),
+  },
+  (table) => [index("copy_history_by_project").on(table.projectId)],
+);
+
 /** At most one row. It is absent while the local data belongs to no account. */
 export const syncStateTable = sqliteTable("sync_state", {
   accountId: text("account_id").primaryKey(),
@@ -101,6 +129,11 @@ export const syncQueueTable = sqliteTable(
       .where(sql`rejection_reason IS NOT NULL`),
   ],
 );
+
+/** Ids of pulled records that this version of the app cannot parse. */
+export const unreadableRecordsTable = sqliteTable("unreadable_records", {
+  id: text("id").primaryKey(),
+});
 
 export const mediaTransfersTable = sqliteTable("media_transfers", {
   sequence: integer("sequence").primaryKey({ autoIncrement: true }),

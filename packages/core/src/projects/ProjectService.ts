@@ -1,5 +1,5 @@
 import { MAX_DELIMITER_LENGTH, MAX_TITLE_LENGTH } from "@joinery/shared/limits";
-import type { Project } from "@joinery/shared/records";
+import { PROJECT_CHILD_TYPES, type Project } from "@joinery/shared/records";
 import { not } from "drizzle-orm";
 import type { EventEmitter } from "../common/EventEmitter";
 import { UserError } from "../common/UserError";
@@ -100,7 +100,7 @@ export class ProjectService {
     await this.updateProject(projectId, { isHidden });
   }
 
-  /** Copies the project with its items and images, which share the original's media objects. */
+  /** Copies the project with its children. The images share the original's media objects. */
   async duplicateProject(sourceId: string): Promise<string> {
     const { database, records, recordWriter, projectCatalog, generateId } = this.dependencies;
     const { title, delimiter, styleAB, isHidden } = projectCatalog.getProject(sourceId);
@@ -113,37 +113,33 @@ export class ProjectService {
         styleAB,
         isHidden,
       });
-      for (const entityType of ["item", "projectImage"] as const) {
+      const copyIds = new Map<string, string>();
+      for (const entityType of PROJECT_CHILD_TYPES) {
         const children = await records.findLiveProjectRecords(transaction, entityType, sourceId);
-        const writes = children.map(
-          (child) =>
-            ({
-              entityType,
-              id: generateId(),
-              operation: "create",
-              fields: { ...child, projectId },
-            }) as RecordWrite,
-        );
+        const writes = children.map((child) => {
+          const id = generateId();
+          copyIds.set(child.id, id);
+          const fields = { ...child, projectId };
+          if ("itemIds" in fields)
+            fields.itemIds = fields.itemIds.flatMap((itemId) => copyIds.get(itemId) ?? []);
+          return { entityType, id, operation: "create", fields } as RecordWrite;
+        });
         await recordWriter.saveRecords(transaction, writes);
       }
       return projectId;
     });
   }
 
-  /** Writes tombstones for the project, its items and its images in one transaction. */
+  /** Writes tombstones for the project and its children in one transaction. */
   async deleteProject(projectId: string): Promise<void> {
     const { database, records, recordWriter, projectCatalog } = this.dependencies;
-    const project = projectCatalog.getProject(projectId);
+    projectCatalog.getProject(projectId);
     await database.runTransaction(async (transaction) => {
-      const items = await records.findLiveProjectRecords(transaction, "item", projectId);
-      const images = await records.findLiveProjectRecords(transaction, "projectImage", projectId);
-      const writes = [project, ...items, ...images].map(
-        ({ entityType, id }): RecordWrite => ({
-          entityType,
-          id,
-          operation: "delete",
-        }),
-      );
+      const writes: RecordWrite[] = [{ entityType: "project", id: projectId, operation: "delete" }];
+      for (const entityType of PROJECT_CHILD_TYPES) {
+        for (const id of await records.findLiveChildIds(transaction, entityType, projectId))
+          writes.push({ entityType, id, operation: "delete" });
+      }
       await recordWriter.saveRecords(transaction, writes);
     });
   }

@@ -1,9 +1,17 @@
 import type { SqlValue } from "@joinery/platform/sqlDatabase";
-import type { EntityType, RecordOf, SyncRecord } from "@joinery/shared/records";
+import {
+  ENTITY_TYPES,
+  type EntityType,
+  getProjectId,
+  type ProjectChildType,
+  type RecordOf,
+  type SyncRecord,
+} from "@joinery/shared/records";
+import { getTableName } from "drizzle-orm";
 import { splitIntoBatches } from "../common/collections";
 import { EventEmitter } from "../common/EventEmitter";
 import type { Connection, Transaction } from "../database/Database";
-import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "./entityRegistry";
+import { ENTITY_REGISTRY, groupByEntityType } from "./entityRegistry";
 import { RowMapper, type WriteMode } from "./RowMapper";
 
 export interface RecordChangeEvent {
@@ -70,12 +78,25 @@ export class RecordRepository {
       .filter((pair): pair is [Key, SyncRecord] => pair[1] !== undefined);
   }
 
-  findLiveProjectRecords<Type extends "item" | "projectImage">(
+  findLiveProjectRecords<Type extends ProjectChildType>(
     connection: Connection,
     entityType: Type,
     projectId: string,
   ): Promise<RecordOf<Type>[]> {
     return this.findRecords(connection, entityType, "project_id = ? AND NOT deleted", [projectId]);
+  }
+
+  async findLiveChildIds(
+    connection: Connection,
+    entityType: ProjectChildType,
+    projectId: string,
+  ): Promise<string[]> {
+    const rows = await connection.executeStatement(
+      `SELECT json_group_array(id) FROM ${getTableName(ENTITY_REGISTRY[entityType].table)}
+       WHERE project_id = ? AND NOT deleted`,
+      [projectId],
+    );
+    return JSON.parse(rows[0]?.[0] as string);
   }
 
   /** Stores each `current` version unchanged. Only `RecordWriter` and the sync engine call this. */
@@ -122,8 +143,8 @@ export class RecordRepository {
 }
 
 function addProjectId({ projectIds }: Transaction, record: SyncRecord): void {
-  if (record.entityType === "project") projectIds.add(record.id);
-  else if ("projectId" in record) projectIds.add(record.projectId);
+  const projectId = getProjectId(record);
+  if (projectId) projectIds.add(projectId);
 }
 
 async function writeRows(

@@ -29,13 +29,13 @@ export class RecordWriter {
     transaction: Transaction,
     writes: readonly Write[],
   ): Promise<SavedRecord<Write["entityType"]>[]> {
-    const timeMs = this.correctedClock.getTimeMs();
+    const timestamp = new Date(this.correctedClock.getTimeMs()).toISOString();
     const savedRecords: SavedRecord[] = [];
     for (const [entityType, group] of groupByEntityType(writes)) {
       const recordsById = await this.records.findRecordMap(transaction, entityType, group);
       for (const write of group) {
         const previous = recordsById.get(write.id);
-        const current = applyWrite(write, previous, timeMs);
+        const current = applyWrite(write, previous, timestamp);
         if (!current) continue;
         recordsById.set(write.id, current);
         savedRecords.push({ previous, current });
@@ -47,7 +47,7 @@ export class RecordWriter {
     await enqueueTransfers(transaction, "upload", getAddedObjectKeys(savedRecords));
     // An edit can commit just after sync deleted its project.
     const orphanedItems = await findOrphanedItems(transaction, changedRecords);
-    await saveReplacedTexts(transaction, orphanedItems, new Date(timeMs).toISOString());
+    await saveReplacedTexts(transaction, orphanedItems, timestamp);
     return savedRecords as SavedRecord<Write["entityType"]>[];
   }
 }

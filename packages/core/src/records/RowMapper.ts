@@ -1,10 +1,27 @@
 import type { SqlValue } from "@joinery/platform/sqlDatabase";
-import type { EntityType, RecordOf } from "@joinery/shared/records";
+import {
+  ENTITIES,
+  type EntityType,
+  getFieldValue,
+  type RecordOf,
+  type SyncRecord,
+} from "@joinery/shared/records";
 import { getTableColumns, getTableName } from "drizzle-orm";
 import { ENTITY_REGISTRY } from "./entityRegistry";
 
 /** `insert` is for rows known to be new. It is faster, because it needs no statement journal. */
 export type WriteMode = "insert" | "upsert";
+
+function serializeFieldTimestamps(record: SyncRecord): string | null {
+  let timestamps: Record<string, unknown> | undefined;
+  for (const { timestampName } of ENTITIES[record.entityType].timestampedFields) {
+    const timestamp = getFieldValue(record, timestampName);
+    if (timestamp === undefined) continue;
+    timestamps ??= {};
+    timestamps[timestampName] = timestamp;
+  }
+  return timestamps ? JSON.stringify(timestamps) : null;
+}
 
 /**
  * Converts between one entity's records and its table's rows. The statements are built from the
@@ -13,17 +30,18 @@ export type WriteMode = "insert" | "upsert";
 export class RowMapper<Type extends EntityType> {
   readonly selectStatement: string;
   private readonly tableName: string;
-  private readonly fieldColumns: { field: string; isBoolean: boolean }[];
+  private readonly fieldColumns: { field: string; dataType: string }[];
   private readonly derivedValueGetters: ((record: RecordOf<Type>) => SqlValue)[];
-  /** The columns of the record's fields, then the derived ones. */
+  /** The columns of the record's fields, then `field_timestamps`, then the derived ones. */
   private readonly columnNames: string[];
 
   constructor(private readonly entityType: Type) {
     const { table, derivedColumns = {} } = ENTITY_REGISTRY[entityType];
-    const columns = Object.entries(getTableColumns(table)).map(([field, { name, dataType }]) => ({
+    const { fieldTimestamps, ...tableColumns } = getTableColumns(table);
+    const columns = Object.entries(tableColumns).map(([field, { name, dataType }]) => ({
       field,
       name,
-      isBoolean: dataType === "boolean",
+      dataType,
       getValue: derivedColumns[field],
     }));
     const stored = columns.filter(({ getValue }) => !getValue);
@@ -31,15 +49,21 @@ export class RowMapper<Type extends EntityType> {
     this.tableName = getTableName(table);
     this.fieldColumns = stored;
     this.derivedValueGetters = derived.flatMap(({ getValue }) => getValue ?? []);
-    this.columnNames = [...stored, ...derived].map(({ name }) => name);
-    this.selectStatement = `SELECT ${stored.map(({ name }) => name).join()} FROM ${this.tableName}`;
+    const selectedNames = [...stored.map(({ name }) => name), "field_timestamps"];
+    this.columnNames = [...selectedNames, ...derived.map(({ name }) => name)];
+    this.selectStatement = `SELECT ${selectedNames.join()} FROM ${this.tableName}`;
   }
 
   convertRow(row: readonly SqlValue[]): RecordOf<Type> {
     const record: Record<string, unknown> = { entityType: this.entityType };
-    this.fieldColumns.forEach(({ field, isBoolean }, index) => {
-      record[field] = isBoolean ? row[index] === 1 : row[index];
+    this.fieldColumns.forEach(({ field, dataType }, index) => {
+      const value = row[index];
+      if (value === null) return;
+      if (dataType === "json") record[field] = JSON.parse(value as string);
+      else record[field] = dataType === "boolean" ? value === 1 : value;
     });
+    const fieldTimestamps = row[this.fieldColumns.length];
+    if (fieldTimestamps) Object.assign(record, JSON.parse(fieldTimestamps as string));
     return record as RecordOf<Type>;
   }
 
@@ -47,10 +71,13 @@ export class RowMapper<Type extends EntityType> {
   createParameters(records: readonly RecordOf<Type>[]): SqlValue[] {
     const parameters: SqlValue[] = [];
     for (const record of records) {
-      for (const { field, isBoolean } of this.fieldColumns) {
-        const value = record[field as keyof typeof record];
-        parameters.push(isBoolean ? Number(value) : (value as SqlValue));
+      for (const { field, dataType } of this.fieldColumns) {
+        const value = getFieldValue(record, field);
+        if (value === undefined) parameters.push(null);
+        else if (dataType === "json") parameters.push(JSON.stringify(value));
+        else parameters.push(dataType === "boolean" ? Number(value) : (value as SqlValue));
       }
+      parameters.push(serializeFieldTimestamps(record));
       for (const getValue of this.derivedValueGetters) parameters.push(getValue(record));
     }
     return parameters;

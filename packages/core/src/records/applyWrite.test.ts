@@ -20,7 +20,7 @@ const TOMBSTONE = { ...ITEM, text: "", deleted: true };
 
 function applyOperation(operation: object, previous: Item | undefined, timeMs = 300) {
   const write = { entityType: "item", id: ITEM.id, ...operation } as RecordWrite;
-  return applyWrite(write, previous, timeMs);
+  return applyWrite(write, previous, formatTime(timeMs));
 }
 
 it.each([

@@ -9,6 +9,7 @@ import {
   itemsTable,
   projectImagesTable,
   projectsTable,
+  savedSelectionsTable,
 } from "../database/schema";
 
 interface EntityDefinition<Type extends EntityType> {
@@ -24,11 +25,10 @@ export const ENTITY_REGISTRY: { [Type in EntityType]: EntityDefinition<Type> } =
     derivedColumns: { searchText: (item) => computeSearchText(item.text) },
   },
   projectImage: { table: projectImagesTable },
+  savedSelection: { table: savedSelectionsTable },
   dictEntry: { table: dictEntriesTable },
   audioCache: { table: audioCacheTable },
 };
-
-export const ENTITY_TYPES = Object.keys(ENTITY_REGISTRY) as EntityType[];
 
 export function groupByEntityType<Value extends { entityType: EntityType }>(
   values: readonly Value[],

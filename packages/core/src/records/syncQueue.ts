@@ -1,8 +1,8 @@
-import type { SyncRecord } from "@joinery/shared/records";
+import { ENTITY_TYPES, type SyncRecord } from "@joinery/shared/records";
 import { getTableName } from "drizzle-orm";
 import type { Connection, Transaction } from "../database/Database";
 import type { syncQueueTable } from "../database/schema";
-import { ENTITY_REGISTRY, ENTITY_TYPES, groupByEntityType } from "./entityRegistry";
+import { ENTITY_REGISTRY, groupByEntityType } from "./entityRegistry";
 
 export type RejectionReason = NonNullable<typeof syncQueueTable.$inferSelect.rejectionReason>;
 type RecordKey = Pick<SyncRecord, "entityType" | "id">;

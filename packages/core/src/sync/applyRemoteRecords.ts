@@ -1,4 +1,4 @@
-import type { Item, Project, SyncRecord } from "@joinery/shared/records";
+import { type Item, isLiveItem, type Project, type SyncRecord } from "@joinery/shared/records";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Transaction } from "../database/Database";
 import { groupByEntityType } from "../records/entityRegistry";
@@ -39,8 +39,11 @@ async function planMerge(
       const local = localRecords.get(remote.id);
       let current = remote;
       if (local) {
-        const { outcome, record, replacedItems } = mergeVersions(local, remote);
-        plan.replacedItems.push(...replacedItems);
+        const { outcome, record } = mergeVersions(local, remote);
+        const text = isLiveItem(record) ? record.text : "";
+        plan.replacedItems.push(
+          ...[local, remote].filter(isLiveItem).filter((item) => item.text !== text),
+        );
         if (outcome === "remote") plan.supersededRecords.push(local);
         if (outcome === "repair") plan.repairs.push(record);
         if (shallow(local, record)) continue;

@@ -1,38 +1,62 @@
-import { doesClientVersionWin } from "@joinery/shared/mergeRule";
-import type { Item, SyncRecord } from "@joinery/shared/records";
-import { isLiveItem } from "@joinery/shared/records";
-import { getFieldTimestamp, getFieldValue, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
+import {
+  createNextVersion,
+  doesClientVersionWin,
+  getFieldTimestamp,
+} from "@joinery/shared/mergeRule";
+import {
+  ENTITIES,
+  getFieldValue,
+  type SyncRecord,
+  type TimestampedField,
+} from "@joinery/shared/records";
 
 export interface MergeResult {
   /** `repair` is a new version, which must be queued. */
   outcome: "local" | "remote" | "repair";
   record: SyncRecord;
-  /** The versions whose text `record` does not hold. */
-  replacedItems: Item[];
 }
 
-/** Every write replaces a whole record, so `winner` can hold a stale `text` or `isHidden`. */
+function isLaterInLoser(field: TimestampedField, winner: SyncRecord, loser: SyncRecord): boolean {
+  if (getFieldTimestamp(loser, field) <= getFieldTimestamp(winner, field)) return false;
+  // An absent timestamp is only an upper bound of the age, so an equal value needs no repair.
+  return (
+    getFieldValue(loser, field.timestampName) !== undefined ||
+    getFieldValue(loser, field.name) !== getFieldValue(winner, field.name)
+  );
+}
+
+/** Every write replaces a whole record, so `winner` can hold stale fields. Returns null if it holds none. */
 function createRepair(winner: SyncRecord, loser: SyncRecord): SyncRecord | null {
-  const field = TIMESTAMPED_FIELDS[winner.entityType];
-  if (!field || winner.deleted || loser.deleted) return null;
-  if (getFieldTimestamp(loser, field) <= getFieldTimestamp(winner, field)) return null;
-  return {
-    ...winner,
-    [field.valueField]: getFieldValue(loser, field),
-    [field.timestampField]: getFieldTimestamp(loser, field),
-    updatedAt: new Date(Date.parse(winner.updatedAt) + 1).toISOString(),
-  };
+  const { timestampedFields, userTextFields } = ENTITIES[winner.entityType];
+  let loserFields = timestampedFields.filter((field) => isLaterInLoser(field, winner, loser));
+  let { deleted } = winner;
+  if (winner.deleted !== loser.deleted) {
+    // A deletion in a project that the item has left does not apply to it.
+    const isMoved = getFieldValue(winner, "projectId") !== getFieldValue(loser, "projectId");
+    const hasMove = "projectIdUpdatedAt" in winner || "projectIdUpdatedAt" in loser;
+    const decidingName = isMoved && hasMove ? "projectId" : "deleted";
+    if (loserFields.some(({ name }) => name === decidingName)) deleted = loser.deleted;
+    // A tombstone has no user text, so that comes from the version that decides `deleted`.
+    loserFields = timestampedFields.filter((field) =>
+      userTextFields.includes(field.name) ? deleted === loser.deleted : loserFields.includes(field),
+    );
+  }
+  if (loserFields.length === 0) return null;
+  const repair = createNextVersion(
+    winner,
+    new Date(Date.parse(winner.updatedAt) + 1).toISOString(),
+  );
+  for (const field of loserFields) {
+    repair[field.name] = getFieldValue(loser, field.name);
+    repair[field.timestampName] = getFieldTimestamp(loser, field);
+  }
+  return Object.assign(repair, { deleted });
 }
 
 export function mergeVersions(local: SyncRecord, remote: SyncRecord): MergeResult {
   const isLocalWinner = doesClientVersionWin(local, remote);
   const [winner, loser] = isLocalWinner ? [local, remote] : [remote, local];
   const repair = createRepair(winner, loser);
-  const record = repair ?? winner;
-  const remainingText = isLiveItem(record) ? record.text : "";
-  const replacedItems = [local, remote]
-    .filter(isLiveItem)
-    .filter(({ text }) => text !== "" && text !== remainingText);
-  if (repair) return { outcome: "repair", record, replacedItems };
-  return { outcome: isLocalWinner ? "local" : "remote", record, replacedItems };
+  if (repair) return { outcome: "repair", record: repair };
+  return { outcome: isLocalWinner ? "local" : "remote", record: winner };
 }

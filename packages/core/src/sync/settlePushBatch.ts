@@ -1,4 +1,5 @@
-import type { SyncRecord } from "@joinery/shared/records";
+import { createNextVersion, getFieldTimestamp } from "@joinery/shared/mergeRule";
+import { ENTITIES, type SyncRecord } from "@joinery/shared/records";
 import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads";
 import { groupByKey } from "../common/collections";
 import type { Transaction } from "../database/Database";
@@ -9,7 +10,6 @@ import {
   findQueuedSequences,
   markEntriesRejected,
 } from "../records/syncQueue";
-import { getFieldTimestamp, TIMESTAMPED_FIELDS } from "../records/timestampedFields";
 import type { PushEntry } from "./readPushBatch";
 
 export interface ResponseContext {
@@ -38,13 +38,10 @@ function groupByOutcome(
 }
 
 function correctTimestamps(record: SyncRecord, timestamp: string): SyncRecord {
-  const field = TIMESTAMPED_FIELDS[record.entityType];
-  const isFieldAhead = field && getFieldTimestamp(record, field) > timestamp;
-  return {
-    ...record,
-    ...(isFieldAhead && { [field.timestampField]: timestamp }),
-    updatedAt: timestamp,
-  };
+  const version = createNextVersion(record, timestamp);
+  for (const field of ENTITIES[record.entityType].timestampedFields)
+    if (getFieldTimestamp(record, field) > timestamp) version[field.timestampName] = timestamp;
+  return version;
 }
 
 /**
