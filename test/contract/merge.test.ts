@@ -84,11 +84,11 @@ describeSyncServers("merging", ({ account, createAccount }) => {
     expect(await pullAllRecords(account)).toEqual([{ ...tombstone, ...expected }]);
   });
 
-  it("defaults textUpdatedAt to updatedAt and drops unknown fields", async () => {
+  it("leaves an absent field timestamp absent and drops unknown fields", async () => {
     const item = createRecord("item", { textUpdatedAt: undefined });
     await postSync(account, { changes: [{ ...item, unknownField: 1 }] });
 
-    expect(await pullAllRecords(account)).toEqual([{ ...item, textUpdatedAt: item.updatedAt }]);
+    expect(await pullAllRecords(account)).toEqual([item]);
   });
 
   it("isolates accounts that use the same ids", async () => {

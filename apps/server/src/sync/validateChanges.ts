@@ -1,6 +1,6 @@
 import { MAX_CLOCK_SKEW_MS } from "@joinery/shared/limits";
-import { doesClientVersionWin } from "@joinery/shared/mergeRule";
-import { type SyncRecord, syncRecordSchema, USER_TEXT_FIELDS } from "@joinery/shared/records";
+import { doesClientVersionWin, getLatestTimestamp } from "@joinery/shared/mergeRule";
+import { clearUserText, type SyncRecord, syncRecordSchema } from "@joinery/shared/records";
 import type { RejectedChange } from "@joinery/shared/syncPayloads";
 import { z } from "zod";
 
@@ -22,18 +22,6 @@ export function createRejection(change: unknown, reason: RejectedChange["reason"
   return { entityType: truncateString(entityType, 32), id: truncateString(id, 128), reason };
 }
 
-function hasTimestampAfter(record: SyncRecord, timestamp: string): boolean {
-  return (
-    record.updatedAt > timestamp ||
-    (record.entityType === "item" && record.textUpdatedAt > timestamp)
-  );
-}
-
-function clearUserText(record: SyncRecord): SyncRecord {
-  const emptyFields = USER_TEXT_FIELDS[record.entityType].map((field) => [field, ""]);
-  return { ...record, ...Object.fromEntries(emptyFields) };
-}
-
 /** Validates each change separately and resolves duplicate ids by the merge rule. */
 export function validateChanges(changes: unknown[], timeMs: number): ValidatedChanges {
   const maxTimestamp = new Date(timeMs + MAX_CLOCK_SKEW_MS).toISOString();
@@ -43,7 +31,7 @@ export function validateChanges(changes: unknown[], timeMs: number): ValidatedCh
     const { data: record } = recordSchema.safeParse(change);
     if (!record) {
       rejectedChanges.push(createRejection(change, "invalid_record"));
-    } else if (hasTimestampAfter(record, maxTimestamp)) {
+    } else if (getLatestTimestamp(record) > maxTimestamp) {
       rejectedChanges.push(createRejection(change, "future_timestamp"));
     } else {
       const key = record.entityType + record.id;

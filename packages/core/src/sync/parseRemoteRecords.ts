@@ -17,7 +17,7 @@ export function parseRemoteRecords(changes: readonly unknown[]): SyncRecord[] {
   const records: SyncRecord[] = [];
   for (const change of changes) {
     const record = schema.safeParse(change).data;
-    if (record?.entityType === "project") record.isHiddenUpdatedAt ??= record.updatedAt;
+
     if (record) records.push(record);
   }
   return records;

@@ -8,6 +8,7 @@ const ENTITY_LABELS: Record<EntityType, string> = {
   project: "A project",
   item: "An item",
   projectImage: "An image",
+  savedSelection: "A saved selection",
   dictEntry: "A dictionary entry",
   audioCache: "Saved audio",
 };
