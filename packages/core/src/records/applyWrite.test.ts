@@ -27,29 +27,40 @@ it.each([
   { input: 300, expected: 300 },
   { input: 200, expected: 201 },
   { input: 50, expected: 201 },
-])("stamps a text edit at $input ms with $expected ms", ({ input, expected }) => {
-  expect(applyOperation({ operation: "update", fields: { text: "edited" } }, ITEM, input)).toEqual({
+])("stamps a write at $input ms with $expected ms, and other fields keep their age", (example) => {
+  const update = { operation: "update", fields: { color: 2 } };
+  expect(applyOperation(update, ITEM, example.input)).toEqual({
     ...ITEM,
-    text: "edited",
-    updatedAt: formatTime(expected),
-    textUpdatedAt: formatTime(expected),
+    color: 2,
+    updatedAt: formatTime(example.expected),
+    colorUpdatedAt: formatTime(example.expected),
+    deletedUpdatedAt: ITEM.updatedAt,
+    selectedUpdatedAt: ITEM.updatedAt,
+    positionUpdatedAt: ITEM.updatedAt,
   });
 });
 
 it.each([
-  {
-    input: { operation: "update", fields: { color: 2, text: ITEM.text } },
-    previous: ITEM,
-    expected: { ...ITEM, color: 2 },
-  },
-  { input: { operation: "delete" }, previous: ITEM, expected: TOMBSTONE },
-  {
-    input: { operation: "restore", fields: { text: ITEM.text } },
-    previous: TOMBSTONE,
-    expected: ITEM,
-  },
-])("keeps textUpdatedAt on $input.operation", ({ input, previous, expected }) => {
-  expect(applyOperation(input, previous)).toEqual({ ...expected, updatedAt: formatTime(300) });
+  { operation: "update", fields: { color: 2, text: ITEM.text }, expected: ["color"] },
+  { operation: "update", fields: { text: "edited" }, expected: ["deleted", "text"] },
+  { operation: "update", fields: { projectId: "other" }, expected: ["deleted", "projectId"] },
+  { operation: "delete", expected: ["deleted"] },
+  { operation: "restore", fields: { text: ITEM.text }, previous: TOMBSTONE, expected: ["deleted"] },
+])("stamps only $expected on $operation", ({ expected, previous = ITEM, ...input }) => {
+  const stampedNames = Object.entries(applyOperation(input, previous) ?? {})
+    .filter(([name, value]) => name !== "updatedAt" && value === formatTime(300))
+    .map(([name]) => name.replace("UpdatedAt", ""));
+  expect(stampedNames.sort()).toEqual(expected);
+});
+
+it("creates a copy without the original's field timestamps", () => {
+  const { textUpdatedAt: _, ...expected } = { ...ITEM, updatedAt: formatTime(300) };
+  expect(applyOperation({ operation: "create", fields: ITEM }, undefined)).toStrictEqual(expected);
+});
+
+it("keeps the text of a live record on restore", () => {
+  const restore = { operation: "restore", fields: { text: "stale" } };
+  expect(applyOperation(restore, ITEM)).toMatchObject({ text: ITEM.text });
 });
 
 it.each([
@@ -57,7 +68,6 @@ it.each([
   { input: { operation: "update", fields: { color: 2 } }, previous: TOMBSTONE },
   { input: { operation: "update", fields: { color: 2 } }, previous: undefined },
   { input: { operation: "delete" }, previous: TOMBSTONE },
-  { input: { operation: "restore", fields: { text: "stale" } }, previous: ITEM },
 ])("skips $input where deleted is $previous.deleted", ({ input, previous }) => {
   expect(applyOperation(input, previous)).toBeNull();
 });

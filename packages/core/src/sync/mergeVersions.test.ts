@@ -1,63 +1,110 @@
 import type { Item } from "@joinery/shared/records";
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
+import { applyWrite, type RecordWrite } from "../records/applyWrite";
 import { mergeVersions } from "./mergeVersions";
 
-/** A `text` of null makes a tombstone. */
-function createVersion(text: string | null, updatedAtMs: number, textUpdatedAtMs = updatedAtMs) {
-  return {
-    entityType: "item",
-    text: text ?? "",
-    deleted: text === null,
-    updatedAt: new Date(updatedAtMs).toISOString(),
-    textUpdatedAt: new Date(textUpdatedAtMs).toISOString(),
-  } as Item;
+const formatTime = (timeMs: number) => new Date(timeMs).toISOString();
+
+const BASE: Item = {
+  entityType: "item",
+  id: "item",
+  projectId: "source",
+  text: "original",
+  color: 0,
+  selected: true,
+  position: 1,
+  deleted: false,
+  updatedAt: formatTime(0),
+};
+const DELETE = null;
+
+function createVersion(timeMs: number, fields: Partial<Item> | typeof DELETE, previous = BASE) {
+  const write = { ...BASE, operation: fields ? "update" : "delete", fields } as RecordWrite;
+  return applyWrite(write, previous, formatTime(timeMs)) as Item;
 }
 
-it.each([
+/** A write by a client that knows no field timestamps. */
+function createLegacyVersion(timeMs: number, fields: Partial<Item>) {
+  return { ...BASE, ...fields, updatedAt: formatTime(timeMs) };
+}
+
+const MOVED = createVersion(10, { projectId: "target" });
+
+describe.each([
   {
-    name: "a later local edit",
-    input: { local: createVersion("local", 2), remote: createVersion("remote", 1) },
-    expected: { outcome: "local", record: createVersion("local", 2), replacedTexts: ["remote"] },
+    name: "an edit and a later tick",
+    input: [createVersion(10, { text: "edited" }), createVersion(20, { selected: false })],
+    expected: { text: "edited", selected: false, updatedAt: formatTime(21) },
   },
   {
-    name: "a tie",
-    input: { local: createVersion("local", 1), remote: createVersion("remote", 1) },
-    expected: { outcome: "remote", record: createVersion("remote", 1), replacedTexts: ["local"] },
+    name: "two edits",
+    input: [createVersion(10, { text: "earlier" }), createVersion(20, { text: "later" })],
+    expected: { text: "later", updatedAt: formatTime(20) },
   },
   {
-    name: "a remote change that keeps the text",
-    input: { local: createVersion("same", 1), remote: createVersion("same", 2, 1) },
-    expected: { outcome: "remote", record: createVersion("same", 2, 1), replacedTexts: [] },
+    name: "a deletion and a later reorder",
+    input: [createVersion(10, DELETE), createVersion(20, { position: 2 })],
+    expected: { deleted: true, text: "", position: 2 },
   },
   {
-    name: "a remote winner with stale text",
-    input: { local: createVersion("edited", 2), remote: createVersion("stale", 5, 1) },
-    expected: {
-      outcome: "repair",
-      record: createVersion("edited", 6, 2),
-      replacedTexts: ["stale"],
-    },
+    name: "an edit and a later deletion",
+    input: [createVersion(10, { text: "edited" }), createVersion(20, DELETE)],
+    expected: { deleted: true, text: "", updatedAt: formatTime(20) },
   },
   {
-    name: "a local winner with stale text",
-    input: { local: createVersion("stale", 5, 1), remote: createVersion("edited", 2) },
-    expected: {
-      outcome: "repair",
-      record: createVersion("edited", 6, 2),
-      replacedTexts: ["stale"],
-    },
+    name: "a recolor with a deletion, and a later edit",
+    input: [
+      createVersion(10, DELETE, createVersion(5, { color: 3 })),
+      createVersion(20, { text: "edited" }),
+    ],
+    expected: { deleted: false, text: "edited", color: 3 },
   },
   {
-    name: "a deletion after an unseen edit",
-    input: { local: createVersion("edited", 2), remote: createVersion(null, 3, 1) },
-    expected: { outcome: "remote", record: createVersion(null, 3, 1), replacedTexts: ["edited"] },
+    name: "a move and a later edit",
+    input: [MOVED, createVersion(20, { text: "edited" })],
+    expected: { projectId: "target", text: "edited" },
   },
   {
-    name: "a tombstone that loses with a later textUpdatedAt",
-    input: { local: createVersion(null, 3, 2), remote: createVersion("stale", 4, 1) },
-    expected: { outcome: "remote", record: createVersion("stale", 4, 1), replacedTexts: [] },
+    name: "a move and a later deletion in the old project",
+    input: [MOVED, createVersion(20, DELETE)],
+    expected: { deleted: false, projectId: "target", text: "original" },
   },
-])("merges $name", ({ input, expected }) => {
-  const { replacedItems, ...result } = mergeVersions(input.local, input.remote);
-  expect({ ...result, replacedTexts: replacedItems.map(({ text }) => text) }).toEqual(expected);
+  {
+    name: "a move and a stale write by an older app",
+    input: [MOVED, createLegacyVersion(20, { color: 3 })],
+    expected: { projectId: "target", color: 3 },
+  },
+  {
+    name: "a move and a deletion in the new project by an older app",
+    input: [MOVED, createLegacyVersion(20, { projectId: "target", deleted: true, text: "" })],
+    expected: { deleted: true, projectId: "target" },
+  },
+  {
+    name: "a field that an older app dropped",
+    input: [{ ...BASE, color: 3 }, createLegacyVersion(20, { color: undefined, selected: false })],
+    expected: { color: 3, selected: false },
+  },
+])("$name", ({ input: [first, second], expected }) => {
+  it("merges in the same way on both devices", () => {
+    const { record } = mergeVersions(first, second);
+    expect(record).toMatchObject(expected);
+    expect(mergeVersions(second, first).record).toEqual(record);
+  });
+
+  it("needs no second repair", () => {
+    const { record } = mergeVersions(first, second);
+    for (const local of [first, second])
+      expect(mergeVersions(local, record)).toEqual({ outcome: "remote", record });
+  });
+});
+
+it("gives a tie to the server's version", () => {
+  const [local, record] = ["local", "remote"].map((text) => createVersion(10, { text }));
+  expect(mergeVersions(local, record)).toEqual({ outcome: "remote", record });
+});
+
+it("replaces a copy that an older app stored without its field timestamps", () => {
+  const record = createVersion(10, { color: 3 });
+  const local = createLegacyVersion(10, { color: 3 });
+  expect(mergeVersions(local, record)).toEqual({ outcome: "remote", record });
 });
