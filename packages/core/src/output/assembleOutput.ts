@@ -1,17 +1,26 @@
 import type { Project } from "@joinery/shared/records";
 import { COLOR_NAMES, compareItems, type ProjectItem } from "../items/projectItem";
 import { unescapeDelimiter } from "../projects/delimiters";
-import { findPlaceholders, type PlaceholderToken } from "../templates/placeholders";
+import { type DateSettings, formatDateExpression, formatLocalizedDate } from "../templates/dates";
+import { type FieldValues, getFieldValue, TemplateInputs } from "../templates/fields";
+import { findPlaceholders, type Placeholder } from "../templates/placeholders";
 
-export interface OutputContext {
+/** Identifies one `%R` or `%U`: its item, and its index among that item's random placeholders. */
+export interface Occurrence {
+  itemId: string;
+  index: number;
+}
+
+export interface OutputContext extends DateSettings {
   project: Pick<Project, "title" | "delimiter">;
   /** The project's live items, in any order. */
   items: readonly ProjectItem[];
   now: Date;
-  locale: string;
   /** Returns a value in [0, 1). */
-  generateRandomNumber(): number;
-  generateUuid(): string;
+  generateRandomNumber(occurrence: Occurrence): number;
+  generateUuid(occurrence: Occurrence): string;
+  fieldValues?: FieldValues;
+  clipboardText?: string;
 }
 
 export interface ResolvedItems {
@@ -19,70 +28,128 @@ export interface ResolvedItems {
   texts: string[];
 }
 
-type ValueGetter = (item: ProjectItem, itemNumber: number) => string | number;
-
-/** Formats on first use only, because creating a formatter costs more than assembling a project. */
-function createDateGetter(
-  { now, locale }: OutputContext,
-  options: Intl.DateTimeFormatOptions,
-): ValueGetter {
-  let value: string | undefined;
-  return () => {
-    value ??= new Intl.DateTimeFormat(locale, options).format(now).replaceAll("\u202f", " ");
-    return value;
-  };
+/** What the placeholders of an item know about the output that it is part of. */
+interface OutputScope {
+  selectedCount: number;
+  itemCount: number;
+  inputs: TemplateInputs;
 }
 
-function createResolver(
-  context: OutputContext,
-  selectedCount: number,
-): (item: ProjectItem, itemNumber: number) => string {
-  const valueGetters: Record<PlaceholderToken, ValueGetter> = {
-    "%d": (_item, itemNumber) => itemNumber,
-    "%T": createDateGetter(context, {
-      dateStyle: "medium",
-      timeStyle: "short",
-    }),
-    "%D": createDateGetter(context, { dateStyle: "medium" }),
-    "%t": createDateGetter(context, { timeStyle: "short" }),
-    "%W": createDateGetter(context, { weekday: "long" }),
-    "%Y": () => String(context.now.getFullYear()).padStart(4, "0"),
-    "%M": () => String(context.now.getMonth() + 1).padStart(2, "0"),
-    "%P": () => context.project.title,
-    "%C": () => selectedCount,
-    "%N": () => context.items.length,
-    "%L": (item) => COLOR_NAMES[item.color] ?? "",
-    "%R": () => 1000 + Math.floor(context.generateRandomNumber() * 9000),
-    "%U": () => context.generateUuid(),
-    "%%": () => "%",
-  };
-  return (item, itemNumber) => {
-    let resolvedText = "";
+/** Computes the values of placeholders. Values are inserted literally and never scanned again. */
+export class PlaceholderResolver {
+  private readonly sharedValuesByToken = new Map<string, string>();
+
+  constructor(
+    private readonly context: OutputContext,
+    private readonly scope: OutputScope,
+  ) {}
+
+  resolveText(item: ProjectItem, itemNumber: number, placeholders: readonly Placeholder[]): string {
+    const { context } = this;
+    let text = "";
     let offset = 0;
-    for (const { index, token } of findPlaceholders(item.text)) {
-      resolvedText += item.text.slice(offset, index) + valueGetters[token](item, itemNumber);
-      offset = index + token.length;
+    let randomCount = 0;
+    for (const placeholder of placeholders) {
+      const { kind } = placeholder.definition;
+      text += item.text.slice(offset, placeholder.index);
+      offset = placeholder.index + placeholder.token.length;
+      if (kind === "%d") text += itemNumber;
+      else if (kind === "%L") text += COLOR_NAMES[item.color] ?? "";
+      else if (kind === "%R" || kind === "%U") {
+        const occurrence = { itemId: item.id, index: randomCount++ };
+        text +=
+          kind === "%R"
+            ? 1000 + Math.floor(context.generateRandomNumber(occurrence) * 9000)
+            : context.generateUuid(occurrence);
+      } else text += this.getSharedValue(placeholder);
     }
-    return resolvedText + item.text.slice(offset);
-  };
+    return text + item.text.slice(offset);
+  }
+
+  /** For a placeholder that has one value in every item. Without a value, it stays as typed. */
+  getSharedValue(placeholder: Placeholder): string {
+    let value = this.sharedValuesByToken.get(placeholder.token);
+    if (value === undefined) {
+      value = this.computeSharedValue(placeholder) ?? placeholder.token;
+      this.sharedValuesByToken.set(placeholder.token, value);
+    }
+    return value;
+  }
+
+  private computeSharedValue({ definition }: Placeholder): string | undefined {
+    const { context, scope } = this;
+    const { now, fieldValues } = context;
+    switch (definition.kind) {
+      case "%T":
+        return formatLocalizedDate(now, "dateTime", context);
+      case "%D":
+        return formatLocalizedDate(now, "date", context);
+      case "%t":
+        return formatLocalizedDate(now, "time", context);
+      case "%W":
+        return formatLocalizedDate(now, "weekday", context);
+      case "%Y":
+        return formatDateExpression({ format: "yyyy" }, now, context);
+      case "%M":
+        return formatDateExpression({ format: "MM" }, now, context);
+      case "date":
+        return formatDateExpression(definition, now, context);
+      case "%P":
+        return context.project.title;
+      case "%C":
+        return String(scope.selectedCount);
+      case "%N":
+        return String(scope.itemCount);
+      case "%%":
+        return "%";
+      case "clipboard":
+        return context.clipboardText;
+      case "field":
+        return (
+          getFieldValue(definition, fieldValues) ??
+          getFieldValue(scope.inputs.fieldsByKey.get(definition.key) ?? definition, fieldValues)
+        );
+      default:
+        return undefined;
+    }
+  }
+}
+
+export function getSelectedItems(items: readonly ProjectItem[]): ProjectItem[] {
+  return items.filter((item) => item.selected).sort(compareItems);
 }
 
 /** Returns the selected items in output order, and their texts with placeholders resolved. */
 export function resolveSelectedItems(context: OutputContext): ResolvedItems {
-  const items = context.items.filter((item) => item.selected).sort(compareItems);
-  const resolveText = createResolver(context, items.length);
-  return { items, texts: items.map((item, index) => resolveText(item, index + 1)) };
+  const items = getSelectedItems(context.items);
+  const placeholderLists = items.map(({ text }) => findPlaceholders(text));
+  const inputs = new TemplateInputs();
+  for (const placeholders of placeholderLists) inputs.addPlaceholders(placeholders);
+  const resolver = new PlaceholderResolver(context, {
+    selectedCount: items.length,
+    itemCount: context.items.length,
+    inputs,
+  });
+  const texts = items.map((item, index) =>
+    resolver.resolveText(item, index + 1, placeholderLists[index] ?? []),
+  );
+  return { items, texts };
 }
 
 /** Resolves `item` as if it were selected. It replaces its stored version, or counts as a new item. */
 export function resolveItemText(context: OutputContext, item: ProjectItem): string {
-  const otherItems = context.items.filter(({ id }) => id !== item.id);
-  const otherSelectedItems = otherItems.filter(({ selected }) => selected);
-  const itemNumber = otherSelectedItems.filter((other) => compareItems(other, item) < 0).length + 1;
-  return createResolver(
-    { ...context, items: [...otherItems, item] },
-    otherSelectedItems.length + 1,
-  )(item, itemNumber);
+  const scope = { selectedCount: 1, itemCount: 1, inputs: new TemplateInputs() };
+  let itemNumber = 1;
+  for (const other of context.items) {
+    if (other.id === item.id) continue;
+    scope.itemCount += 1;
+    if (!other.selected) continue;
+    scope.selectedCount += 1;
+    if (compareItems(other, item) < 0) itemNumber += 1;
+  }
+  const placeholders = findPlaceholders(item.text);
+  scope.inputs.addPlaceholders(placeholders);
+  return new PlaceholderResolver(context, scope).resolveText(item, itemNumber, placeholders);
 }
 
 export function joinTexts(texts: readonly string[], delimiter: string): string | null {

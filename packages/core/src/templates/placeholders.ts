@@ -1,85 +1,147 @@
-/** The label of each token, in the order in which the editor offers them. */
-export const PLACEHOLDER_LABELS = {
-  "%d": "Item number",
-  "%D": "Date",
-  "%t": "Time",
-  "%P": "Project title",
-  "%R": "Random number",
-  "%T": "Date and time",
-  "%W": "Weekday",
-  "%M": "Month",
-  "%Y": "Year",
-  "%C": "Selected count",
-  "%N": "Total items",
-  "%L": "Color name",
-  "%U": "Unique ID",
-  "%%": "Percent sign",
-} as const;
+import { LATIN_LETTERS } from "./dates";
+import { type PlaceholderDefinition, parseBracedToken, SHORT_DEFINITIONS } from "./definitions";
 
-export type PlaceholderToken = keyof typeof PLACEHOLDER_LABELS;
-
-export interface PlaceholderMatch {
+export interface Placeholder {
   index: number;
-  token: PlaceholderToken;
+  /** The token as typed. */
+  token: string;
+  definition: PlaceholderDefinition;
+}
+
+/** Replaces the code units from `start` to the exclusive `end` with `text`. */
+export interface TextEdit {
+  start: number;
+  end: number;
+  text: string;
 }
 
 /** An http(s) URL. It ends at white space, at a quote or angle bracket, or at CJK punctuation. */
 export const URL_PATTERN = /https?:\/\/[^\s<>"`\u3000-\u303f\uff01-\uff0f]+/gi;
 
-const ENCODED_BYTE = /%[0-9a-f]{2}/iy;
-// Only %C, %D and %d can start an encoded byte, and those lead two-byte UTF-8 sequences.
-const ENCODED_UTF8_SEQUENCE = /%(?:c[2-9a-f]|d[0-9a-f])%[89ab][0-9a-f]/iy;
-
-/** Keyed by the code of the character after the percent sign. */
-const TOKENS_BY_CHARACTER_CODE = new Map(
-  Object.keys(PLACEHOLDER_LABELS).map((token) => [token.charCodeAt(1), token as PlaceholderToken]),
+const LETTERS_AND_ACCENTS = `\\u0300-\\u036f${LATIN_LETTERS}`;
+/** `%TEMP%`, `%ProgramFiles(x86)%` or the `%Cotton` of `60%Cotton`. */
+export const PERCENT_WORD_PATTERN = new RegExp(
+  `%[${LATIN_LETTERS}][${LETTERS_AND_ACCENTS}][${LETTERS_AND_ACCENTS}\\d_()]*%?`,
+  "y",
 );
+// A match attempt ends at the next brace, so scanning is linear.
+const BRACED_TOKEN_PATTERN = /%\{[^{}\r\n]+\}/y;
+const ENCODED_BYTE_PATTERN = /%[0-9a-f]{2}/iy;
+const ENCODED_UTF8_PATTERN = /%(?:c[2-9a-f]|[de][0-9a-f]|f[0-4])(?:%[89ab][0-9a-f]){1,3}/iy;
 
-function matchPattern(pattern: RegExp, text: string, startIndex: number): RegExpExecArray | null {
-  pattern.lastIndex = startIndex;
-  const match = pattern.exec(text);
-  pattern.lastIndex = 0;
-  return match;
+/** Returns the length of the sticky `pattern`'s match at `index`, or 0. */
+function measureMatch(pattern: RegExp, text: string, index: number): number {
+  pattern.lastIndex = index;
+  return pattern.test(text) ? pattern.lastIndex - index : 0;
 }
 
-/** Returns a predicate that tells whether an index of `text` is inside a URL. Indexes must ascend. */
-function createUrlPredicate(text: string): (index: number) => boolean {
-  let match = matchPattern(URL_PATTERN, text, 0);
-  return (index) => {
-    while (match && match.index + match[0].length <= index)
-      match = matchPattern(URL_PATTERN, text, match.index + match[0].length);
-    return match !== null && match.index <= index;
-  };
-}
+/** The one tokenizer, behind output, highlighting, escaping and translation masking. */
+class PercentScanner {
+  private urlStartIndex = 0;
+  private urlEndIndex = 0;
 
-/** Finds placeholders from left to right. Unknown tokens and percent-encoded bytes are skipped. */
-export function findPlaceholders(text: string): PlaceholderMatch[] {
-  const matches: PlaceholderMatch[] = [];
-  let isInsideUrl: ((index: number) => boolean) | undefined;
-  for (let index = text.indexOf("%"); index !== -1; index = text.indexOf("%", index + 2)) {
-    const token = TOKENS_BY_CHARACTER_CODE.get(text.charCodeAt(index + 1));
-    if (!token) continue;
-    if (matchPattern(ENCODED_BYTE, text, index)) {
-      if (matchPattern(ENCODED_UTF8_SEQUENCE, text, index)) continue;
-      isInsideUrl ??= createUrlPredicate(text);
-      if (isInsideUrl(index)) continue;
+  constructor(private readonly text: string) {}
+
+  /**
+   * Reads from the percent sign at `index`, which must ascend between calls. Returns a placeholder,
+   * or the length of the text that stays as typed.
+   */
+  readAt(index: number): Placeholder | number {
+    const { text } = this;
+    const nextCharacter = text.charAt(index + 1);
+    if (nextCharacter === "{") {
+      const token = text.slice(index, index + measureMatch(BRACED_TOKEN_PATTERN, text, index));
+      const definition = token && parseBracedToken(token.slice(2, -1));
+      if (definition === "invalid") return token.length;
+      return definition ? { index, token, definition } : 1;
     }
-    matches.push({ index, token });
+    const literalLength = this.measureLiteral(index);
+    if (literalLength > 0) return literalLength;
+    const definition = SHORT_DEFINITIONS.get(nextCharacter);
+    return definition ? { index, token: definition.kind, definition } : 1;
   }
-  return matches;
+
+  /** Returns the length of the word or the percent-encoded bytes at `index`, or 0. */
+  private measureLiteral(index: number): number {
+    const { text } = this;
+    // The second character of both is a digit or a letter.
+    if (text.charAt(index + 2) < "0") return 0;
+    const length =
+      measureMatch(ENCODED_UTF8_PATTERN, text, index) ||
+      measureMatch(PERCENT_WORD_PATTERN, text, index);
+    // `%FC%` also has the form of a word, but in a URL its last character starts something else.
+    const isSingleByte = length === 0 || (length === 4 && text.charAt(index + 3) === "%");
+    const byteLength = isSingleByte ? measureMatch(ENCODED_BYTE_PATTERN, text, index) : 0;
+    return byteLength > 0 && this.isInsideUrl(index) ? byteLength : length;
+  }
+
+  private isInsideUrl(index: number): boolean {
+    while (this.urlEndIndex <= index) {
+      URL_PATTERN.lastIndex = this.urlEndIndex;
+      const match = URL_PATTERN.exec(this.text);
+      this.urlStartIndex = match?.index ?? Number.POSITIVE_INFINITY;
+      this.urlEndIndex = this.urlStartIndex + (match?.[0].length ?? 0);
+    }
+    return this.urlStartIndex <= index;
+  }
+}
+
+/** Finds at most `maxCount` placeholders from left to right, `%%` included. */
+export function findPlaceholders(text: string, maxCount = Number.POSITIVE_INFINITY): Placeholder[] {
+  const placeholders: Placeholder[] = [];
+  const scanner = new PercentScanner(text);
+  let index = text.indexOf("%");
+  while (index !== -1 && placeholders.length < maxCount) {
+    const result = scanner.readAt(index);
+    if (typeof result !== "number") placeholders.push(result);
+    index = text.indexOf("%", index + (typeof result === "number" ? result : result.token.length));
+  }
+  return placeholders;
+}
+
+/** True when `text` needs `escapePlaceholders` to come out unchanged. */
+export function hasPlaceholders(text: string): boolean {
+  return findPlaceholders(text, 1).length > 0;
 }
 
 /**
- * Returns the item text whose output is exactly `text`. `nextCharacter` is what will follow it,
- * which could otherwise form a placeholder with a final `%`.
+ * Returns the edits after which `text` has exactly the ascending `keptPlaceholders`, and all else
+ * comes out as it stands. They double a percent sign, or brace a short token, only where needed.
  */
-export function escapePlaceholders(text: string, nextCharacter = ""): string {
-  let escapedText = "";
-  let offset = 0;
-  for (const { index, token } of findPlaceholders(text + nextCharacter)) {
-    const endIndex = index + token.length;
-    escapedText += text.slice(offset, index) + text.slice(index, endIndex).replaceAll("%", "%%");
-    offset = endIndex;
+export function planEscapes(text: string, keptPlaceholders: readonly Placeholder[]): TextEdit[] {
+  const edits: TextEdit[] = [];
+  const scanner = new PercentScanner(text);
+  let keptCount = 0;
+  let end = 0;
+  for (let start = text.indexOf("%"); start !== -1; start = text.indexOf("%", end)) {
+    const kept = keptPlaceholders[keptCount];
+    const result = scanner.readAt(start);
+    if (kept?.index === start) {
+      keptCount += 1;
+      end = start + kept.token.length;
+      if (typeof result === "number") edits.push({ start, end, text: `%{${kept.token.slice(1)}}` });
+      continue;
+    }
+    const scannedEnd = start + (typeof result === "number" ? result : result.token.length);
+    end = Math.min(scannedEnd, kept?.index ?? scannedEnd);
+    if (typeof result !== "number" || end < scannedEnd)
+      edits.push({ start, end, text: text.slice(start, end).replaceAll("%", "%%") });
   }
-  return escapedText + text.slice(offset);
+  return edits;
+}
+
+/** `edits` must ascend without overlap. */
+export function applyEdits(text: string, edits: readonly TextEdit[]): string {
+  const parts: string[] = [];
+  let offset = 0;
+  for (const edit of edits) {
+    parts.push(text.slice(offset, edit.start), edit.text);
+    offset = edit.end;
+  }
+  return parts.join("") + text.slice(offset);
+}
+
+/** Returns the item text whose output is exactly `text`. */
+export function escapePlaceholders(text: string): string {
+  return applyEdits(text, planEscapes(text, []));
 }

@@ -1,4 +1,4 @@
-import { PLACEHOLDER_LABELS } from "@joinery/core/templates/placeholders";
+import { PLACEHOLDER_LABELS } from "@joinery/core/templates/definitions";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Pill } from "@/components/Pill";
