@@ -16,11 +16,15 @@ export const LATIN_LETTERS = "A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02a
 const LETTER_RUN_PATTERN = new RegExp(`([${LATIN_LETTERS}])\\1*`, "g");
 const OFFSET_PATTERN = new RegExp(`^(?:[+-]\\d{1,5}[dbwmy]|${WEEKDAY_NAMES.join("|")})$`);
 
-const STYLE_OPTIONS = {
+const FORMATTER_OPTIONS = {
   date: { dateStyle: "medium" },
   time: { timeStyle: "short" },
   dateTime: { dateStyle: "medium", timeStyle: "short" },
   weekday: { weekday: "long" },
+  hour: { hour: "numeric" },
+  // Hermes on iOS ignores `hourCycle` beside `timeStyle`.
+  time12: { hour: "numeric", minute: "2-digit", hourCycle: "h12" },
+  time24: { hour: "2-digit", minute: "2-digit", hourCycle: "h23" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateUnit = keyof typeof ADDERS_BY_UNIT;
@@ -48,23 +52,31 @@ export function isValidDateFormat(format: string): boolean {
 /** Creating a formatter costs more than assembling a project. */
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
-export function formatLocalizedDate(
-  date: Date,
-  style: keyof typeof STYLE_OPTIONS,
-  { locale, uses24HourClock }: DateSettings,
-): string {
-  const cacheKey = `${style} ${locale} ${uses24HourClock}`;
+function getFormatter(name: keyof typeof FORMATTER_OPTIONS, locale: string): Intl.DateTimeFormat {
+  const cacheKey = `${name} ${locale}`;
   const formatter =
     formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(locale, {
-      ...STYLE_OPTIONS[style],
-      ...(uses24HourClock !== undefined && { hourCycle: uses24HourClock ? "h23" : "h12" }),
-      timeZone: "UTC",
-    });
+    new Intl.DateTimeFormat(locale, { ...FORMATTER_OPTIONS[name], timeZone: "UTC" });
   formatterCache.set(cacheKey, formatter);
+  return formatter;
+}
+
+export function formatLocalizedDate(
+  date: Date,
+  style: "date" | "time" | "dateTime" | "weekday",
+  { locale, uses24HourClock }: DateSettings,
+): string {
   // A formatter keeps its time zone when the device's changes, so it receives the local time as UTC.
   const localTimeMs = date.getTime() - date.getTimezoneOffset() * 60_000;
-  return formatter.format(localTimeMs).replaceAll("\u202f", " ");
+  const formatDate = (name: keyof typeof FORMATTER_OPTIONS): string =>
+    getFormatter(name, locale).format(localTimeMs).replaceAll("\u202f", " ");
+  const overridesLocaleClock =
+    (style === "time" || style === "dateTime") &&
+    uses24HourClock !== undefined &&
+    uses24HourClock === getFormatter("hour", locale).resolvedOptions().hour12;
+  if (!overridesLocaleClock) return formatDate(style);
+  const deviceTime = formatDate(uses24HourClock ? "time24" : "time12");
+  return formatDate(style).replace(formatDate("time"), deviceTime);
 }
 
 function applyOffset(date: Date, offset: string): Date {
