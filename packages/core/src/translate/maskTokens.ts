@@ -1,3 +1,4 @@
+import { joinTemplates } from "../templates/escaping";
 import { escapePlaceholders } from "../templates/placeholders";
 import { findProtectedTokens, MARKER_PATTERN, type ProtectedToken } from "./findProtectedTokens";
 
@@ -49,7 +50,7 @@ export function maskTokens(sourceText: string, isTemplate: boolean): MaskedText 
 
   function restoreTokens(translatedText: string): Translation {
     const missingTokens = new Set(tokens);
-    let text = "";
+    const parts: string[] = [];
     let offset = 0;
     for (const match of translatedText.matchAll(MARKER_PATTERN)) {
       const token = tokens[parseMarkerIndex(match[1] ?? "")];
@@ -58,14 +59,16 @@ export function maskTokens(sourceText: string, isTemplate: boolean): MaskedText 
       const words = translatedText.slice(offset, match.index);
       offset = match.index + match[0].length;
       const sourceEndIndex = token.index + token.text.length;
-      text +=
-        escapeWords(words, token.text.charAt(0)) +
-        getSeparator(token, words.slice(-1), sourceText.charAt(token.index - 1)) +
-        token.text +
-        getSeparator(token, translatedText.charAt(offset), sourceText.charAt(sourceEndIndex));
+      parts.push(
+        escapeWords(words),
+        getSeparator(token, words.slice(-1), sourceText.charAt(token.index - 1)),
+        token.text,
+        getSeparator(token, translatedText.charAt(offset), sourceText.charAt(sourceEndIndex)),
+      );
     }
+    parts.push(escapeWords(translatedText.slice(offset)));
     return {
-      text: text + escapeWords(translatedText.slice(offset)),
+      text: isTemplate ? joinTemplates(parts) : parts.join(""),
       missingTokens: [...new Set(Array.from(missingTokens, (token) => token.text))],
     };
   }
