@@ -12,6 +12,7 @@ import type { ShareSheet } from "@joinery/platform/shareSheet";
 import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { EventEmitter } from "./common/EventEmitter";
+import { UserError } from "./common/UserError";
 import { Database } from "./database/Database";
 import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
 import { type InitialItem, ItemDraft } from "./editor/ItemDraft";
@@ -74,7 +75,18 @@ export interface BaseServices {
 export type BaseContext = Omit<BaseDependencies, "openSqlDatabase" | "secureStorage"> &
   BaseServices;
 
-export async function createBaseServices(dependencies: BaseDependencies): Promise<BaseServices> {
+/** On a full disk even a read fails, because SQLite cannot create its WAL index file. */
+export function createBaseServices(dependencies: BaseDependencies): Promise<BaseServices> {
+  return openBaseServices(dependencies).catch((cause: unknown) => {
+    if (cause instanceof UserError) throw cause;
+    throw new UserError(
+      "Couldn't open your projects. Check that this device has free storage, then try again.",
+      { cause },
+    );
+  });
+}
+
+async function openBaseServices(dependencies: BaseDependencies): Promise<BaseServices> {
   const [sqlDatabase, settingsStore, planPolicy] = await Promise.all([
     dependencies.openSqlDatabase(),
     createPersistedStore(dependencies.settingsStorage, "settings", appSettingsSchema),
