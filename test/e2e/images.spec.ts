@@ -51,7 +51,9 @@ test("picked and shared photos lose their location, turn upright and shrink", as
   }
 });
 
-test("a transparent image stays a PNG, and a damaged file is reported", async ({ app }) => {
+test("a transparent image with opaque corners stays a PNG, and a damaged file is reported", async ({
+  app,
+}) => {
   await launchImages(app);
   const photo = await drawPhoto(app, { isTransparent: true });
   await pickPhotos(app, "Add images", [{ ...photo, buffer: Buffer.from("not an image") }, photo]);

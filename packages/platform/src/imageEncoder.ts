@@ -17,6 +17,6 @@ export interface ImageEncoder {
    * source cannot be decoded.
    */
   encodeJpeg(sourceUri: string, maxDimension: number): Promise<EncodedImage>;
-  /** Like `encodeJpeg`, but uses PNG for a transparent background, which JPEG would turn black. */
+  /** Like `encodeJpeg`, but uses PNG for an image with a transparent area, which JPEG would turn black. */
   encodeImage(sourceUri: string, maxDimension: number): Promise<StorableImage>;
 }

@@ -21,7 +21,7 @@ const EXIF_SEGMENT = Buffer.from(
   "hex",
 );
 
-/** Draws a JPEG with sensor-like noise, or a PNG with a transparent background. */
+/** Draws a JPEG with sensor-like noise, or a PNG that is transparent below an opaque top edge. */
 export async function drawPhoto(
   { page }: AppDriver,
   { width = 64, height = 48, hue = 200, isTransparent = false } = {},
@@ -32,7 +32,7 @@ export async function drawPhoto(
       const canvas = Object.assign(document.createElement("canvas"), { width, height });
       const context = canvas.getContext("2d") as CanvasRenderingContext2D;
       context.fillStyle = `hsl(${hue} 60% 70%)`;
-      if (mimeType === "image/jpeg") context.fillRect(0, 0, width, height);
+      context.fillRect(0, 0, width, mimeType === "image/jpeg" ? height : height / 8);
       context.fillStyle = `hsl(${hue + 40} 60% 30%)`;
       context.arc(width / 2, height / 2, height / 4, 0, 2 * Math.PI);
       context.fill();

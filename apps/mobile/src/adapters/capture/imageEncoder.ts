@@ -6,9 +6,12 @@ import {
   type ImageRef,
   SaveFormat,
 } from "expo-image-manipulator";
-import { isTransparentPixel } from "./isTransparentPixel";
+import { readMinimumAlpha } from "./readMinimumAlpha";
 
 const JPEG_QUALITY = 0.85;
+const ALPHA_SAMPLE_SIZE = { width: 96, height: 96 };
+/** Scaling can leave the edge of an opaque image slightly translucent. */
+const MIN_OPAQUE_ALPHA = 192;
 
 /** Runs `operation` on the decoded pixels, so no metadata of the source reaches its result. */
 async function runWithScaledImage<Result>(
@@ -47,11 +50,11 @@ async function saveImage(image: ImageRef, format: SaveFormat): Promise<EncodedIm
   return { ...file, bytes: fromBase64(base64) };
 }
 
-/** Samples the top left pixel. */
-async function hasTransparentBackground(context: ImageManipulatorContext): Promise<boolean> {
-  const pixel = await context.crop({ originX: 0, originY: 0, width: 1, height: 1 }).renderAsync();
-  const { bytes } = await saveImage(pixel, SaveFormat.PNG).finally(() => pixel.release());
-  return isTransparentPixel(bytes);
+/** Reads a thumbnail of the whole image, because the library exposes no pixels. */
+async function hasTransparency(context: ImageManipulatorContext): Promise<boolean> {
+  const thumbnail = await context.resize(ALPHA_SAMPLE_SIZE).renderAsync();
+  const { bytes } = await saveImage(thumbnail, SaveFormat.PNG).finally(() => thumbnail.release());
+  return readMinimumAlpha(bytes) < MIN_OPAQUE_ALPHA;
 }
 
 export const imageEncoder: ImageEncoder = {
@@ -59,7 +62,7 @@ export const imageEncoder: ImageEncoder = {
     runWithScaledImage(sourceUri, maxDimension, (image) => saveImage(image, SaveFormat.JPEG)),
   encodeImage: (sourceUri, maxDimension) =>
     runWithScaledImage(sourceUri, maxDimension, async (image, context) =>
-      (await hasTransparentBackground(context))
+      (await hasTransparency(context))
         ? { ...(await saveImage(image, SaveFormat.PNG)), extension: "png" }
         : { ...(await saveImage(image, SaveFormat.JPEG)), extension: "jpg" },
     ),
