@@ -4,7 +4,7 @@ export const FREE_PROJECT_LIMIT = 3;
 export const FREE_DAILY_COPY_LIMIT = 10;
 
 export const PAYWALL_MESSAGES = {
-  projectLimit: `The free plan holds ${FREE_PROJECT_LIMIT} projects.`,
+  projectLimit: `The free plan holds ${FREE_PROJECT_LIMIT} projects. Hidden projects count too.`,
   copyLimit: `You have used today's ${FREE_DAILY_COPY_LIMIT} free copies and shares.`,
   readOnlyProject: `On the free plan, only your ${FREE_PROJECT_LIMIT} oldest projects can be edited.`,
   readAloud: "Read-aloud is a Premium feature.",

@@ -6,6 +6,7 @@ import type {
   StoreEntitlement,
 } from "@joinery/platform/billing";
 import type { NativeStore, StoreOffer, StorePurchase } from "@joinery/platform/nativeStore";
+import { runAbortable } from "@joinery/shared/runAbortable";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
 
@@ -16,6 +17,13 @@ export const PRODUCT_IDS: Record<PaidPlan, string> = {
 
 /** In order of precedence, for a store account that holds both. */
 const PAID_PLANS: readonly PaidPlan[] = ["annual", "monthly"];
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** For a request that shows no dialog. Neither store guarantees an answer. */
+export function addStoreTimeout<Result>(request: Promise<Result>): Promise<Result> {
+  return runAbortable(() => request, { timeoutMs: REQUEST_TIMEOUT_MS });
+}
 
 function findPurchase(
   purchases: readonly StorePurchase[],
@@ -64,7 +72,7 @@ export class StoreBilling implements Billing {
     // Google Play would sell a second subscription beside a pending one.
     if (findPurchase(ownedPurchases, "pending")) return { status: "pending" };
 
-    const offer = (await this.getPlans()).find((other) => other.plan === plan);
+    const offer = (await addStoreTimeout(this.getPlans())).find((other) => other.plan === plan);
     if (!offer) throw new Error(`The store has no offer: plan=${plan}`);
     const { status, purchases } = await this.getStore().launchPurchase({
       productId: offer.productId,
@@ -89,7 +97,7 @@ export class StoreBilling implements Billing {
   }
 
   private async readPurchases(): Promise<StorePurchase[]> {
-    const purchases = await this.getStore().queryPurchases();
+    const purchases = await addStoreTimeout(this.getStore().queryPurchases());
     await this.acknowledgePurchases(purchases);
     return purchases;
   }
@@ -98,9 +106,9 @@ export class StoreBilling implements Billing {
   private async acknowledgePurchases(purchases: readonly StorePurchase[]): Promise<void> {
     for (const { token, state, isAcknowledged } of purchases) {
       if (isAcknowledged || state === "pending" || state === "unverified") continue;
-      await this.getStore()
-        .acknowledgePurchase(token)
-        .catch((error) => this.logger.warn("acknowledgePurchase failed", error));
+      await addStoreTimeout(this.getStore().acknowledgePurchase(token)).catch((error) =>
+        this.logger.warn("acknowledgePurchase failed", error),
+      );
     }
   }
 

@@ -4,6 +4,7 @@ import {
   launchPlanApp,
 } from "@joinery/test/support/launchPlanApp";
 import { beforeEach, describe, expect, it, vi } from "vitest";
+import { getUserMessage } from "../common/UserError";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -110,6 +111,22 @@ describe("user requests", () => {
     expect(await app.subscription.purchasePlan("annual")).toEqual({ status });
     expect(app.planPolicy.isPremium()).toBe(false);
   });
+
+  it.each([
+    { input: "queryOffers", sendRequest: (subscription) => subscription.listOffers() },
+    { input: "queryOffers", sendRequest: (subscription) => subscription.purchasePlan("annual") },
+    { input: "queryPurchases", sendRequest: (subscription) => subscription.restorePurchases() },
+  ])(
+    "fails after 10 s without an answer to $input, and can retry",
+    async ({ input, sendRequest }) => {
+      const { subscription, nativeStore } = await launchPlanApp();
+      nativeStore[input].mockReturnValueOnce(Promise.withResolvers().promise);
+      const result = sendRequest(subscription).catch(getUserMessage);
+      await vi.advanceTimersByTimeAsync(10_000);
+      expect(await result).toMatch("Check your connection");
+      await expect(sendRequest(subscription)).resolves.toBeDefined();
+    },
+  );
 
   it("grants nothing when the store is unavailable", async () => {
     const { subscription, planPolicy, nativeStore } = await launchPlanApp();

@@ -10,6 +10,7 @@ import type { NetworkStatus } from "@joinery/platform/networkStatus";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
 import type { PlanPolicy } from "./PlanPolicy";
+import { addStoreTimeout } from "./StoreBilling";
 
 /** How long a plan outlasts `expiresAt` without an answer. The longest store grace period is 28 days. */
 const MAX_UNCONFIRMED_RENEWAL_MS = 30 * 24 * 60 * 60_000;
@@ -38,7 +39,8 @@ export class SubscriptionService {
   constructor(private readonly dependencies: SubscriptionServiceDependencies) {}
 
   listOffers(): Promise<PlanOffer[]> {
-    return this.mapStoreError(this.dependencies.billing.getPlans(), UNREACHABLE_MESSAGE);
+    const request = addStoreTimeout(this.dependencies.billing.getPlans());
+    return this.mapStoreError(request, UNREACHABLE_MESSAGE);
   }
 
   async purchasePlan(plan: PaidPlan): Promise<BillingResult> {
