@@ -99,6 +99,16 @@ describe("lockout", () => {
     expect(lock.getRemainingLockoutMs()).toBe(35_000);
   });
 
+  it("is not shortened by a reboot whose uptime passes the stored one", async () => {
+    const app = await launchWithHiddenProject();
+    app.monotonicClock.getUptimeMs = () => 30_000;
+    await enterWrongPasscodes(app, 5);
+    app.monotonicClock.getUptimeMs = () => 40_000;
+    const { lock } = await launchLockApp(app.device);
+    await expect(lock.unlockWithPasscode(PASSCODE)).rejects.toThrow(LockoutError);
+    expect(lock.getRemainingLockoutMs()).toBe(50_000);
+  });
+
   it.each([86_400_000, -86_400_000])("ignores a device clock change of %d ms", async (offsetMs) => {
     const app = await launchWithHiddenProject();
     await enterWrongPasscodes(app, 5);

@@ -6,8 +6,10 @@ import type {
 import {
   AuthenticationType,
   authenticateAsync,
+  cancelAuthenticate,
   getEnrolledLevelAsync,
   isEnrolledAsync,
+  type LocalAuthenticationOptions,
   SecurityLevel,
   supportedAuthenticationTypesAsync,
 } from "expo-local-authentication";
@@ -20,21 +22,26 @@ async function getBiometricType(): Promise<BiometricType | null> {
   return types.includes(AuthenticationType.FACIAL_RECOGNITION) ? "faceId" : "touchId";
 }
 
+async function showPrompt(options: LocalAuthenticationOptions): Promise<boolean> {
+  const result = await authenticateAsync(options);
+  // Android refuses every prompt with `app_cancel` while an earlier one has not called back.
+  if (!result.success && result.error === "app_cancel" && Platform.OS === "android")
+    await cancelAuthenticate();
+  return result.success;
+}
+
 export const deviceAuthentication: DeviceAuthentication = {
   async getCapabilities(): Promise<AuthenticationCapabilities> {
     const [level, biometricType] = await Promise.all([getEnrolledLevelAsync(), getBiometricType()]);
     return { hasScreenLock: level !== SecurityLevel.NONE, biometricType };
   },
-  async authenticateWithBiometrics(promptMessage): Promise<boolean> {
-    const result = await authenticateAsync({
+  authenticateWithBiometrics: (promptMessage) =>
+    showPrompt({
       promptMessage,
       disableDeviceFallback: true,
       cancelLabel: "Use passcode",
       // An empty label removes the second button on iOS.
       fallbackLabel: "",
-    });
-    return result.success;
-  },
-  authenticateWithScreenLock: async (promptMessage) =>
-    (await authenticateAsync({ promptMessage })).success,
+    }),
+  authenticateWithScreenLock: (promptMessage) => showPrompt({ promptMessage }),
 };
