@@ -18,6 +18,11 @@ const bodySchema = z.strictObject({
   model: z.string(),
   max_tokens: z.int().positive(),
   thinking: z.strictObject({ type: z.literal("disabled") }).optional(),
+  output_config: z
+    .strictObject({
+      format: z.strictObject({ type: z.literal("json_schema"), schema: z.looseObject({}) }),
+    })
+    .optional(),
   system: z.tuple([textBlockSchema]).optional(),
   messages: z.tuple([
     z.strictObject({
@@ -32,11 +37,12 @@ export const anthropicEndpoint: MockEndpoint = {
   path: "/anthropic/v1/messages",
   parseRequest(request, body) {
     z.literal("2023-06-01").parse(request.header("anthropic-version"));
-    const { model, system, messages } = bodySchema.parse(body);
+    const { model, system, messages, output_config } = bodySchema.parse(body);
     const source = messages[0].content.find((block) => block.type === "image")?.source;
     return {
       apiKey: parseCredential(request.header("x-api-key")),
       model,
+      responseSchema: output_config?.format.schema,
       instructions: system?.[0].text,
       text: textBlockSchema.parse(messages[0].content.at(-1)).text,
       image: source && { mediaType: source.media_type, base64: source.data },

@@ -17,6 +17,8 @@ const textBodySchema = z.strictObject({
   systemInstruction: z.strictObject({ parts: z.tuple([textPartSchema]) }).optional(),
   generationConfig: z.strictObject({
     maxOutputTokens: z.int().positive(),
+    responseMimeType: z.literal("application/json").optional(),
+    responseJsonSchema: z.looseObject({}).optional(),
     thinkingConfig: z.strictObject({ thinkingLevel: z.string() }).optional(),
   }),
 });
@@ -50,9 +52,10 @@ const speechBodySchema = z.strictObject({
 });
 
 function parseTextBody(body: unknown) {
-  const { contents, systemInstruction } = textBodySchema.parse(body);
+  const { contents, systemInstruction, generationConfig } = textBodySchema.parse(body);
   const inlineData = contents[0].parts.find((part) => "inlineData" in part)?.inlineData;
   return {
+    responseSchema: generationConfig.responseJsonSchema,
     instructions: systemInstruction?.parts[0].text,
     text: textPartSchema.parse(contents[0].parts.at(-1)).text,
     image: inlineData && { mediaType: inlineData.mimeType, base64: inlineData.data },

@@ -26,6 +26,23 @@ describe.each(AI_PROVIDER_IDS)("%s", (provider) => {
     expect(mocks.requests).toMatchObject([{ model: "custom-1.5" }]);
   });
 
+  it("requests structured output for titles only", async () => {
+    const answer = await app.generateText(provider, { responseFormat: "titles" });
+    expect(JSON.parse(answer)).toEqual({ titles: [`${provider} mock: Hello`] });
+    await app.generateText(provider);
+    expect(mocks.requests).toMatchObject([
+      { responseSchema: { required: ["titles"] } },
+      { responseSchema: undefined },
+    ]);
+  });
+
+  it("reports truncated structured output", async () => {
+    mocks.setBehavior(provider, { outcome: "truncated", answer: '{"titles": ["Fo' });
+    await expect(app.generateText(provider, { responseFormat: "titles" })).rejects.toMatchObject({
+      code: "provider_truncated",
+    });
+  });
+
   it("sends an image inline", async () => {
     const image = createJpegImage(1_000);
     expect(await app.analyzeImage(provider, image)).toBe(`${provider} mock: Describe it`);
@@ -35,12 +52,12 @@ describe.each(AI_PROVIDER_IDS)("%s", (provider) => {
   });
 
   it.each([
-    { input: { outcome: "truncated" }, expected: "truncated" },
-    { input: { outcome: "refused" }, expected: "refused" },
-    { input: { answer: " \n" }, expected: "refused" },
+    { input: { outcome: "truncated" }, expected: "provider_truncated" },
+    { input: { outcome: "refused" }, expected: "provider_refused" },
+    { input: { answer: " \n" }, expected: "provider_refused" },
   ])("rejects the completion $input as $expected", async ({ input, expected }) => {
     mocks.setBehavior(provider, input);
-    await expect(app.generateText(provider)).rejects.toMatchObject({ kind: expected });
+    await expect(app.generateText(provider)).rejects.toMatchObject({ code: expected });
   });
 });
 
@@ -48,6 +65,6 @@ it("accepts an image at the limit and refuses a larger one before the provider",
   await app.analyzeImage("anthropic", createJpegImage(MAX_ANALYZED_IMAGE_BYTES));
   await expect(
     app.analyzeImage("anthropic", createJpegImage(MAX_ANALYZED_IMAGE_BYTES + 1)),
-  ).rejects.toMatchObject({ kind: "tooLong" });
+  ).rejects.toMatchObject({ code: "too_long" });
   expect(mocks.requests).toHaveLength(1);
 });

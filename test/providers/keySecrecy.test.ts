@@ -14,6 +14,7 @@ const { server, app, mocks, callProvider } = await setUpProviderFixture();
 const EMAIL = "keys@example.com";
 const SYNCED_TEXT = "synced item";
 const PRIVATE_TEXT = "private prompt";
+const CONSOLE_CONTROL = "captured by the spy";
 
 async function dumpPostgres() {
   const { rows } = await server.database.pool.query(
@@ -52,7 +53,11 @@ async function collectErrors(provider) {
 }
 
 it("keeps keys and prompts out of logs, databases, errors and sync payloads", async () => {
-  const consoleSpies = ["log", "info", "warn", "error"].map((method) => vi.spyOn(console, method));
+  const consoleSpies = ["log", "info", "warn", "error"].map((method) => {
+    const spy = vi.spyOn(console, method).mockReturnValue();
+    globalThis.console[method](CONSOLE_CONTROL);
+    return spy;
+  });
   const syncTraffic = [];
   app.httpClient.interceptors.response.use((response) => {
     syncTraffic.push(response.config.headers, response.config.data, response.data);
@@ -69,6 +74,9 @@ it("keeps keys and prompts out of logs, databases, errors and sync payloads", as
     await callProvider(provider, PRIVATE_TEXT);
     errors.push(await collectErrors(provider));
   }
+  // Only an unexpected failure is logged by the app.
+  vi.spyOn(app.secureStorage, "getItem").mockRejectedValueOnce(new Error("Keychain is locked"));
+  errors.push(await callProvider("openai", PRIVATE_TEXT).catch((error) => error));
   // This item reaches the server only if the providers' 401 responses left the session intact.
   await createOpenProject(app, [SYNCED_TEXT]);
   app.settingsStore.setState({ colorScheme: "dark" });
@@ -82,7 +90,8 @@ it("keeps keys and prompts out of logs, databases, errors and sync payloads", as
     { contents: await dumpSqlite(), expected: SYNCED_TEXT },
     { contents: app.settingsStorage.values, expected: "dark" },
     { contents: app.providerKeys.store.getState(), expected: "••••" },
-    { contents: [app.logEntries, consoleSpies.map((spy) => spy.mock.calls)], expected: "[]" },
+    { contents: app.logEntries, expected: "Call to OpenAI failed" },
+    ...consoleSpies.map((spy) => ({ contents: spy.mock.calls, expected: CONSOLE_CONTROL })),
   ];
   for (const { contents, expected } of locations) {
     const dump = inspect(contents, { depth: null, maxArrayLength: null, maxStringLength: null });

@@ -9,6 +9,8 @@ export interface MockInput {
   text: string;
   model?: string;
   instructions?: string;
+  /** The JSON Schema of structured output. */
+  responseSchema?: object;
   targetLanguage?: string;
   image?: { mediaType: string; base64: string };
   turns?: { voice: string; text: string; style?: string }[];

@@ -15,8 +15,8 @@ function buildOpenAiError(status: number, type: string, code: string | null, mes
   return { status, body: { error: { message, type, param: null, code } } };
 }
 
-function buildAnthropicError(status: number, type: string, message: string) {
-  return { status, body: { type: "error", error: { type, message } } };
+function buildAnthropicError(status: number, type: string, message: string, details?: object) {
+  return { status, body: { type: "error", error: { type, message, details } } };
 }
 
 function buildGoogleError(code: number, status: string, message: string, details: object[] = []) {
@@ -32,6 +32,62 @@ function buildGeminiQuotaError(quotaId: string) {
     { "@type": "type.googleapis.com/google.rpc.QuotaFailure", violations: [{ quotaId }] },
   ]);
 }
+
+/** Cloud Translation v2 reports quotas in Google's older format, which has no `status`. */
+function buildTranslateQuotaError(reason: string, message: string) {
+  const errors = [{ message, domain: "usageLimits", reason }];
+  return { status: 403, body: { error: { code: 403, message, errors } } };
+}
+
+/** Further responses with which a provider reports one of its errors. */
+export const MOCK_ERROR_VARIANTS: [ProviderId, MockError, ErrorResponse][] = [
+  [
+    "anthropic",
+    "quota_exceeded",
+    buildAnthropicError(429, "rate_limit_error", "Monthly threshold crossed.", {
+      error_code: "enforced_spend_limit_reached",
+    }),
+  ],
+  [
+    "anthropic",
+    "quota_exceeded",
+    buildAnthropicError(
+      400,
+      "invalid_request_error",
+      "You have reached your specified API usage limits.",
+    ),
+  ],
+  ["openai", "quota_exceeded", buildOpenAiError(429, "requests", "credit_balance_exhausted", "")],
+  [
+    "openai",
+    "quota_exceeded",
+    buildOpenAiError(429, "requests", "project_spend_limit_exceeded", ""),
+  ],
+  [
+    "gemini",
+    "invalid_key",
+    buildGoogleError(403, "PERMISSION_DENIED", "Your API key was reported as leaked."),
+  ],
+  [
+    "gemini",
+    "quota_exceeded",
+    buildGoogleError(429, "RESOURCE_EXHAUSTED", "Your prepayment credits are depleted."),
+  ],
+  [
+    "gemini",
+    "access_denied",
+    buildGoogleError(400, "FAILED_PRECONDITION", "The free tier is not available in your country."),
+  ],
+  [
+    "xai",
+    "quota_exceeded",
+    buildXaiError(
+      403,
+      "permission-denied",
+      "Your newly created team doesn't have any credits yet.",
+    ),
+  ],
+];
 
 /** Returns each provider's error responses. Some quote `apiKey`, so that a leak is detectable. */
 export function buildMockErrors(
@@ -51,7 +107,7 @@ export function buildMockErrors(
     unavailable: buildGoogleError(503, "UNAVAILABLE", "The service is unavailable."),
   };
   const invalidRequest = "invalid_request_error";
-  const invalidArgument = "Client specified an invalid argument";
+  const invalidArgument = "invalid-argument";
   const exhausted = "Some resource has been exhausted";
   return {
     openai: {
@@ -94,8 +150,8 @@ export function buildMockErrors(
     },
     google: {
       ...googleErrors,
-      quota_exceeded: buildGoogleError(403, "PERMISSION_DENIED", "Daily Limit Exceeded"),
-      rate_limited: buildGoogleError(403, "PERMISSION_DENIED", "User Rate Limit Exceeded"),
+      quota_exceeded: buildTranslateQuotaError("dailyLimitExceeded", "Daily Limit Exceeded"),
+      rate_limited: buildTranslateQuotaError("userRateLimitExceeded", "User Rate Limit Exceeded"),
     },
     deepl: {
       invalid_key: { status: 403, body: { message: "Forbidden" } },

@@ -25,6 +25,16 @@ const bodySchema = z.strictObject({
     ]),
   ),
   max_output_tokens: z.int().positive(),
+  text: z
+    .strictObject({
+      format: z.strictObject({
+        type: z.literal("json_schema"),
+        strict: z.literal(true),
+        name: z.string(),
+        schema: z.looseObject({}),
+      }),
+    })
+    .optional(),
   store: z.literal(false),
   include: z.array(z.string()).optional(),
   reasoning: z.strictObject({ effort: z.string() }).optional(),
@@ -36,11 +46,12 @@ export function createResponsesEndpoint(provider: "openai" | "xai"): MockEndpoin
     provider,
     path: `/${provider}/v1/responses`,
     parseRequest(request, body) {
-      const { model, input } = bodySchema.parse(body);
+      const { model, input, text } = bodySchema.parse(body);
       const parts = input.flatMap((message) => (message.role === "user" ? message.content : []));
       return {
         apiKey: parseCredential(request.header("Authorization"), "Bearer "),
         model,
+        responseSchema: text?.format.schema,
         instructions: input.find((message) => message.role !== "user")?.content,
         text: textPartSchema.parse(parts.at(-1)).text,
         image: parts.find((part) => "base64" in part),

@@ -37,7 +37,7 @@ it("gives each turn of a dialogue its speaker's voice and the style", async () =
 it("applies the length limit to the sum of the turns", async () => {
   const turn = { speaker: "S1", text: "a".repeat(MAX_SPEECH_TEXT_LENGTH / 2 + 1) };
   await expect(app.synthesizeSpeech({ ...DIALOGUE, turns: [turn, turn] })).rejects.toMatchObject({
-    kind: "badRequest",
+    code: "provider_bad_request",
   });
   expect(mocks.requests).toEqual([]);
 });
@@ -47,16 +47,16 @@ function respondWithParts(parts) {
 }
 
 it.each([
-  { name: "partial audio", input: { outcome: "truncated" }, expected: "truncated" },
-  { name: "a blocked text", input: { outcome: "refused" }, expected: "refused" },
-  { name: "an invalid key", input: { error: "invalid_key" }, expected: "invalidKey" },
-  { name: "missing audio", input: respondWithParts([]), expected: "providerUnavailable" },
+  { name: "partial audio", input: { outcome: "truncated" }, expected: "provider_truncated" },
+  { name: "a blocked text", input: { outcome: "refused" }, expected: "provider_refused" },
+  { name: "an invalid key", input: { error: "invalid_key" }, expected: "provider_invalid_key" },
+  { name: "missing audio", input: respondWithParts([]), expected: "provider_unavailable" },
   {
     name: "audio that is not WAV",
     input: respondWithParts([{ inlineData: { mimeType: "audio/wav", data: "AAAA" } }]),
-    expected: "providerUnavailable",
+    expected: "provider_unavailable",
   },
 ])("reports $name as $expected", async ({ input, expected }) => {
   mocks.setBehavior("gemini", input);
-  await expect(app.synthesizeSpeech(MONOLOGUE)).rejects.toMatchObject({ kind: expected });
+  await expect(app.synthesizeSpeech(MONOLOGUE)).rejects.toMatchObject({ code: expected });
 });

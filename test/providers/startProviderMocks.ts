@@ -36,7 +36,8 @@ interface MockRequest extends MockInput {
   wasAborted: boolean;
 }
 
-function buildDefaultAnswer({ provider, text }: MockRequest) {
+function buildDefaultAnswer({ provider, text, responseSchema }: MockRequest) {
+  if (responseSchema) return JSON.stringify({ titles: [`${provider} mock: ${text}`] });
   const sourceText = text.match(/^<(source-\w+)>\n(.*)\n<\/\1>$/s)?.[2];
   return sourceText === undefined
     ? `${provider} mock: ${text}`

@@ -30,7 +30,7 @@ describe.each(CLOUD_ENGINE_IDS)("translation with %s", (engine) => {
     const text = "雪".repeat(MAX_TRANSLATION_LENGTHS[engine]);
     expect(await app.translateText(engine, { text })).toBe(`${engine} mock: ${text}`);
     await expect(app.translateText(engine, { text: `${text}雪` })).rejects.toMatchObject({
-      kind: "badRequest",
+      code: "provider_bad_request",
     });
     expect(mocks.requests).toHaveLength(1);
   });
@@ -74,11 +74,11 @@ describe("translation with a language model", () => {
   });
 
   it.each([
-    { input: "I'm sorry, I can't translate that.", expected: "refused" },
-    { input: "<translation> </translation>", expected: "refused" },
-    { input: "<translation>やあ", expected: "truncated" },
+    { input: "I'm sorry, I can't translate that.", expected: "provider_refused" },
+    { input: "<translation> </translation>", expected: "provider_refused" },
+    { input: "<translation>やあ", expected: "provider_truncated" },
   ])("reports $input as $expected", async ({ input, expected }) => {
     mocks.setBehavior("openai", { answer: input });
-    await expect(app.translateText("openai")).rejects.toMatchObject({ kind: expected });
+    await expect(app.translateText("openai")).rejects.toMatchObject({ code: expected });
   });
 });

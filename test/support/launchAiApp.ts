@@ -21,7 +21,10 @@ export async function launchAiApp({
   const app = await launchTestApp(device);
   const mocks = {
     translateText: vi.fn(async ({ text }: TranslateRequest) => text.toUpperCase()),
-    generateText: vi.fn(async (_request: GenerateRequest) => "One\nTwo\nThree"),
+    generateText: vi.fn(
+      async ({ responseFormat }: GenerateRequest): Promise<string> =>
+        responseFormat ? '{"titles": ["One", "Two", "Three"]}' : "One\nTwo\nThree",
+    ),
     analyzeImage: vi.fn(async (_request: AnalyzeImageRequest) => "A harbor at dusk"),
     pickPhotos: vi.fn(async () => ["original.heic"]),
     encodeJpeg: vi.fn(async () => TEST_PHOTO),

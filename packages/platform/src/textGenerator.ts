@@ -5,6 +5,8 @@ export interface GenerateRequest {
   /** The system prompt. Text that the user wrote belongs in `prompt`. */
   instructions?: string;
   prompt: string;
+  /** Asks for structured output: the JSON text of `{ titles: string[] }`. The caller validates it. */
+  responseFormat?: "titles";
   signal: AbortSignal;
 }
 

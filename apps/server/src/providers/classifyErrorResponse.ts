@@ -5,12 +5,15 @@ import type { UpstreamFailureCode } from "@joinery/shared/providers/ProviderFail
 const BODY_RULES: Record<ProviderId, [RegExp, UpstreamFailureCode][]> = {
   openai: [
     [/insufficient_quota|billing_hard_limit_reached|billing_not_active/, "provider_quota_exceeded"],
+    [/credit_balance_exhausted|(spend|usage)_limit_exceeded/, "provider_quota_exceeded"],
     [/model_not_found/, "provider_unknown_model"],
     [/content_policy_violation|invalid_prompt/, "provider_refused"],
   ],
-  anthropic: [[/credit balance|usage limits/i, "provider_quota_exceeded"]],
+  anthropic: [
+    [/enforced_spend_limit_reached|credit balance|usage limits/i, "provider_quota_exceeded"],
+  ],
   gemini: [
-    [/API_KEY_INVALID/, "provider_invalid_key"],
+    [/API_KEY_INVALID|reported as leaked/, "provider_invalid_key"],
     // Per-minute and daily limits share a status and message; only the quota id differs.
     [/PerDay|credits are depleted|spending cap/, "provider_quota_exceeded"],
     [/FAILED_PRECONDITION/, "provider_access_denied"],

@@ -32,7 +32,7 @@ function buildSpeechInput(script: SpeechPayload["script"]): SpeechInput {
   };
 }
 
-/** The SDK ignores the finish reason of speech, and the app would cache partial audio for good. */
+/** The SDK ignores the finish reason of speech, and the app would cache partial audio permanently. */
 function assertSpeechFinished(responseBody: unknown): void {
   const { candidates, promptFeedback } = outcomeSchema.parse(responseBody);
   const finishReason = candidates?.[0]?.finishReason ?? promptFeedback?.blockReason ?? "STOP";

@@ -1,5 +1,5 @@
-import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
 import type { TranslatePayload } from "@joinery/shared/providers/payloads";
+import { translateTrimmedText } from "@joinery/shared/providers/translateTrimmedText";
 import { translateWithDeepl } from "./translateWithDeepl";
 import { translateWithGoogle } from "./translateWithGoogle";
 import { translateWithModel } from "./translateWithModel";
@@ -11,13 +11,8 @@ function requestTranslation(payload: TranslatePayload, call: UpstreamCall): Prom
   return translateWithModel(payload.provider, payload, call);
 }
 
-/** The result keeps the source's leading and trailing whitespace, which engines treat differently. */
-export async function translateText(
-  payload: TranslatePayload,
-  call: UpstreamCall,
-): Promise<string> {
-  const { text } = payload;
-  const translation = (await requestTranslation({ ...payload, text: text.trim() }, call)).trim();
-  if (!translation) throw new ProviderFailure("provider_refused");
-  return text.slice(0, -text.trimStart().length) + translation + text.slice(text.trimEnd().length);
+export function translateText(payload: TranslatePayload, call: UpstreamCall): Promise<string> {
+  return translateTrimmedText(payload.text, (text) =>
+    requestTranslation({ ...payload, text }, call),
+  );
 }

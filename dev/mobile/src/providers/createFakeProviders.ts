@@ -29,10 +29,12 @@ export function createFakeProviders(): FakeProviders {
   return {
     cloudTranslateEngines: mapCloudEngines(createFakeTranslateEngine),
     textGenerator: {
-      generateText: async ({ prompt }) =>
-        ["Notes on", "Ideas for", "A study of"]
-          .map((prefix) => `${prefix} ${extractSubject(prompt)}`)
-          .join("\n"),
+      async generateText({ prompt, responseFormat }): Promise<string> {
+        const lines = ["Notes on", "Ideas for", "A study of"].map(
+          (prefix) => `${prefix} ${extractSubject(prompt)}`,
+        );
+        return responseFormat ? JSON.stringify({ titles: lines }) : lines.join("\n");
+      },
     },
     imageAnalyzer: {
       analyzeImage: async ({ prompt, image }) =>

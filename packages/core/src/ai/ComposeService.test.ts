@@ -52,7 +52,9 @@ it("keeps the prompt, photo and previous result after a failure", async () => {
   const { compose, composeDrafts, mocks, projectId, getDraft } = await setUpDraft(draft);
   await compose.attachPhoto(projectId);
   mocks.analyzeImage.mockRejectedValue(new ProviderFailure("provider_truncated"));
-  await expect(compose.generateResult(projectId)).rejects.toMatchObject({ kind: "truncated" });
+  await expect(compose.generateResult(projectId)).rejects.toMatchObject({
+    code: "provider_truncated",
+  });
   expect(getDraft()).toEqual(draft);
   expect(composeDrafts.getPhoto(projectId)).toBe(TEST_PHOTO);
 });

@@ -8,8 +8,21 @@ it("sends the first 4,000 characters to the assigned provider", async () => {
   app.aiAssignments.assignProvider("title", "anthropic");
   expect(await app.titleSuggestions.suggestTitles(projectId)).toEqual(["One", "Two", "Three"]);
   expect(app.mocks.generateText.mock.calls).toMatchObject([
-    [{ provider: "anthropic", prompt: `fog\n${"x".repeat(3_995)}…` }],
+    [{ provider: "anthropic", responseFormat: "titles", prompt: `fog\n${"x".repeat(3_995)}…` }],
   ]);
+});
+
+it.each([
+  "Sure! Here are some titles.",
+  "I'm sorry, but I can't help with that.\nYou could:\n- Rephrase it\n- Ask something else",
+  "申し訳ありませんが、お手伝いできません。",
+  '{"titles": [" "]}',
+  '{"error": "I cannot help with that"}',
+])("offers no title for the answer %j", async (input) => {
+  const app = await launchAiApp();
+  const { projectId } = await createOpenProject(app, ["fog"]);
+  app.mocks.generateText.mockResolvedValue(input);
+  await expect(app.titleSuggestions.suggestTitles(projectId)).rejects.toThrow("OpenAI declined");
 });
 
 it("calls no provider for an empty project", async () => {

@@ -42,7 +42,7 @@ it("times out after 30 s even when the operation ignores its signal", async () =
   const [{ signal }] = pendingOperation.mock.lastCall;
   expect(signal.aborted).toBe(false);
   await vi.advanceTimersByTimeAsync(1);
-  expect(await result).toMatchObject({ kind: "timeout", message: "DeepL took too long." });
+  expect(await result).toMatchObject({ code: "provider_timeout", message: "DeepL took too long." });
   expect(signal.aborted).toBe(true);
 });
 
@@ -50,7 +50,7 @@ it("does not call the provider when canceled while the key is read", async () =>
   const controller = new AbortController();
   const result = providerCalls.runProviderCall("deepl", pendingOperation, controller.signal);
   controller.abort();
-  await expect(result).rejects.toMatchObject({ kind: "canceled" });
+  await expect(result).rejects.toMatchObject({ code: "canceled" });
   await vi.runAllTimersAsync();
   expect(pendingOperation).not.toHaveBeenCalled();
 });
@@ -61,7 +61,7 @@ it("runs a device engine offline until it is canceled", async () => {
   const result = providerCalls.runDeviceCall("system", pendingOperation, controller.signal);
   await vi.advanceTimersByTimeAsync(3_600_000);
   controller.abort();
-  await expect(result).rejects.toMatchObject({ kind: "canceled" });
+  await expect(result).rejects.toMatchObject({ code: "canceled" });
   expect(pendingOperation.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
@@ -71,14 +71,14 @@ it("requires a connection for AAC export", async () => {
 });
 
 it.each([
-  { error: new ApiError({ code: "network" }), isOnline: true, expected: "serverUnavailable" },
+  { error: new ApiError({ code: "network" }), isOnline: true, expected: "server_unavailable" },
   { error: new ApiError({ code: "network" }), isOnline: false, expected: "offline" },
-  { error: new ProviderFailure("download_failed"), isOnline: true, expected: "downloadFailed" },
+  { error: new ProviderFailure("download_failed"), isOnline: true, expected: "download_failed" },
   { error: new ProviderFailure("download_failed"), isOnline: false, expected: "offline" },
   {
     error: new ProviderFailure("engine_unavailable"),
     isOnline: false,
-    expected: "engineUnavailable",
+    expected: "engine_unavailable",
   },
   { error: new ProviderFailure("canceled"), isOnline: false, expected: "canceled" },
 ])("reports $error.code as $expected when isOnline becomes $isOnline", async (testCase) => {
@@ -86,7 +86,7 @@ it.each([
     app.setOnline(testCase.isOnline);
     throw testCase.error;
   });
-  await expect(result).rejects.toMatchObject({ kind: testCase.expected });
+  await expect(result).rejects.toMatchObject({ code: testCase.expected });
   expect(app.logEntries).toEqual([]);
 });
 
@@ -101,4 +101,14 @@ it("states the limit for text that is too long", () => {
   expect(() => assertTextLength("a".repeat(5_001), 5_000, "System")).toThrow(
     "System takes up to 5,000 characters. This text has 5,001 characters.",
   );
+});
+
+it("outdates an error when its key is replaced by one with the same mask", async () => {
+  const error = await providerCalls
+    .runProviderCall("deepl", () => Promise.reject(new ProviderFailure("provider_invalid_key")))
+    .catch((error) => error);
+  await providerKeys.saveKey("xai", "other");
+  expect(providerKeys.revisionStore.getState().deepl).toBe(error.keyRevision);
+  await providerKeys.saveKey("deepl", "new");
+  expect(providerKeys.revisionStore.getState().deepl).toBeGreaterThan(error.keyRevision);
 });

@@ -6,10 +6,10 @@ import {
 } from "@joinery/shared/providers/catalog";
 import { AAC_TIMEOUT_MS, PROVIDER_TIMEOUT_MS } from "@joinery/shared/providers/limits";
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
-import { AbortError, runAbortable } from "@joinery/shared/runAbortable";
+import { runAbortable } from "@joinery/shared/runAbortable";
 import type { Logger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
-import { classifyError, createProviderError, type ProviderErrorKind } from "./ProviderError";
+import { classifyError, createProviderError, type ProviderErrorCode } from "./ProviderError";
 import type { ProviderKeys } from "./ProviderKeys";
 
 interface Dependencies {
@@ -21,6 +21,7 @@ interface Dependencies {
 interface CallOptions {
   displayName: string;
   provider?: ProviderId;
+  keyRevision?: number;
   timeoutMs?: number;
   signal: AbortSignal | undefined;
 }
@@ -30,10 +31,10 @@ type Operation<Result, Extra = unknown> = (
 ) => Promise<Result>;
 
 /** These are reported as "Offline" when the device has no connection by then. */
-const CONNECTION_KINDS: readonly ProviderErrorKind[] = [
-  "serverUnavailable",
-  "downloadFailed",
-  "timeout",
+const CONNECTION_CODES: readonly ProviderErrorCode[] = [
+  "server_unavailable",
+  "download_failed",
+  "provider_timeout",
 ];
 
 /**
@@ -49,12 +50,14 @@ export class ProviderCallRunner {
     operation: Operation<Result, { apiKey: string }>,
     signal?: AbortSignal,
   ): Promise<Result> {
+    const { providerKeys } = this.dependencies;
     const displayName = PROVIDER_NAMES[provider];
-    const options = { displayName, provider, timeoutMs: PROVIDER_TIMEOUT_MS, signal };
+    const keyRevision = providerKeys.revisionStore.getState()[provider];
+    const options = { displayName, provider, keyRevision, timeoutMs: PROVIDER_TIMEOUT_MS, signal };
     return this.runCall(options, async (call) => {
       this.assertOnline(displayName);
-      const apiKey = await this.dependencies.providerKeys.readKey(provider);
-      if (!apiKey) throw createProviderError("missingKey", displayName, provider);
+      const apiKey = await providerKeys.readKey(provider);
+      if (!apiKey) throw createProviderError("missing_key", displayName, provider, keyRevision);
       if (call.signal.aborted) throw new ProviderFailure("canceled");
       return operation({ signal: call.signal, apiKey });
     });
@@ -92,13 +95,14 @@ export class ProviderCallRunner {
       return await runAbortable(({ signal }) => operation({ signal }), options);
     } catch (error) {
       if (error instanceof UserError) throw error;
-      const kind = error instanceof AbortError ? error.reason : classifyError(error);
-      if (kind === "unexpected") logger.error(`Call to ${options.displayName} failed`, error);
-      const isOffline = CONNECTION_KINDS.includes(kind) && !networkStatus.isOnline();
+      const code = classifyError(error);
+      if (code === "unexpected") logger.error(`Call to ${options.displayName} failed`, error);
+      const isOffline = CONNECTION_CODES.includes(code) && !networkStatus.isOnline();
       throw createProviderError(
-        isOffline ? "offline" : kind,
+        isOffline ? "offline" : code,
         options.displayName,
         options.provider,
+        options.keyRevision,
       );
     }
   }

@@ -21,6 +21,8 @@ function getStorageKey(provider: ProviderId): string {
 /** The user's provider keys. Full keys exist only in secure storage; `store` holds masked ones. */
 export class ProviderKeys {
   readonly store = createStore<MaskedKeys>(() => ({}));
+  /** Counts each provider's saves since launch, because two keys can have the same mask. */
+  readonly revisionStore = createStore<Partial<Record<ProviderId, number>>>(() => ({}));
   private readonly mutex = new Mutex();
 
   constructor(private readonly secretStorage: KeyValueStorage) {}
@@ -44,6 +46,7 @@ export class ProviderKeys {
     await this.mutex.runExclusive(async () => {
       await this.secretStorage.setItem(getStorageKey(provider), key);
       this.updateMaskedKey(provider, key);
+      this.revisionStore.setState((revisions) => ({ [provider]: (revisions[provider] ?? 0) + 1 }));
     });
   }
 

@@ -65,7 +65,9 @@ it.each([
 
 it("rejects a blank result", async () => {
   app.mocks.translateText.mockResolvedValue(" ");
-  await expect(translateText("Hello", "system")).rejects.toMatchObject({ kind: "refused" });
+  await expect(translateText("Hello", "system")).rejects.toMatchObject({
+    code: "provider_refused",
+  });
 });
 
 it("works offline on the device only", async () => {

@@ -6,8 +6,9 @@ import {
 } from "@joinery/shared/providers/catalog";
 import type { LanguageCode } from "@joinery/shared/providers/languages";
 import { MAX_TRANSLATION_LENGTHS } from "@joinery/shared/providers/limits";
+import { translateTrimmedText } from "@joinery/shared/providers/translateTrimmedText";
 import type { ProviderCallRunner } from "../providers/ProviderCallRunner";
-import { assertTextLength, createProviderError } from "../providers/ProviderError";
+import { assertTextLength } from "../providers/ProviderError";
 import { maskTokens, type Translation } from "./maskTokens";
 
 /** Everything that determines a result, so it also serves as a cache key. */
@@ -37,17 +38,11 @@ export class TranslationService {
     const { engine, text, isTemplate } = request;
     const displayName = PROVIDER_NAMES[engine];
     assertTextLength(text, MAX_TRANSLATION_LENGTHS[engine], displayName);
-    const { maskedText, restoreTokens } = maskTokens(text.trim(), isTemplate);
+    const { maskedText, restoreTokens } = maskTokens(text, isTemplate);
     if (!/\p{L}/u.test(maskedText)) return { text, missingTokens: [] };
     // A marker is longer than the placeholder that it replaces.
     assertTextLength(maskedText, MAX_TRANSLATION_LENGTHS[engine], displayName);
-
-    const answer = (await this.callEngine({ ...request, text: maskedText }, options)).trim();
-    if (answer === "") throw createProviderError("refused", displayName);
-    const translation = restoreTokens(answer);
-    const leadingSpace = text.slice(0, text.length - text.trimStart().length);
-    const trailingSpace = text.slice(text.trimEnd().length);
-    return { ...translation, text: leadingSpace + translation.text + trailingSpace };
+    return restoreTokens(await this.callEngine({ ...request, text: maskedText }, options));
   }
 
   /** Google's terms require an attribution beside each such result. */
@@ -59,16 +54,21 @@ export class TranslationService {
     { engine, model, text, targetLanguage }: TranslationRequest,
     { signal, onProgress }: CallOptions,
   ): Promise<string> {
-    const client = this.engines[engine];
+    const requestTranslation = (
+      call: Omit<TranslateRequest, "text" | "targetLanguage">,
+    ): Promise<string> =>
+      translateTrimmedText(text, (trimmedText) =>
+        this.engines[engine].translateText({ ...call, text: trimmedText, targetLanguage }),
+      );
     return isDeviceEngine(engine)
       ? this.providerCalls.runDeviceCall(
           engine,
-          (call) => client.translateText({ ...call, text, targetLanguage, onProgress }),
+          (call) => requestTranslation({ ...call, onProgress }),
           signal,
         )
       : this.providerCalls.runProviderCall(
           engine,
-          (call) => client.translateText({ ...call, text, targetLanguage, model }),
+          (call) => requestTranslation({ ...call, model }),
           signal,
         );
   }

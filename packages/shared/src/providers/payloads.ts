@@ -47,6 +47,8 @@ export const generateRequestSchema = z.object({
   model: modelIdSchema,
   instructions: z.string().max(MAX_INSTRUCTIONS_LENGTH).optional(),
   prompt: z.string().max(MAX_PROMPT_LENGTH).regex(/\S/),
+  /** `titles` asks the provider for JSON text that matches `titlesAnswerSchema`. */
+  responseFormat: z.literal("titles").optional(),
 });
 
 export const analyzeImageRequestSchema = generateRequestSchema.extend({
@@ -82,6 +84,8 @@ export const speechRequestSchema = z.object({
   ]),
   style: z.string().trim().max(MAX_SPEECH_STYLE_LENGTH).optional(),
 });
+
+export const titlesAnswerSchema = z.object({ titles: z.array(z.string()) });
 
 export const textResponseSchema = z.object({ text: z.string() });
 

@@ -76,7 +76,7 @@ export class AudioExporter {
     const minuteCount = Math.ceil(chunks.reduce((sum, chunk) => sum + chunk.totalSeconds, 0) / 60);
     if (minuteCount > MAX_AAC_DURATION_MINUTES) {
       throw new ProviderError(
-        "tooLong",
+        "too_long",
         `An export holds up to ${MAX_AAC_DURATION_MINUTES} minutes, and this text takes about ${minuteCount}. Select fewer items.`,
       );
     }
@@ -112,7 +112,7 @@ export class AudioExporter {
     const { providerCalls, aacEncoder } = this.dependencies;
     if (wavBytes.length > MAX_AAC_INPUT_BYTES) {
       throw new ProviderError(
-        "tooLong",
+        "too_long",
         `This audio is longer than the ${MAX_AAC_DURATION_MINUTES} minutes that AAC export takes. Export it as WAV.`,
       );
     }

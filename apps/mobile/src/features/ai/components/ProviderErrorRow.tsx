@@ -20,23 +20,25 @@ interface ProviderErrorRowProps {
 
 /** Shows a failed provider call with Retry and, when a key or model is at fault, a link to Settings. */
 export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): ReactNode {
-  const { kind, provider, isFixedInSettings }: Partial<ProviderError> =
+  const { code, provider, isFixedInSettings }: Partial<ProviderError> =
     error instanceof ProviderError ? error : {};
   const hasKey = useStore(useServices().providerKeys.store, (keys) =>
     Boolean(provider && keys[provider]),
   );
   const message = getUserMessage(error);
   const openSettings = (): void =>
-    kind === "unknownModel" ? router.navigate("/settings/ai-tasks") : openProviderKeys(provider);
+    code === "provider_unknown_model"
+      ? router.navigate("/settings/ai-tasks")
+      : openProviderKeys(provider);
 
-  if (kind === "missingKey" && !hasKey) {
+  if (code === "missing_key" && !hasKey) {
     return (
       <View role="alert" className="-ml-2 items-start">
         <Button variant="text" icon={KeyIcon} label={message} onPress={openSettings} />
       </View>
     );
   }
-  const isKeyAdded = kind === "missingKey";
+  const isKeyAdded = code === "missing_key";
   const tone = isKeyAdded ? "secondary" : "danger";
   return (
     <View role="alert" className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2">
@@ -50,7 +52,7 @@ export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): Rea
         {isFixedInSettings && !isKeyAdded && (
           <Pill label="Settings" accessibleName="Open Settings" onPress={openSettings} />
         )}
-        {kind !== "tooLong" && <Pill label="Retry" onPress={onRetry} />}
+        {code !== "too_long" && <Pill label="Retry" onPress={onRetry} />}
       </View>
     </View>
   );

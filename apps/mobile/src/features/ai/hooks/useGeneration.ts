@@ -24,7 +24,7 @@ export function useGeneration(projectId: string): Generation {
   useEffect(() => () => variables?.abort(), [variables]);
   return {
     isPending,
-    error: error instanceof ProviderError && error.kind !== "canceled" ? error : null,
+    error: error instanceof ProviderError && error.code !== "canceled" ? error : null,
     startGeneration: () => mutate(new AbortController()),
     cancelGeneration: () => variables?.abort(),
   };
