@@ -43,7 +43,7 @@ it("allows two exports per client, and stalled uploads block no other client", a
 it("answers 503 while other exports fill the buffer limit", async () => {
   const uploads = [1, 2].map(() => startStalledUpload("198.51.100.1", WAV_BYTES.length));
   expect(await waitForFirstStatus(uploads)).toBe(503);
-  await expect(app.encodeAac(WAV_BYTES)).rejects.toMatchObject({ kind: "serverBusy" });
+  await expect(app.encodeAac(WAV_BYTES)).rejects.toMatchObject({ code: "server_busy" });
 
   for (const { request } of uploads) request.destroy();
   await expect.poll(() => requestExport("198.51.100.2"), { timeout: 30_000 }).toBe(200);

@@ -68,12 +68,12 @@ it.each([
   { name: "a truncated file", input: createSineWav(1).slice(0, 10_000) },
   { name: "an unsupported sample rate", input: createSineWav(1, 12_345) },
 ])("refuses $name", async ({ input }) => {
-  await expect(app.encodeAac(input)).rejects.toMatchObject({ kind: "badRequest" });
+  await expect(app.encodeAac(input)).rejects.toMatchObject({ code: "provider_bad_request" });
 });
 
 it("refuses an oversized file on the client", async () => {
   await expect(app.encodeAac(new Uint8Array(MAX_AAC_INPUT_BYTES + 1))).rejects.toMatchObject({
-    kind: "tooLong",
+    code: "too_long",
   });
 });
 

@@ -76,7 +76,9 @@ it.each(["translate", "generate", "analyze-image", "speech"])(
 it("limits each route's rate separately, leaving room to read sentence by sentence", async () => {
   const image = { bytes: new Uint8Array(3), mediaType: "image/png" };
   await Promise.all(Array.from({ length: 30 }, () => app.analyzeImage("openai", image)));
-  await expect(app.analyzeImage("openai", image)).rejects.toMatchObject({ kind: "rateLimited" });
+  await expect(app.analyzeImage("openai", image)).rejects.toMatchObject({
+    code: "provider_rate_limited",
+  });
   expect(mocks.requests).toHaveLength(30);
 
   const script = { kind: "monologue", voice: "Kore", text: "Go." };
