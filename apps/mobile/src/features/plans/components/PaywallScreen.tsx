@@ -1,8 +1,8 @@
 import { getUserMessage } from "@joinery/core/common/UserError";
 import { PAYWALL_MESSAGES } from "@joinery/core/plans/PaywallError";
-import type { PaidPlan } from "@joinery/platform/billing";
+import type { BillingResult, PaidPlan } from "@joinery/platform/billing";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useIsFocused, useLocalSearchParams } from "expo-router";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
@@ -14,12 +14,25 @@ import { Spinner } from "@/components/Spinner";
 import { useContinuation } from "@/lib/continuation";
 import { useServices } from "@/lib/services";
 import { showToast } from "@/lib/toastStore";
-import { describeBillingResult, type StoreRequest } from "../describeBillingResult";
-import { CurrentPlanCard } from "./CurrentPlanCard";
-import { PlanOptions } from "./PlanOptions";
+import { CurrentPlanCard } from "./CurrentPlan";
+import { LegalLink, PlanOptions, PurchaseButton, RenewalTerms } from "./PlanOffers";
 import { PremiumFeatureList } from "./PremiumFeatureList";
-import { PurchaseButton } from "./PurchaseButton";
-import { RenewalTerms } from "./RenewalTerms";
+
+type StoreRequest = PaidPlan | "restore";
+
+/** Returns what to tell the user, or null after they canceled. */
+function describeBillingResult(request: StoreRequest, result: BillingResult): string | null {
+  if (result.status !== "completed") {
+    return result.status === "pending"
+      ? "Your purchase is waiting for approval or payment. Premium starts as soon as the store confirms it."
+      : null;
+  }
+  const { plan } = result.entitlement;
+  if (plan === "free")
+    return "No subscription was found. Check that you're signed in to the store account that you bought it with.";
+  if (request === "restore" || request === plan) return `Your ${plan} plan is active.`;
+  return `Your plan changes to ${request} at the next renewal.`;
+}
 
 const LIMIT_MESSAGES = new Map<unknown, string>(Object.entries(PAYWALL_MESSAGES));
 
@@ -80,6 +93,15 @@ export function PaywallScreen(): ReactNode {
               <RenewalTerms offer={offer} />
             </>
           )}
+          <View className="-mt-3 flex-row flex-wrap justify-center">
+            <LegalLink label="Terms of use" url={process.env.EXPO_PUBLIC_TERMS_URL} />
+            <Button
+              variant="text"
+              isSmall
+              label="Privacy"
+              onPress={() => router.navigate("/settings/privacy")}
+            />
+          </View>
         </View>
       </ScrollView>
       <BottomBar label="Purchase">

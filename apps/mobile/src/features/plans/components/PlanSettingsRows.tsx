@@ -6,8 +6,7 @@ import { useStore } from "zustand";
 import { CardRow, SwitchRow } from "@/components/CardRow";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useIsAutoCopyActive } from "../hooks/usePlan";
-import { PLAN_NAMES } from "../planLabels";
+import { PLAN_NAMES, useIsAutoCopyActive } from "../hooks/usePlan";
 
 export function PlanSettingsRows(): ReactNode {
   const { planPolicy, autoCopy } = useServices();

@@ -2,6 +2,8 @@ import { useStore } from "zustand";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useServices } from "@/lib/services";
 
+export const PLAN_NAMES = { free: "Free plan", monthly: "Monthly", annual: "Annual" };
+
 export function useIsPremium(): boolean {
   const { planPolicy } = useServices();
   return useStore(planPolicy.store, () => planPolicy.isPremium());

@@ -1,0 +1,3 @@
+import { PrivacyScreen } from "@/features/settings/components/PrivacyScreen";
+
+export default PrivacyScreen;
