@@ -13,7 +13,7 @@ import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
 import { escapePlaceholders } from "../templates/placeholders";
 import type { Capture, CaptureSource } from "./capture";
-import { readClipboardSource } from "./readClipboardSource";
+import { readClipboardSource } from "./capture";
 import { createEntry, createExcerpt } from "./warehouseEntry";
 import {
   deleteRow,

@@ -11,7 +11,7 @@ import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { useIsTablet } from "@/hooks/useWindowLayout";
 import { useServices } from "@/lib/services";
-import { deleteImage } from "../deleteImage";
+import { deleteImage } from "../hooks/useImages";
 import { StoredImage } from "./StoredImage";
 
 const TILE_CLASSES = "aspect-square overflow-hidden rounded-pill border border-border bg-card";

@@ -15,10 +15,8 @@ import type { ProjectProps } from "@/hooks/useProjects";
 import { goBack } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { deleteImage } from "../deleteImage";
-import { useProjectImages } from "../hooks/useImages";
-import { ImageLoadStatus } from "./ImageLoadStatus";
-import { StoredImage } from "./StoredImage";
+import { deleteImage, useProjectImages } from "../hooks/useImages";
+import { ImageLoadStatus, StoredImage } from "./StoredImage";
 import { ZoomableView } from "./ZoomableView";
 
 export function ImageViewerScreen({ project }: ProjectProps): ReactNode {

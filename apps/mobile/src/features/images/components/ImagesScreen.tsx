@@ -17,7 +17,7 @@ import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useProjectImages } from "../hooks/useImages";
 import { ImageGrid } from "./ImageGrid";
-import { ImageLoadStatus } from "./ImageLoadStatus";
+import { ImageLoadStatus } from "./StoredImage";
 
 export function ImagesScreen({ project }: ProjectProps): ReactNode {
   const { images } = useServices();

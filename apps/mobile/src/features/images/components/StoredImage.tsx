@@ -1,10 +1,25 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { CloudArrowDownIcon } from "phosphor-react-native/src/icons/CloudArrowDown";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
+import { Notice } from "@/components/Notice";
+import { Spinner } from "@/components/Spinner";
 import { Text } from "@/components/Text";
 import { useFileUri } from "../hooks/useImages";
+
+export function ImageLoadStatus({ query }: { query: UseQueryResult }): ReactNode {
+  if (query.isPending) return <Spinner label="Loading images" />;
+  if (!query.isError) return null;
+  return (
+    <Notice
+      isError
+      message="Couldn't load this project's images."
+      action={{ label: "Try again", onPress: query.refetch }}
+    />
+  );
+}
 
 interface StoredImageProps {
   objectKey: string;

@@ -1,7 +1,13 @@
+import type { ImageService } from "@joinery/core/images/ImageService";
 import type { ProjectImage } from "@joinery/core/images/projectImage";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+
+export async function deleteImage(images: ImageService, image: ProjectImage): Promise<void> {
+  showUndoToast("Image deleted", await images.deleteImage(image));
+}
 
 export function useProjectImages(projectId: string): UseQueryResult<ProjectImage[]> {
   const { images } = useServices();

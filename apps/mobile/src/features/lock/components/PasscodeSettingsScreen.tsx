@@ -11,10 +11,12 @@ import { ScrollScreen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { BIOMETRIC_METHODS } from "../biometricMethods";
-import { useAuthenticationCapabilities } from "../hooks/useAuthenticationCapabilities";
-import { usePasscodeStatus } from "../hooks/usePasscodeStatus";
-import { LockToggleButton } from "./LockToggleButton";
+import {
+  BIOMETRIC_METHODS,
+  useAuthenticationCapabilities,
+  usePasscodeStatus,
+} from "../hooks/usePasscode";
+import { LockToggleButton } from "./LockControls";
 
 const HIDING_EXPLANATION =
   "To hide a project, choose Hide in its menu. Hidden projects lock when Joinery restarts, and after a minute in the background. Hiding keeps them out of sight in the app; it doesn't encrypt them.";
