@@ -13,7 +13,7 @@ import { Pressable } from "@/components/Pressable";
 import { Screen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
-import { HiddenProjectsButton } from "@/features/lock/components/HiddenProjectsButton";
+import { HiddenProjectsButton } from "@/features/lock/components/LockControls";
 import { openFromList } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";

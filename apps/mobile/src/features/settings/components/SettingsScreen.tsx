@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
 import type { ReactNode } from "react";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { ScrollScreen } from "@/components/Screen";
 import { AiSettingsRows } from "@/features/ai/components/AiSettingsRows";
-import { LockSettingsRow } from "@/features/lock/components/LockSettingsRow";
+import { LockSettingsRow } from "@/features/lock/components/LockControls";
 import { PlanSettingsRows } from "@/features/plans/components/PlanSettingsRows";
 import { SpeechSettingsRows } from "@/features/speech/components/SpeechSettingsRows";
 import { SyncSettingsSection } from "@/features/sync/components/SyncSettingsSection";
@@ -28,6 +29,11 @@ export function SettingsScreen(): ReactNode {
         />
         <ThemeRow />
         <PlanSettingsRows />
+        <CardRow
+          icon={ShieldCheckIcon}
+          title="Privacy"
+          onPress={() => router.navigate("/settings/privacy")}
+        />
       </CardSection>
     </ScrollScreen>
   );

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 import { NotFoundScreen } from "@/components/NotFoundScreen";
-import { UnlockButton } from "@/features/lock/components/UnlockButton";
+import { UnlockButton } from "@/features/lock/components/LockControls";
 import { type ProjectProps, useProject } from "@/hooks/useProjects";
 
 /** Wraps a screen under /projects/[projectId]. A locked project looks the same as a missing one. */
