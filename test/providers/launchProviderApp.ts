@@ -1,4 +1,5 @@
 import { createProviderClients } from "@joinery/api-client/providers/createProviderClients";
+import { uploadFromTemporaryFile } from "@joinery/core/common/uploadFromTemporaryFile";
 import { createProviderServices } from "@joinery/core/createProviderServices";
 import type { AnalyzeImageRequest } from "@joinery/platform/imageAnalyzer";
 import type { GenerateRequest } from "@joinery/platform/textGenerator";
@@ -52,9 +53,11 @@ export async function launchProviderApp(apiUrl: string, clients = createProvider
         clients.voiceSynth.synthesizeSpeech({ ...call, script, style }),
       ),
     encodeAac: (wavBytes: Uint8Array, signal?: AbortSignal) =>
-      providerCalls.runEncoderCall(
-        (call) => clients.aacEncoder.encodeAac({ ...call, wavBytes }),
-        signal,
+      uploadFromTemporaryFile(app, wavBytes, (wavFile) =>
+        providerCalls.runEncoderCall(
+          (call) => clients.aacEncoder.encodeAac({ ...call, wavFile }),
+          signal,
+        ),
       ),
   };
 }

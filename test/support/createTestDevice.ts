@@ -1,4 +1,5 @@
 import { hash, randomBytes } from "node:crypto";
+import { gzipSync } from "node:zlib";
 import { EventEmitter } from "@joinery/core/common/EventEmitter";
 import { type BaseDependencies, createBaseServices } from "@joinery/core/createBaseServices";
 import type { FileStorage } from "@joinery/platform/fileStorage";
@@ -20,6 +21,10 @@ function createMemoryFileStorage(): FileStorage {
     writeFile: async (objectKey, bytes) => void files.set(objectKey, bytes),
     readFile: async (objectKey) => files.get(objectKey) ?? null,
     getFileUri: async (objectKey) => (files.has(objectKey) ? `memory://${objectKey}` : null),
+    async createUploadBody(objectKey) {
+      const bytes = files.get(objectKey);
+      return bytes ? { data: Buffer.from(bytes), byteCount: bytes.length } : null;
+    },
     deleteFile: async (objectKey) => void files.delete(objectKey),
     listFiles: async () =>
       [...files].map(([objectKey, bytes]) => ({
@@ -58,6 +63,7 @@ export function createTestDevice(databasePath?: string) {
     settingsStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     fileStorage: createMemoryFileStorage(),
+    bodyCompressor: { createGzipBody: async (text: string) => gzipSync(text) },
     appLifecycle: {
       isForeground: foreground.getValue,
       subscribe: foreground.subscribe,

@@ -8,6 +8,7 @@ import type { KeyValueStorage } from "@joinery/platform/keyValueStorage";
 import type { Localization } from "@joinery/platform/localization";
 import type { LogSink } from "@joinery/platform/logSink";
 import type { NetworkStatus } from "@joinery/platform/networkStatus";
+import type { BodyCompressor } from "@joinery/platform/requestBody";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
 import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -36,6 +37,7 @@ export interface BaseDependencies {
   settingsStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   fileStorage: FileStorage;
+  bodyCompressor: BodyCompressor;
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
   clock: Clock;

@@ -46,7 +46,7 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
     ...dependencies,
     requestSender: new SyncRequestSender({
       ...dependencies,
-      syncClient: new SyncClient(httpClient),
+      syncClient: new SyncClient(httpClient, context.bodyCompressor),
     }),
     mediaTransfers: new MediaTransferService({
       ...dependencies,

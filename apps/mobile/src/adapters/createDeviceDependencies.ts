@@ -12,6 +12,7 @@ import { appleTranslationEngine, mlKitEngine } from "./ai/onDeviceEngines";
 import { processTextEngine, translationSheetEngine } from "./ai/systemEngines";
 import { appLifecycle } from "./appLifecycle";
 import { backgroundScheduler } from "./backgroundScheduler";
+import { bodyCompressor } from "./bodyCompressor";
 import { clipboardReader } from "./capture/clipboardReader";
 import { imageEncoder } from "./capture/imageEncoder";
 import { photoPicker } from "./capture/photoPicker";
@@ -39,6 +40,7 @@ export function createDeviceDependencies(apiUrl: string): ServiceDependencies {
     settingsStorage: AsyncStorage,
     secureStorage,
     fileStorage,
+    bodyCompressor,
     appLifecycle,
     backgroundScheduler,
     clipboard: { setText: (text) => setStringAsync(text) },

@@ -20,6 +20,11 @@ export function createBrowserStandIns({
   return {
     openSqlDatabase: () => openBrowserDatabase(openSqlDatabase),
     backgroundScheduler: createBrowserScheduler(),
+    // Unlike React Native, a browser does not compress a request body itself.
+    bodyCompressor: {
+      createGzipBody: (text) =>
+        new Response(new Blob([text]).stream().pipeThrough(new CompressionStream("gzip"))).blob(),
+    },
     fileStorage: browserFileStorage,
     shareSheet: browserShareSheet,
     shareReceiver: browserShareReceiver,

@@ -6,6 +6,7 @@ import { encodeWav, type PcmAudio, parseWav } from "@joinery/shared/providers/wa
 import { splitIntoBatches } from "../../common/collections";
 import { truncateText } from "../../common/strings";
 import { UserError } from "../../common/UserError";
+import { uploadFromTemporaryFile } from "../../common/uploadFromTemporaryFile";
 import type { DictionaryService } from "../../dictionary/DictionaryService";
 import type { PlanPolicy } from "../../plans/PlanPolicy";
 import type { PreviewDocument } from "../../preview/previewDocument";
@@ -29,6 +30,7 @@ export type ExportFormat = keyof typeof FILE_TYPES;
 
 interface Dependencies {
   fileStorage: FileStorage;
+  generateId(): string;
   planPolicy: PlanPolicy;
   projectCatalog: ProjectCatalog;
   aacEncoder: AacEncoder;
@@ -116,9 +118,8 @@ export class AudioExporter {
         `This audio is longer than the ${MAX_AAC_DURATION_MINUTES} minutes that AAC export takes. Export it as WAV.`,
       );
     }
-    return providerCalls.runEncoderCall(
-      (call) => aacEncoder.encodeAac({ ...call, wavBytes }),
-      signal,
+    return uploadFromTemporaryFile(this.dependencies, wavBytes, (wavFile) =>
+      providerCalls.runEncoderCall((call) => aacEncoder.encodeAac({ ...call, wavFile }), signal),
     );
   }
 }
