@@ -28,14 +28,18 @@ it("uploads every record and media object again after a server restore", async (
 
 it.each([
   {
-    name: "only serverTime and changes",
-    input: ({ serverTime, changes }: SyncResponse) => ({ serverTime, changes }),
+    name: "only protocolVersion, serverTime and changes",
+    input: ({ protocolVersion, serverTime, changes }: SyncResponse) => ({
+      protocolVersion,
+      serverTime,
+      changes,
+    }),
   },
   {
     name: "unknown fields and entity types",
     input: (response: SyncResponse) => ({
       ...response,
-      protocolVersion: 2,
+      protocolVersion: 3,
       changes: [
         { entityType: "tag", id: ACCOUNT_ID },
         ...response.changes.map((change) => ({ ...(change as object), isPinned: true })),

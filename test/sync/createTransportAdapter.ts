@@ -1,9 +1,11 @@
+import { gunzipSync } from "node:zlib";
 import type { HttpClient } from "@joinery/api-client/createHttpClient";
 
 export interface TransportRequest {
   method: string;
   url: string;
   token: string | undefined;
+  headers: Record<string, unknown>;
   /** Parsed JSON, or the bytes of an upload. */
   // biome-ignore lint/suspicious/noExplicitAny: the body's shape depends on the route.
   body: any;
@@ -26,11 +28,14 @@ export function createTransportAdapter(transport: Transport): HttpClient["defaul
   return async (config) => {
     const result = await new Promise<TransportResponse>((resolve, reject) => {
       config.signal?.addEventListener?.("abort", () => resolve({ errorCode: "ERR_CANCELED" }));
+      const isCompressed = config.headers.get("Content-Encoding") === "gzip";
+      const data = isCompressed ? gunzipSync(config.data).toString() : config.data;
       transport({
         method: String(config.method).toUpperCase(),
         url: String(config.url),
         token: config.headers.get("Authorization")?.toString().replace("Bearer ", ""),
-        body: typeof config.data === "string" ? JSON.parse(config.data) : config.data,
+        headers: config.headers.toJSON(),
+        body: typeof data === "string" ? JSON.parse(data) : data,
       }).then(resolve, reject);
     });
     if ("errorCode" in result)

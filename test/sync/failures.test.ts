@@ -20,6 +20,7 @@ it.each([
   { input: NETWORK_FAILURE, expected: "Couldn't reach the server." },
   { input: createErrorResponse(500), expected: "The server had a problem." },
   { input: createErrorResponse(429), expected: "The server is busy right now." },
+  { input: createErrorResponse(503), expected: "The server is busy right now." },
   { input: { status: 200, data: "<h1>Wi-Fi login</h1>" }, expected: "The server had a problem." },
 ])("reports $input as $expected and keeps the queue", async ({ input, isOnline, expected }) => {
   const { phone, item, readServerTexts } = await createSyncedDevices();
@@ -103,8 +104,8 @@ describe("backoff", () => {
     expect(takeDelaysSeconds()).toEqual([4]);
   });
 
-  it("honors Retry-After for every trigger except Sync now", async () => {
-    const response = createErrorResponse(429, "rate_limited", { "retry-after": "700" });
+  it.each([429, 503])("honors the Retry-After of a %i, except for Sync now", async (status) => {
+    const response = createErrorResponse(status, "busy", { "retry-after": "700" });
     const { phone, takeDelaysSeconds } = await failLaunchSync(response);
     phone.setOnline(true);
     await phone.sync.runBackgroundSync();

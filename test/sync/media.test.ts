@@ -15,8 +15,16 @@ it("transfers an object once, after the records", async () => {
   tablet.mediaDownloads.subscribe(handleDownload);
   const objectKey = await addImage(phone, projectId, Uint8Array.of(1, 2, 3, 4).subarray(1, 3));
   await syncInOrder(phone, tablet, phone, tablet);
-  expect(phone.takeRequests().map(({ method }) => method)).toEqual(["POST", "POST", "PUT", "POST"]);
-  expect(tablet.takeRequests().map(({ method }) => method)).toEqual(["POST", "GET", "POST"]);
+  const takeRoutes = (app: typeof phone) =>
+    app.takeRequests().map(({ method, url }) => `${method} ${url}`);
+  const secondRun = ["POST /sync", "GET /missing-media"];
+  expect(takeRoutes(phone)).toEqual([
+    "POST /sync",
+    "POST /sync",
+    `PUT /media/${objectKey}`,
+    ...secondRun,
+  ]);
+  expect(takeRoutes(tablet)).toEqual(["POST /sync", `GET /media/${objectKey}`, ...secondRun]);
   expect(await tablet.fileStorage.readFile(objectKey)).toEqual(Uint8Array.of(2, 3));
   expect(handleDownload.mock.calls).toEqual([[objectKey]]);
 });

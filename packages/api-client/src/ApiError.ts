@@ -1,5 +1,8 @@
 interface ApiErrorDetails {
-  /** The server's `error.code`, or `network`, `timeout`, `canceled` or `invalid_response`. */
+  /**
+   * The server's `error.code`, or `network`, `timeout`, `canceled`, `invalid_response` or
+   * `server_outdated`.
+   */
   code: string;
   /** HTTP status; absent when no response arrived. */
   status?: number;
@@ -20,4 +23,12 @@ export class ApiError extends Error {
     this.status = status;
     this.retryAfterMs = retryAfterMs;
   }
+}
+
+export function isLinkFailure({ code }: ApiError): boolean {
+  return code === "network" || code === "timeout";
+}
+
+export function isServerBusy({ status }: ApiError): boolean {
+  return status === 429 || status === 503;
 }

@@ -1,3 +1,5 @@
+import type { UploadBody } from "./requestBody";
+
 export interface StoredFile {
   objectKey: string;
   sizeBytes: number;
@@ -11,6 +13,8 @@ export interface FileStorage {
   readFile(objectKey: string): Promise<Uint8Array | null>;
   /** Returns a URI for image and audio components, or null when the file does not exist. */
   getFileUri(objectKey: string): Promise<string | null>;
+  /** Resolves to null when the file does not exist. */
+  createUploadBody(objectKey: string): Promise<UploadBody | null>;
   /** Does nothing when the file does not exist. */
   deleteFile(objectKey: string): Promise<void>;
   listFiles(): Promise<StoredFile[]>;

@@ -1,4 +1,5 @@
 import type { FileStorage, StoredFile } from "@joinery/platform/fileStorage";
+import type { UploadBody } from "@joinery/platform/requestBody";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
@@ -21,6 +22,12 @@ export const fileStorage: FileStorage = {
   },
   readFile: async (objectKey) => findFile(objectKey)?.bytes() ?? null,
   getFileUri: async (objectKey) => findFile(objectKey)?.uri ?? null,
+  // XMLHttpRequest reads a `uri` body natively, and would convert bytes to base64. `File.upload`
+  // decodes the response as text, which corrupts audio.
+  async createUploadBody(objectKey): Promise<UploadBody | null> {
+    const file = findFile(objectKey);
+    return file && { data: { uri: file.uri }, byteCount: file.size };
+  },
   deleteFile: async (objectKey) => findFile(objectKey)?.delete(),
   async listFiles(): Promise<StoredFile[]> {
     return openMediaDirectory()

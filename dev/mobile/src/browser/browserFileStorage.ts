@@ -1,4 +1,5 @@
 import type { FileStorage, StoredFile } from "@joinery/platform/fileStorage";
+import type { UploadBody } from "@joinery/platform/requestBody";
 
 const PATH_PREFIX = "/media/";
 const objectUrls = new Map<string, string>();
@@ -25,6 +26,10 @@ export const browserFileStorage: FileStorage = {
     const objectUrl = objectUrls.get(objectKey) ?? URL.createObjectURL(blob);
     objectUrls.set(objectKey, objectUrl);
     return objectUrl;
+  },
+  async createUploadBody(objectKey): Promise<UploadBody | null> {
+    const blob = await readBlob(objectKey);
+    return blob ? { data: blob, byteCount: blob.size } : null;
   },
   async deleteFile(objectKey): Promise<void> {
     await (await openCache()).delete(PATH_PREFIX + objectKey);

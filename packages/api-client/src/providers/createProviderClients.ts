@@ -10,7 +10,7 @@ import { PROVIDER_KEY_HEADER, textResponseSchema } from "@joinery/shared/provide
 import type { AxiosRequestConfig } from "axios";
 import { ApiError } from "../ApiError";
 import { createHttpClient, parseResponseBody } from "../createHttpClient";
-import { getExactBuffer } from "../getExactBuffer";
+import { createUploadConfig } from "../sendRequest";
 
 export interface ProviderClients {
   cloudTranslateEngines: Record<CloudEngineId, TranslateEngine>;
@@ -34,8 +34,8 @@ function buildRequestConfig<Request extends ProviderRequest>(
 }
 
 /** Saves the upload of a body that the server would refuse. */
-function assertUploadSize(bytes: Uint8Array, maxBytes: number): void {
-  if (bytes.length > maxBytes) throw new ApiError({ code: "payload_too_large", status: 413 });
+function assertUploadSize(byteCount: number, maxBytes: number): void {
+  if (byteCount > maxBytes) throw new ApiError({ code: "payload_too_large", status: 413 });
 }
 
 /** Creates the clients of our API's provider routes. They send no session token. */
@@ -63,7 +63,7 @@ export function createProviderClients(apiUrl: string): ProviderClients {
     },
     imageAnalyzer: {
       async analyzeImage({ image: { bytes, mediaType }, ...request }): Promise<string> {
-        assertUploadSize(bytes, MAX_ANALYZED_IMAGE_BYTES);
+        assertUploadSize(bytes.length, MAX_ANALYZED_IMAGE_BYTES);
         const image = { mediaType, base64: toBase64(bytes) };
         return requestText(buildRequestConfig("/providers/analyze-image", { ...request, image }));
       },
@@ -72,15 +72,10 @@ export function createProviderClients(apiUrl: string): ProviderClients {
       synthesizeSpeech: (request) => requestAudio(buildRequestConfig("/providers/speech", request)),
     },
     aacEncoder: {
-      async encodeAac({ wavBytes, signal }): Promise<Uint8Array> {
-        assertUploadSize(wavBytes, MAX_AAC_INPUT_BYTES);
-        return requestAudio({
-          method: "POST",
-          url: "/audio/aac",
-          data: getExactBuffer(wavBytes),
-          signal,
-          headers: { "Content-Type": "audio/wav" },
-        });
+      async encodeAac({ wavFile, signal }): Promise<Uint8Array> {
+        assertUploadSize(wavFile.byteCount, MAX_AAC_INPUT_BYTES);
+        const config = createUploadConfig(wavFile, "audio/wav");
+        return requestAudio({ ...config, method: "POST", url: "/audio/aac", signal });
       },
     },
   };

@@ -1,3 +1,4 @@
+import { ApiError } from "@joinery/api-client/ApiError";
 import type { Clock } from "@joinery/platform/clock";
 import { EventEmitter } from "../common/EventEmitter";
 
@@ -30,7 +31,8 @@ export class RetryBackoff {
   }
 
   /** The delay is 5–10 s after one failure and doubles up to 2.5–5 min. */
-  recordFailure(retryAfterMs = 0): void {
+  recordFailure(error: unknown): void {
+    const retryAfterMs = (error instanceof ApiError && error.retryAfterMs) || 0;
     this.failureCount += 1;
     const maxDelayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.failureCount);
     const serverDelayMs = Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);

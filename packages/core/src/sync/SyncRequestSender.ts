@@ -1,5 +1,9 @@
-import { ApiError } from "@joinery/api-client/ApiError";
-import type { SyncClient } from "@joinery/api-client/SyncClient";
+import { RequestSizer } from "@joinery/api-client/RequestSizer";
+import {
+  type SerializedChange,
+  type SyncClient,
+  sumByteCounts,
+} from "@joinery/api-client/SyncClient";
 import { REQUEST_TIMEOUT_MS } from "@joinery/api-client/sendRequest";
 import type { Clock } from "@joinery/platform/clock";
 import { MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
@@ -7,7 +11,14 @@ import type { SyncResponse } from "@joinery/shared/syncPayloads";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { Session } from "../session/session";
 
-const FAST_REQUEST_MS = REQUEST_TIMEOUT_MS / 4;
+/** The largest batch thus holds 1 MB of JSON, which Hermes parses in one short task. */
+const BYTES_PER_RECORD = 512;
+
+export interface BatchLimits {
+  recordCount: number;
+  /** Before compression. A single larger record forms a batch of its own. */
+  byteCount: number;
+}
 
 interface SyncRequestSenderDependencies {
   syncClient: SyncClient;
@@ -15,46 +26,48 @@ interface SyncRequestSenderDependencies {
   correctedClock: CorrectedClock;
 }
 
-/** Sends sync requests, and derives the batch size and the clock offset from their timing. */
+/** Sends sync requests, and derives the batch limits and the clock offset from their timing. */
 export class SyncRequestSender {
-  /** The number of records per request, in both directions. */
-  batchSize = MAX_SYNC_CHANGE_COUNT;
+  /** Its unit is one record or `BYTES_PER_RECORD`, whichever limit a batch reaches first. */
+  private readonly sizer = new RequestSizer(1, MAX_SYNC_CHANGE_COUNT);
 
   constructor(private readonly dependencies: SyncRequestSenderDependencies) {}
+
+  /** They apply to pushed batches and to pulled pages. */
+  getBatchLimits(): BatchLimits {
+    return { recordCount: this.sizer.size, byteCount: this.sizer.size * BYTES_PER_RECORD };
+  }
 
   async sendChanges(
     session: Session,
     since: string | null,
-    serializedChanges: readonly string[],
+    changes: readonly SerializedChange[],
   ): Promise<SyncResponse> {
     const { syncClient, clock } = this.dependencies;
-    const sentCount = serializedChanges.length;
+    const { recordCount, byteCount } = this.getBatchLimits();
+    const sentSize = Math.max(changes.length, sumByteCounts(changes) / BYTES_PER_RECORD);
     const startTimeMs = clock.getTimeMs();
     try {
-      const envelope = { since, pageSize: this.batchSize };
-      const response = await syncClient.exchangeChanges(envelope, serializedChanges, session);
-      this.recordSuccess(sentCount, response, startTimeMs);
+      const envelope = { since, pageSize: recordCount, pageBytes: byteCount };
+      const response = await syncClient.exchangeChanges(envelope, changes, session);
+      this.recordSuccess(sentSize, response, startTimeMs);
       return response;
     } catch (error) {
-      // A batch of long texts can be far smaller than `batchSize`, so its own length is halved.
-      if (error instanceof ApiError && (error.code === "timeout" || error.status === 413))
-        this.batchSize = Math.max(1, Math.floor((sentCount || this.batchSize) / 2));
+      this.sizer.recordFailure(error, clock.getTimeMs() - startTimeMs, sentSize || recordCount);
       throw error;
     }
   }
 
-  private recordSuccess(sentCount: number, response: SyncResponse, startTimeMs: number): void {
+  private recordSuccess(sentSize: number, response: SyncResponse, startTimeMs: number): void {
     const { clock, correctedClock } = this.dependencies;
     const durationMs = clock.getTimeMs() - startTimeMs;
-    // Such a duration means that the app was suspended or its clock was changed meanwhile.
+    // After a suspension, a clock change or a long transfer, the midpoint is not the server's time.
     if (durationMs < 0 || durationMs > REQUEST_TIMEOUT_MS) return;
     if (response.wallClockTime) {
       const midpointMs = startTimeMs + Math.round(durationMs / 2);
       correctedClock.offsetMs = Date.parse(response.wallClockTime) - midpointMs;
     }
-    // Only a full request counts: the empty pull before each push would undo every halving.
-    const isFull = Math.max(sentCount, response.changes.length) >= this.batchSize;
-    if (isFull && durationMs < FAST_REQUEST_MS)
-      this.batchSize = Math.min(MAX_SYNC_CHANGE_COUNT, this.batchSize * 2);
+    // Only a large request counts: the empty pull before each push would undo every halving.
+    if (response.hasMore || sentSize > this.sizer.size / 2) this.sizer.recordSuccess(durationMs);
   }
 }

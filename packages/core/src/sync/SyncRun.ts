@@ -6,7 +6,7 @@ import type { RecordRepository } from "../records/RecordRepository";
 import { markEntriesRejected } from "../records/syncQueue";
 import { SessionDatabase } from "../session/SessionDatabase";
 import type { Session } from "../session/session";
-import { applyResponse } from "./applyResponse";
+import { applyResponse, type SentRequest } from "./applyResponse";
 import { compileRecordSchema } from "./parseRemoteRecords";
 import { type PushEntry, readPushBatch } from "./readPushBatch";
 import type { SyncRequestSender } from "./SyncRequestSender";
@@ -19,9 +19,13 @@ export interface SyncRunDependencies {
   correctedClock: CorrectedClock;
 }
 
-interface PendingRequest {
-  since: string | null;
-  batch: readonly PushEntry[];
+/** The records of one committed request. */
+export interface SyncProgress {
+  pushedCount: number;
+  pulledCount: number;
+}
+
+interface PendingRequest extends SentRequest {
   responsePromise: Promise<SyncResponse>;
 }
 
@@ -39,20 +43,18 @@ export class SyncRun {
   constructor(
     private readonly dependencies: SyncRunDependencies,
     private readonly session: Session,
+    /** Called after each commit that sent or received records. */
+    private readonly onProgress: (progress: SyncProgress) => void,
   ) {
     this.database = new SessionDatabase(dependencies.database, session);
   }
 
-  async syncRecords(onPushProgress: () => void): Promise<void> {
+  async syncRecords(): Promise<void> {
     const cursor = await this.database.runQuery(readCursor);
     let request: PendingRequest | null = this.startRequest(cursor, []);
     // A first pull is likely to be large, and the thread is idle until its first page arrives.
     if (cursor === null) setTimeout(compileRecordSchema);
-    while (request) {
-      const isPush: boolean = request.batch.length > 0;
-      request = await this.completeRequest(request);
-      if (isPush && request) onPushProgress();
-    }
+    while (request) request = await this.completeRequest(request);
   }
 
   /** Commits the response to `request`. Returns the next request, or null when the run is over. */
@@ -101,9 +103,8 @@ export class SyncRun {
   }
 
   private startRequest(since: string | null, batch: readonly PushEntry[]): PendingRequest {
-    const serializedChanges = batch.map(({ json }) => json);
     const { requestSender } = this.dependencies;
-    const responsePromise = requestSender.sendChanges(this.session, since, serializedChanges);
+    const responsePromise = requestSender.sendChanges(this.session, since, batch);
     // The request can fail before `completeRequest` awaits it.
     responsePromise.catch(() => undefined);
     return { since, batch, responsePromise };
@@ -112,7 +113,7 @@ export class SyncRun {
   private readBatch(afterSequence: number): Promise<PushEntry[]> {
     const { records, requestSender } = this.dependencies;
     return this.database.runQuery((connection) =>
-      readPushBatch(connection, records, afterSequence, requestSender.batchSize),
+      readPushBatch(connection, records, afterSequence, requestSender.getBatchLimits()),
     );
   }
 
@@ -127,7 +128,10 @@ export class SyncRun {
     await this.database.runTransaction((transaction) => {
       const timestamp = correctedClock.getTimestamp();
       const context = { transaction, records, timestamp, correctedRecordIds };
-      return applyResponse(context, batch, response);
+      return applyResponse(context, { since, batch }, response);
     });
+    if (response.isCursorUnknown) return;
+    const progress = { pushedCount: batch.length, pulledCount: response.changes.length };
+    if (progress.pushedCount + progress.pulledCount > 0) this.onProgress(progress);
   }
 }

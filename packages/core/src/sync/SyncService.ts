@@ -7,10 +7,10 @@ import { clearRejections } from "../records/syncQueue";
 import type { SessionManager } from "../session/SessionManager";
 import { SESSION_ENDED_MESSAGE, type Session } from "../session/session";
 import { CoalescingTask } from "./CoalescingTask";
-import type { MediaTransferService } from "./media/MediaTransferService";
-import type { RetryBackoff, SyncTrigger } from "./RetryBackoff";
+import { isUploadRejection, type MediaTransferService } from "./media/MediaTransferService";
+import { RetryBackoff, type SyncTrigger } from "./RetryBackoff";
 import { EMPTY_QUEUE_SUMMARY, type QueueSummary, readQueueSummary } from "./readQueueSummary";
-import { SyncRun, type SyncRunDependencies } from "./SyncRun";
+import { type SyncProgress, SyncRun, type SyncRunDependencies } from "./SyncRun";
 import { describeRequestError, describeTransferError } from "./syncMessages";
 import type { SyncMetadata } from "./syncMetadata";
 
@@ -21,6 +21,8 @@ export interface SyncState extends QueueSummary {
   lastSyncAt: string | null;
   lastError: string | null;
   mediaError: string | null;
+  /** The records that the current or last run has received. */
+  pulledRecordCount: number;
 }
 
 interface SyncServiceDependencies extends SyncRunDependencies {
@@ -44,18 +46,24 @@ function getInitialStatus(
 /** Runs sync and publishes its state. No method rejects: failures appear in `store`. */
 export class SyncService {
   readonly store: StoreApi<SyncState>;
+  /** Separate from the records' backoff, so that a failing file delays no text. */
+  readonly mediaBackoff: RetryBackoff;
   private readonly recordTask = new CoalescingTask(() => this.syncRecords());
   private readonly mediaTask = new CoalescingTask(() => this.transferMedia());
   private readonly summaryTask = new CoalescingTask(() => this.publishQueueSummary());
   private readonly pendingTriggers = new Set<SyncTrigger>();
   private isFirstRun = true;
+  /** Every trigger except the frequent `scheduled` one asks the server which files it lacks. */
+  private isMediaCheckDue = false;
 
   constructor(private readonly dependencies: SyncServiceDependencies) {
-    const { records, sessions, backoff, metadataStore } = dependencies;
+    const { records, sessions, backoff, metadataStore, clock } = dependencies;
+    this.mediaBackoff = new RetryBackoff(clock);
     this.store = createStore<SyncState>(() => ({
       ...getInitialStatus(sessions),
       ...EMPTY_QUEUE_SUMMARY,
       lastSyncAt: metadataStore.getState().lastSyncAt,
+      pulledRecordCount: 0,
     }));
     metadataStore.subscribe(({ lastSyncAt }) => this.store.setState({ lastSyncAt }));
     records.changes.subscribe(({ origin }) => {
@@ -63,6 +71,7 @@ export class SyncService {
     });
     sessions.changes.subscribe(() => {
       backoff.resetFailures();
+      this.mediaBackoff.resetFailures();
       this.store.setState(getInitialStatus(sessions));
       void this.summaryTask.requestRun();
     });
@@ -78,9 +87,29 @@ export class SyncService {
     return this.recordTask.requestRun();
   }
 
-  /** Syncs records and then media. Resolves to false when either failed. */
-  async runBackgroundSync(): Promise<boolean> {
-    await this.requestSync("resume");
+  retryTransfers(): void {
+    void this.mediaTask.requestRun();
+  }
+
+  /**
+   * "Sync now", including media. Resolves to true when records and media synced without an error
+   * and every record was readable. Rejected changes and files that no device has uploaded yet
+   * remain in `waitingCount` and `pendingDownloadCount`.
+   */
+  async syncEverything(): Promise<boolean> {
+    const session = this.dependencies.sessions.getSession();
+    const isSuccessful = await this.syncRecordsAndMedia("manual");
+    const hasSession = session?.signal.aborted === false;
+    return isSuccessful && hasSession && this.store.getState().unreadableCount === 0;
+  }
+
+  runBackgroundSync(): Promise<boolean> {
+    return this.syncRecordsAndMedia("resume");
+  }
+
+  /** Resolves to false when either failed. */
+  private async syncRecordsAndMedia(trigger: SyncTrigger): Promise<boolean> {
+    await this.requestSync(trigger);
     await this.mediaTask.waitUntilIdle();
     await this.summaryTask.waitUntilIdle();
     const { lastError, mediaError } = this.store.getState();
@@ -91,33 +120,44 @@ export class SyncService {
     const { sessions, backoff } = this.dependencies;
     const triggers = [...this.pendingTriggers];
     this.pendingTriggers.clear();
+    this.isMediaCheckDue ||= triggers.some((trigger) => trigger !== "scheduled");
     const session = sessions.getSession();
     if (session && triggers.some((trigger) => backoff.isTriggerAllowed(trigger)))
       await this.runEngine(session, triggers.includes("manual"));
-    await this.summaryTask.requestRun();
+    else await this.summaryTask.requestRun();
   }
 
   private async runEngine(session: Session, isManual: boolean): Promise<void> {
     const { backoff, metadataStore, clock, correctedClock, networkStatus } = this.dependencies;
-    this.store.setState({ status: "syncing" });
+    this.store.setState({ status: "syncing", pulledRecordCount: 0 });
     try {
       if (isManual || this.isFirstRun) await this.retryRejections();
-      const run = new SyncRun(this.dependencies, session);
-      await run.syncRecords(() => void this.summaryTask.requestRun());
+      const handleProgress = (progress: SyncProgress): void => this.recordProgress(progress);
+      const run = new SyncRun(this.dependencies, session, handleProgress);
+      // The counts precede the status, which would otherwise read "Up to date" for a moment.
+      await run.syncRecords().finally(() => this.summaryTask.requestRun());
+      if (session.signal.aborted) return;
       backoff.resetFailures();
       metadataStore.setState({
         lastSyncAt: new Date(clock.getTimeMs()).toISOString(),
         clockOffsetMs: correctedClock.offsetMs,
       });
       this.store.setState({ status: "idle", lastError: null });
-      void this.mediaTask.requestRun();
+      if (this.mediaBackoff.isTriggerAllowed(isManual ? "manual" : "resume"))
+        void this.mediaTask.requestRun();
     } catch (error) {
       if (await this.handleSessionEnd(session, error)) return;
       this.dependencies.logger.warn("Record sync failed", error);
-      backoff.recordFailure(error instanceof ApiError ? error.retryAfterMs : undefined);
+      backoff.recordFailure(error);
       const lastError = describeRequestError(error, networkStatus.isOnline());
       this.store.setState({ status: "error", lastError });
     }
+  }
+
+  private recordProgress({ pushedCount, pulledCount }: SyncProgress): void {
+    this.dependencies.backoff.resetFailures();
+    if (pushedCount > 0) void this.summaryTask.requestRun();
+    this.store.setState((state) => ({ pulledRecordCount: state.pulledRecordCount + pulledCount }));
   }
 
   private async retryRejections(): Promise<void> {
@@ -131,11 +171,21 @@ export class SyncService {
     const session = sessions.getSession();
     if (!session) return;
     try {
-      await mediaTransfers.transferQueuedObjects(session, () => void this.summaryTask.requestRun());
+      if (this.isMediaCheckDue) {
+        this.isMediaCheckDue = false;
+        if (await mediaTransfers.enqueueMissingObjects(session)) void this.summaryTask.requestRun();
+      }
+      await mediaTransfers.transferQueuedObjects(session, () => {
+        this.mediaBackoff.resetFailures();
+        this.store.setState({ mediaError: null });
+        void this.summaryTask.requestRun();
+      });
+      this.mediaBackoff.resetFailures();
       this.store.setState({ mediaError: null });
     } catch (error) {
       if (await this.handleSessionEnd(session, error)) return;
       logger.warn("Media transfer failed", error);
+      if (!isUploadRejection(error)) this.mediaBackoff.recordFailure(error);
       this.store.setState({ mediaError: describeTransferError(error, networkStatus.isOnline()) });
     }
   }

@@ -10,15 +10,23 @@ export function compileRecordSchema(): void {
   compiledSchema ??= z.compile(syncRecordSchema);
 }
 
-/** Drops unknown fields, and skips records that only a newer version of the app can read. */
-export function parseRemoteRecords(changes: readonly unknown[]): SyncRecord[] {
+interface ParsedChanges {
+  records: SyncRecord[];
+  /** Changes that only a newer version of the app can read. */
+  unreadableChanges: unknown[];
+}
+
+/** Drops unknown fields. */
+export function parseRemoteRecords(changes: readonly unknown[]): ParsedChanges {
   if (changes.length >= MIN_COMPILED_CHANGE_COUNT) compileRecordSchema();
   const schema = compiledSchema ?? syncRecordSchema;
   const records: SyncRecord[] = [];
+  const unreadableChanges: unknown[] = [];
   for (const change of changes) {
     const record = schema.safeParse(change).data;
 
     if (record) records.push(record);
+    else unreadableChanges.push(change);
   }
-  return records;
+  return { records, unreadableChanges };
 }

@@ -1,37 +1,40 @@
-import { MAX_SYNC_BODY_BYTES } from "@joinery/shared/limits";
+import type { SerializedChange } from "@joinery/api-client/SyncClient";
 import type { SyncRecord } from "@joinery/shared/records";
-import { splitIntoBatches } from "../common/collections";
 import type { Connection } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
 import { readSendableEntries } from "../records/syncQueue";
+import type { BatchLimits } from "./SyncRequestSender";
 
-/** A UTF-16 code unit takes at most three bytes in UTF-8. The margin covers the other fields. */
-const MAX_BATCH_JSON_LENGTH = (MAX_SYNC_BODY_BYTES - 4096) / 3;
-/** Bounds how many long texts are read beyond the size limit. */
-const RECORDS_PER_READ = 100;
+/** Each read doubles the batch within these bounds, so few long texts are read beyond its limit. */
+const MIN_RECORDS_PER_READ = 4;
+const MAX_RECORDS_PER_READ = 128;
 
-export interface PushEntry {
+const textEncoder = new TextEncoder();
+
+export interface PushEntry extends SerializedChange {
   sequence: number;
   record: SyncRecord;
-  json: string;
 }
 
-/** Returns at most `maxCount` queued records after `afterSequence`, as far as one request holds. */
+/** Returns the queued records after `afterSequence` that fit in `limits`. */
 export async function readPushBatch(
   connection: Connection,
   records: RecordRepository,
   afterSequence: number,
-  maxCount: number,
+  limits: BatchLimits,
 ): Promise<PushEntry[]> {
-  const queueEntries = await readSendableEntries(connection, afterSequence, maxCount);
+  const queueEntries = await readSendableEntries(connection, afterSequence, limits.recordCount);
   const batch: PushEntry[] = [];
-  let jsonLength = 0;
-  for (const entries of splitIntoBatches(queueEntries, RECORDS_PER_READ)) {
+  let totalByteCount = 0;
+  while (queueEntries.length > 0) {
+    const readCount = Math.min(Math.max(batch.length, MIN_RECORDS_PER_READ), MAX_RECORDS_PER_READ);
+    const entries = queueEntries.splice(0, readCount);
     for (const [{ sequence }, record] of await records.joinRecords(connection, entries)) {
       const json = JSON.stringify(record);
-      jsonLength += json.length;
-      if (jsonLength > MAX_BATCH_JSON_LENGTH && batch.length > 0) return batch;
-      batch.push({ sequence, record, json });
+      const byteCount = textEncoder.encode(json).length;
+      totalByteCount += byteCount;
+      if (totalByteCount > limits.byteCount && batch.length > 0) return batch;
+      batch.push({ sequence, record, json, byteCount });
     }
   }
   return batch;

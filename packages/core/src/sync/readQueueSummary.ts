@@ -8,6 +8,7 @@ import {
   readRejectedEntries,
 } from "../records/syncQueue";
 import { describeRejection } from "./syncMessages";
+import { countUnreadableRecords } from "./unreadableRecords";
 
 const MAX_LISTED_REJECTION_COUNT = 50;
 
@@ -24,12 +25,15 @@ export interface QueueSummary {
   /** Local changes that the server does not have: queued records and media uploads. */
   waitingCount: number;
   pendingDownloadCount: number;
+  /** Pulled records that only a newer version of the app can read. */
+  unreadableCount: number;
   rejectedRecords: readonly RejectedRecord[];
 }
 
 export const EMPTY_QUEUE_SUMMARY: QueueSummary = {
   waitingCount: 0,
   pendingDownloadCount: 0,
+  unreadableCount: 0,
   rejectedRecords: [],
 };
 
@@ -56,6 +60,7 @@ export async function readQueueSummary(
   return {
     waitingCount: recordCount + uploadCount,
     pendingDownloadCount: downloadCount,
+    unreadableCount: await countUnreadableRecords(connection),
     rejectedRecords: entries.length > 0 ? rejectedRecords : EMPTY_QUEUE_SUMMARY.rejectedRecords,
   };
 }

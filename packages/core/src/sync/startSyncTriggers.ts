@@ -9,7 +9,7 @@ const SYNC_INTERVAL_MS = 5 * 60_000;
 const WRITE_DEBOUNCE_MS = 2_000;
 const MAINTENANCE_DELAY_MS = 15_000;
 
-type TimerName = "interval" | "write" | "retry" | "maintenance";
+type TimerName = "interval" | "write" | "retry" | "mediaRetry" | "maintenance";
 
 interface SyncTriggerDependencies {
   sync: SyncService;
@@ -49,6 +49,13 @@ export function startSyncTriggers({
     timers.set(name, setTimeout(handleTimeout, delayMs));
   }
 
+  function scheduleRetries(name: TimerName, source: RetryBackoff, retry: () => void): () => void {
+    return source.retryDelays.subscribe((delayMs) => {
+      if (delayMs === null || !appLifecycle.isForeground()) cancelTimer(name);
+      else restartTimer(name, delayMs, retry);
+    });
+  }
+
   function restartInterval(): void {
     restartTimer("interval", SYNC_INTERVAL_MS, () => {
       restartInterval();
@@ -80,10 +87,8 @@ export function startSyncTriggers({
       if (origin === "local")
         restartTimer("write", WRITE_DEBOUNCE_MS, () => requestSync("scheduled"));
     }),
-    backoff.retryDelays.subscribe((delayMs) => {
-      if (delayMs === null || !appLifecycle.isForeground()) cancelTimer("retry");
-      else restartTimer("retry", delayMs, () => requestSync("retry"));
-    }),
+    scheduleRetries("retry", backoff, () => requestSync("retry")),
+    scheduleRetries("mediaRetry", sync.mediaBackoff, () => sync.retryTransfers()),
   ];
   if (appLifecycle.isForeground()) handleForeground();
   restartTimer("maintenance", MAINTENANCE_DELAY_MS, runMaintenance);

@@ -1,8 +1,10 @@
-import { ApiError } from "@joinery/api-client/ApiError";
+import { ApiError, isServerBusy } from "@joinery/api-client/ApiError";
 import type { EntityType } from "@joinery/shared/records";
 import { getUserMessage } from "../common/UserError";
 import type { RejectionReason } from "../records/syncQueue";
 import { SESSION_ENDED_MESSAGE } from "../session/session";
+
+export const SERVER_OUTDATED_MESSAGE = "The server needs an update.";
 
 const ENTITY_LABELS: Record<EntityType, string> = {
   project: "A project",
@@ -30,8 +32,9 @@ export function describeRequestError(error: unknown, isOnline: boolean): string 
   if (error.status === undefined && !isOnline) return "You're offline.";
   if (error.code === "network") return "Couldn't reach the server.";
   if (error.code === "timeout") return "The server took too long to answer.";
+  if (error.code === "server_outdated") return SERVER_OUTDATED_MESSAGE;
   if (error.status === 401) return SESSION_ENDED_MESSAGE;
-  if (error.status === 429) return "The server is busy right now.";
+  if (isServerBusy(error)) return "The server is busy right now.";
   return "The server had a problem.";
 }
 

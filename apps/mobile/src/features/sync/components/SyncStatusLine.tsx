@@ -8,20 +8,20 @@ import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 
-const SIGNED_OUT_STATUS = { icon: CloudIcon, summary: "Sign in to sync", isProblem: false };
+const SIGNED_OUT_STATUS = { icon: CloudIcon, summary: "Sign in to sync", isWarning: false };
 
 /** The project list's one-line status. It opens the details in Settings, or the sign-in screen. */
 export function SyncStatusLine(): ReactNode {
   const isSignedIn = useStore(useServices().account.store, (state) => state.email !== null);
   const status = useSyncStatus();
-  const { icon, summary, isProblem } = isSignedIn ? status : SIGNED_OUT_STATUS;
+  const { icon, summary, isWarning } = isSignedIn ? status : SIGNED_OUT_STATUS;
   return (
     <Pressable
       role="button"
       onPress={() => openFromList(isSignedIn ? "/settings" : "/sign-in")}
       className="min-h-11 flex-row items-center justify-center gap-1.5 self-center px-2 active:opacity-60"
     >
-      <Icon icon={icon} size={16} tone={isProblem ? "danger" : "secondary"} />
+      <Icon icon={icon} size={16} tone={isWarning ? "danger" : "secondary"} />
       <Text variant="caption" tone="secondary" className="shrink">
         {summary}
       </Text>

@@ -9,11 +9,11 @@ import { useSyncStatus } from "../hooks/useSyncStatus";
 export function SyncStatusRow(): ReactNode {
   const { sync, account } = useServices();
   const needsSignIn = useStore(account.store, (state) => state.needsSignIn);
-  const { icon, title, details, isProblem } = useSyncStatus();
+  const { icon, title, details, isWarning } = useSyncStatus();
   return (
     <CardRow
       icon={icon}
-      iconTone={isProblem ? "danger" : "primary"}
+      iconTone={isWarning ? "danger" : "primary"}
       title={title}
       description={details.join("\n")}
       trailing={
