@@ -49,7 +49,7 @@ it("sends no change to an older server, and keeps the queue until it is updated"
   phone.setInterceptor(rewriteResponses(sendToServer, ({ protocolVersion, ...fields }) => fields));
   expect(await phone.sync.syncEverything()).toBe(false);
   expect(phone.takeRequests()).toMatchObject([{ body: { protocolVersion: 2, changes: [] } }]);
-  expect(getStatus(phone).summary).toBe("The server needs an update · 2 changes waiting");
+  expect(getStatus(phone).summary).toBe("The server needs an update · 3 changes waiting");
   phone.setInterceptor();
   expect(await phone.sync.syncEverything()).toBe(true);
   expect(await readServerTexts()).toEqual(["edited"]);
