@@ -178,7 +178,7 @@ test("hiding syncs, and a second device needs an emailed code to set its passcod
   const [projectId] = await Promise.all([launchWithHiddenProject(app), secondApp.launch()]);
   await unlockProjects(app);
   await signIn(app);
-  await app.tap("Lock now");
+  await expectNoSecret(app);
   await apiServer.resetRateLimits();
   await signIn(secondApp);
   await apiServer.resetRateLimits();

@@ -2,13 +2,14 @@ import { UserError } from "@joinery/core/common/UserError";
 import { createLockServices } from "@joinery/core/createAccessServices";
 import type { DeviceAuthentication } from "@joinery/platform/deviceAuthentication";
 import { vi } from "vitest";
+
 import { createTestDevice, grantPremium, launchTestApp } from "./createTestDevice";
 
 export const PASSCODE = "2580";
 export const WRONG_PASSCODE = "0000";
 export const EMAIL_CODE = "123456";
 
-function createLockDevice() {
+export function createLockDevice() {
   return {
     ...createTestDevice(),
     monotonicClock: { getUptimeMs: () => performance.now() },
@@ -22,6 +23,7 @@ function createLockDevice() {
       authenticateWithScreenLock: vi.fn(async () => true),
     },
     account: {
+      store: { subscribe: vi.fn(), getState: vi.fn(), getInitialState: vi.fn(), setState: vi.fn() },
       async verifyOwnerCode(code: string) {
         if (code !== EMAIL_CODE) throw new UserError("That code is wrong.");
       },

@@ -131,6 +131,16 @@ describe("signing in with another address", () => {
     expect(await readAllRecords(app)).toEqual([]);
     expect(await pullAllRecords(otherAccount)).toEqual([]);
   });
+
+  it("adds the local projects on request, and leaves the first account as it was", async () => {
+    const { app, email, otherAccount, accountSwitch } = await startAccountSwitch();
+    await accountSwitch?.addLocalData();
+    expect(await app.sync.runBackgroundSync()).toBe(true);
+    const reader = await launchSyncedApp(otherAccount.email);
+    expect(await readItemTexts(reader)).toEqual(["synced", "unsynced 1", "unsynced 2"]);
+    expect(await reader.fileStorage.listFiles()).toHaveLength(1);
+    expect(await readItemTexts(await launchSyncedApp(email))).toEqual(["synced"]);
+  });
 });
 
 describe("account deletion", () => {
@@ -146,13 +156,38 @@ describe("account deletion", () => {
     expect(await reader.fileStorage.readFile(objectKey)).not.toBeNull();
   });
 
-  it("uploads everything when the same address has a new account id", async () => {
+  it("first pulls the records and files that only the server has", async () => {
+    const { email, objectKey } = await createAccountWithData();
+    const app = await launchApp();
+    await signIn(app, email);
+    await app.account.deleteAccount();
+    expect(await readItemTexts(app)).toEqual(["synced"]);
+    expect(await app.fileStorage.readFile(objectKey)).toEqual(Uint8Array.of(1, 2, 3));
+    expect(await countSessions(email)).toBe(0);
+  });
+
+  it("warns another device, whose queue is empty, before it switches accounts", async () => {
+    const { app, email } = await createAccountWithData();
+    await (await launchSyncedApp(email)).account.deleteAccount();
+    const expected = { isSynced: false, unsyncedChangeCount: 0 };
+    expect(await app.account.summarizeRemoval()).toMatchObject(expected);
+    expect(await signIn(app, createUniqueEmail())).toMatchObject(expected);
+  });
+
+  it("asks before uploading when the same address has a new account id", async () => {
     const { app, email } = await createAccountWithData();
     await (await launchSyncedApp(email)).account.deleteAccount();
     await app.sync.syncNow();
     expect(app.account.store.getState().needsSignIn).toBe(true);
-    expect(await signIn(app, email)).toBeNull();
+    const accountSwitch = await signIn(app, email);
+    expect(accountSwitch).toMatchObject({ ownerEmail: email, nextEmail: email });
     await app.sync.runBackgroundSync();
-    expect(await readAllRecords(await launchSyncedApp(email))).toEqual(await readAllRecords(app));
+    const reader = await launchSyncedApp(email);
+    expect(await readAllRecords(reader)).toEqual([]);
+
+    await accountSwitch?.addLocalData();
+    for (const { sync } of [app, reader]) await sync.runBackgroundSync();
+    expect(await readItemTexts(reader)).toEqual(["synced"]);
+    expect(await readAllRecords(reader)).toEqual(await readAllRecords(app));
   });
 });

@@ -55,7 +55,8 @@ export interface LockServices {
 }
 
 export function createLockServices(
-  context: BaseContext & LockDependencies & { account: Pick<AccountService, "verifyOwnerCode"> },
+  context: BaseContext &
+    LockDependencies & { account: Pick<AccountService, "store" | "verifyOwnerCode"> },
 ): LockServices {
   const dependencies = {
     ...context,

@@ -3,6 +3,7 @@ import { MediaClient } from "@joinery/api-client/MediaClient";
 import { SyncClient } from "@joinery/api-client/SyncClient";
 import { AccountService } from "./account/AccountService";
 import { AuthGateway } from "./account/AuthGateway";
+import { LocalData } from "./account/LocalData";
 import { createLogger } from "./common/createLogger";
 import type { BaseContext } from "./createBaseServices";
 import { ReplacedTextService } from "./recovery/ReplacedTextService";
@@ -60,7 +61,12 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
 
   let stopTriggers: (() => void) | undefined;
   return {
-    account: new AccountService({ ...dependencies, auth, garbageCollector }),
+    account: new AccountService({
+      ...dependencies,
+      auth,
+      sync,
+      localData: new LocalData({ ...dependencies, garbageCollector }),
+    }),
     sync,
     replacedTexts,
     syncTriggers: {

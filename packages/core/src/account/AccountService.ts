@@ -2,99 +2,140 @@ import { ApiError } from "@joinery/api-client/ApiError";
 import type { StoreApi } from "zustand/vanilla";
 import { Mutex } from "../common/Mutex";
 import { UserError } from "../common/UserError";
-import type { Database } from "../database/Database";
-import type { LockState, ProjectCatalog } from "../projects/ProjectCatalog";
-import type { RecordRepository } from "../records/RecordRepository";
 import type { AccountState, SessionManager } from "../session/SessionManager";
-import type { DataOwner } from "../session/session";
-import { SESSION_ENDED_MESSAGE } from "../session/session";
-import type { MediaGarbageCollector } from "../sync/media/MediaGarbageCollector";
-import { readQueueSummary } from "../sync/readQueueSummary";
-import { resetSyncProgress } from "../sync/syncCursor";
-import type { SyncMetadata } from "../sync/syncMetadata";
+import { type DataOwner, SESSION_ENDED_MESSAGE } from "../session/session";
+import type { SyncService } from "../sync/SyncService";
 import type { AuthGateway, VerifiedAccount } from "./AuthGateway";
-import { deleteAccountData } from "./deleteAccountData";
+import type { LocalData, RemovalSummary } from "./LocalData";
 
-/** The local data belongs to another address. Nothing changes until `confirm` is called. */
-export interface PendingAccountSwitch {
+/** The local data belongs to another account. Nothing changes until a choice completes the sign-in. */
+export interface PendingAccountSwitch extends RemovalSummary {
   ownerEmail: string;
-  unsyncedChangeCount: number;
-  /** Removes the local data and completes the sign-in. */
+  /** Equals `ownerEmail` when that address's account no longer existed and was created again. */
+  nextEmail: string;
+  /** Removes the local data. */
   confirm(): Promise<void>;
+  /** Uploads the local data to the next account. */
+  addLocalData(): Promise<void>;
   cancel(): void;
 }
 
+/** The account may hold data that this device lacks, so it was not deleted. */
+export class IncompleteSyncError extends UserError {}
+
+interface SignOutOptions {
+  removeLocalData?: boolean;
+  /** What the user was told. The removal is refused if it would now lose more. */
+  acceptedSummary?: RemovalSummary;
+  /** Cancels during the sync that checks `acceptedSummary`. */
+  signal?: AbortSignal;
+}
+
+interface DeletionOptions {
+  skipsSync?: boolean;
+  /** Cancels until the deletion request is sent. */
+  signal?: AbortSignal;
+}
+
 interface AccountServiceDependencies {
-  database: Database;
-  records: RecordRepository;
+  apiUrl: string;
   sessions: SessionManager;
   auth: AuthGateway;
-  garbageCollector: MediaGarbageCollector;
-  metadataStore: StoreApi<SyncMetadata>;
-  projectCatalog: ProjectCatalog;
-  lockStore: StoreApi<LockState>;
+  localData: LocalData;
+  sync: SyncService;
 }
 
 export class AccountService {
   readonly store: StoreApi<AccountState>;
+  /** False in a build without an API address. */
+  readonly isServerConfigured: boolean;
   /** Serializes changes of the session and of the owner. */
   private readonly mutex = new Mutex();
 
   constructor(private readonly dependencies: AccountServiceDependencies) {
     this.store = dependencies.sessions.store;
+    this.isServerConfigured = dependencies.apiUrl !== "";
   }
 
-  /** True when a sign-in would upload locked hidden projects to whichever account signs in. */
-  isUnlockRequiredToSignIn(): boolean {
-    const { sessions, projectCatalog, lockStore } = this.dependencies;
-    const hasHiddenProjects = projectCatalog.store.getState().hiddenProjectCount > 0;
-    return !sessions.getOwner() && hasHiddenProjects && !lockStore.getState().isUnlocked;
+  /** True when a sign-in would give locked hidden content to whichever account signs in. */
+  async isUnlockRequiredToSignIn(): Promise<boolean> {
+    const { sessions, localData } = this.dependencies;
+    return !sessions.getOwner() && localData.isUnlockRequired();
   }
 
-  async requestSignInCode(email: string): Promise<void> {
-    this.assertSignInAllowed();
-    await this.dependencies.auth.requestCode(email);
+  /** Lets a screen ask for the unlock before it asks for a confirmation. */
+  assertUnlocked(): Promise<void> {
+    return this.dependencies.localData.assertUnlocked();
+  }
+
+  requestSignInCode(email: string): Promise<void> {
+    return this.dependencies.auth.requestCode(email);
   }
 
   /** Resolves to null when the user is signed in. */
   signIn(email: string, code: string): Promise<PendingAccountSwitch | null> {
-    const { database, sessions, auth } = this.dependencies;
+    const { sessions, auth, localData } = this.dependencies;
     return this.mutex.runExclusive(async () => {
-      this.assertSignInAllowed();
-      const account = await auth.verifyCode(email, code);
       const owner = sessions.getOwner();
-      if (owner?.accountId !== account.accountId) {
-        if (owner && owner.email !== account.email) return this.createAccountSwitch(owner, account);
-        await database.runTransaction(async (transaction) => {
-          await sessions.changeOwner(transaction, account);
-          await resetSyncProgress(transaction);
-        });
-      }
+      // Before `verifyCode`, so that the code is still valid after the unlock.
+      if (!owner) await localData.assertUnlocked();
+      const account = await auth.verifyCode(email, code);
+      if (!owner) await localData.assignOwner(account);
+      else if (owner.accountId !== account.accountId)
+        return this.createAccountSwitch(owner, account);
       await sessions.saveSession({ accountId: account.accountId, token: account.token });
       return null;
     });
   }
 
-  signOut({ removeLocalData = false } = {}): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+  /** Syncs, then returns what removing the local data would lose. */
+  async summarizeRemoval(): Promise<RemovalSummary> {
+    const { sync, localData } = this.dependencies;
+    return localData.readSummary(await sync.syncEverything());
+  }
+
+  async signOut({
+    removeLocalData = false,
+    acceptedSummary,
+    signal,
+  }: SignOutOptions = {}): Promise<void> {
+    const { localData } = this.dependencies;
+    if (acceptedSummary) await this.assertSummaryCurrent(acceptedSummary);
+    if (signal?.aborted) throw new UserError("Nothing was removed.");
+    await this.mutex.runExclusive(async () => {
+      if (removeLocalData) await localData.assertUnlocked();
       await this.endSession();
-      if (removeLocalData) await this.replaceLocalData(null);
+      if (removeLocalData) await localData.removeAll(null);
     });
   }
 
-  /** Deletes the account on the server. The local data stays, and belongs to no account. */
-  deleteAccount(): Promise<void> {
-    const { database, sessions, auth, metadataStore } = this.dependencies;
-    return this.mutex.runExclusive(async () => {
-      const session = sessions.getSession();
-      if (!session) throw new UserError(SESSION_ENDED_MESSAGE);
+  /**
+   * Pulls the account's records and files, then deletes it on the server. The local data stays, and
+   * belongs to no account.
+   */
+  async deleteAccount({ skipsSync = false, signal }: DeletionOptions = {}): Promise<void> {
+    const { sessions, auth, localData, sync } = this.dependencies;
+    const session = sessions.getSession();
+    const isSyncComplete = skipsSync || (await sync.syncEverything());
+    await this.mutex.runExclusive(async () => {
+      if (!session || session.signal.aborted)
+        throw new UserError(
+          "Your session has ended, so the account may already be deleted. Sign in to be sure.",
+        );
+      await localData.assertUnlocked();
+      if (signal?.aborted) throw new UserError("Your account wasn't deleted.");
+      if (!isSyncComplete) {
+        const { lastError, mediaError } = sync.store.getState();
+        throw new IncompleteSyncError(
+          `${lastError ?? mediaError ?? "The sync didn't finish."} The account may hold work that isn't on this device.`,
+        );
+      }
       await auth.deleteAccount(session.token).catch(async (error: UserError) => {
         if (error.cause instanceof ApiError && error.cause.status === 401)
           await sessions.expireSession(session);
         throw error;
       });
-      await database.runTransaction((transaction) => sessions.changeOwner(transaction, null));
-      metadataStore.setState({ lastSyncAt: null });
+      await localData.assignOwner(null);
       await sessions.clearSession();
     });
   }
@@ -117,38 +158,42 @@ export class AccountService {
     return owner.email;
   }
 
-  private assertSignInAllowed(): void {
-    if (this.isUnlockRequiredToSignIn())
-      throw new UserError(
-        "Unlock your hidden projects first. Signing in adds them to the account.",
-      );
+  private async assertSummaryCurrent(accepted: RemovalSummary): Promise<void> {
+    const current = await (accepted.isSynced
+      ? this.summarizeRemoval()
+      : this.dependencies.localData.readSummary(false));
+    if (current.isSynced !== accepted.isSynced || current.conflictCount > accepted.conflictCount)
+      throw new UserError("Nothing was removed, because some work is now only on this device.");
   }
 
   private async createAccountSwitch(
     owner: DataOwner,
     { token, ...nextOwner }: VerifiedAccount,
   ): Promise<PendingAccountSwitch> {
-    const { database, records, sessions, auth } = this.dependencies;
-    const summary = await database.runQuery((connection) => readQueueSummary(connection, records));
-    let decision: "confirmed" | "canceled" | undefined;
+    const { sessions, auth, localData } = this.dependencies;
+    let outcome: "completed" | "canceled" | undefined;
+    const completeSwitch = (changeOwner: () => Promise<void>): Promise<void> =>
+      this.mutex.runExclusive(async () => {
+        if (outcome === "canceled") throw new UserError(SESSION_ENDED_MESSAGE);
+        if (outcome) return;
+        await localData.assertUnlocked();
+        await this.endSession();
+        await changeOwner();
+        await sessions.saveSession({ accountId: nextOwner.accountId, token });
+        outcome = "completed";
+      });
     return {
+      ...(await localData.readSummary(false)),
       ownerEmail: owner.email,
-      unsyncedChangeCount: summary.waitingCount,
-      confirm: async () => {
-        if (decision === "canceled") throw new UserError(SESSION_ENDED_MESSAGE);
-        decision = "confirmed";
-        await this.mutex.runExclusive(async () => {
-          if (sessions.getSession()?.token === token) return;
-          await this.endSession();
-          await this.replaceLocalData(nextOwner);
-          await sessions.saveSession({ accountId: nextOwner.accountId, token });
-        });
-      },
-      cancel: () => {
-        if (decision) return;
-        decision = "canceled";
-        auth.revokeToken(token);
-      },
+      nextEmail: nextOwner.email,
+      confirm: () => completeSwitch(() => localData.removeAll(nextOwner)),
+      addLocalData: () => completeSwitch(() => localData.assignOwner(nextOwner)),
+      cancel: () =>
+        void this.mutex.runExclusive(async () => {
+          if (outcome) return;
+          outcome = "canceled";
+          auth.revokeToken(token);
+        }),
     };
   }
 
@@ -157,15 +202,5 @@ export class AccountService {
     const session = sessions.getSession();
     await sessions.clearSession();
     if (session) auth.revokeToken(session.token);
-  }
-
-  private async replaceLocalData(nextOwner: DataOwner | null): Promise<void> {
-    const { database, records, sessions, garbageCollector, metadataStore } = this.dependencies;
-    const objectKeys = await database.runTransaction(async (transaction) => {
-      await sessions.changeOwner(transaction, nextOwner);
-      return deleteAccountData(transaction, records);
-    });
-    metadataStore.setState({ lastSyncAt: null });
-    await garbageCollector.deleteUnreferencedFiles(objectKeys);
   }
 }

@@ -46,8 +46,19 @@ export class AuthGateway {
     }
   }
 
-  deleteAccount(token: string): Promise<void> {
-    return this.dependencies.authClient.deleteAccount(token).catch(this.throwUserError);
+  async deleteAccount(token: string): Promise<void> {
+    const { authClient, networkStatus } = this.dependencies;
+    if (!networkStatus.isOnline())
+      throw new UserError("You're offline, so your account wasn't deleted.");
+    await authClient.deleteAccount(token).catch((cause: unknown) => {
+      // Only a 4xx status proves that the request had no effect.
+      if (cause instanceof ApiError && cause.status && cause.status < 500)
+        this.throwUserError(cause);
+      throw new UserError(
+        "The server didn't confirm it, so your account may or may not be deleted. Your projects are still on this device. Try again.",
+        { cause },
+      );
+    });
   }
 
   /** Does not wait, so that signing out works offline. A token that is not revoked expires unused. */

@@ -10,7 +10,7 @@ import {
   type PasscodeRecord,
   readPasscodeRecord,
   writePasscodeRecord,
-} from "./passcodeRecord";
+} from "../settings/passcodeRecord";
 
 export const PASSCODE_LENGTH = 4;
 const PASSCODE_PATTERN = new RegExp(`^\\d{${PASSCODE_LENGTH}}$`);

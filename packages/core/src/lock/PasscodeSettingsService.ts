@@ -1,8 +1,7 @@
 import type { DeviceAuthentication } from "@joinery/platform/deviceAuthentication";
 import type { AccountService } from "../account/AccountService";
+import { type HiddenContentSources, hasHiddenContent } from "../account/LocalData";
 import { UserError } from "../common/UserError";
-import type { Database } from "../database/Database";
-import { hasHiddenContent } from "./hasHiddenContent";
 import type { LockService } from "./LockService";
 import type { PasscodeManager } from "./PasscodeManager";
 
@@ -15,12 +14,11 @@ export class AuthorizationRequiredError extends UserError {
   }
 }
 
-interface PasscodeSettingsDependencies {
+interface PasscodeSettingsDependencies extends HiddenContentSources {
   passcodes: PasscodeManager;
   lock: LockService;
   deviceAuthentication: DeviceAuthentication;
   account: Pick<AccountService, "verifyOwnerCode">;
-  database: Database;
 }
 
 /** Sets, changes, resets and removes the passcode, each after the proof that it requires. */
@@ -35,8 +33,8 @@ export class PasscodeSettingsService {
 
   /** False only for a first passcode on a device without hidden content. */
   async isAuthorizationRequired(): Promise<boolean> {
-    const { passcodes, database } = this.dependencies;
-    return (await passcodes.loadStatus()).hasPasscode || database.runQuery(hasHiddenContent);
+    const { hasPasscode } = await this.dependencies.passcodes.loadStatus();
+    return hasPasscode || hasHiddenContent(this.dependencies);
   }
 
   async authorizeWithPasscode(currentPasscode: string): Promise<PasscodeAuthorization> {

@@ -1,6 +1,8 @@
 import type { AppLifecycle } from "@joinery/platform/appLifecycle";
 import type { Clock } from "@joinery/platform/clock";
 import type { MonotonicClock } from "@joinery/platform/monotonicClock";
+import type { AccountService } from "../account/AccountService";
+import type { Logger } from "../common/createLogger";
 import type { LockService } from "./LockService";
 
 const BACKGROUND_TIMEOUT_MS = 60_000;
@@ -11,14 +13,18 @@ interface AutoLockDependencies {
   appLifecycle: AppLifecycle;
   clock: Clock;
   monotonicClock: MonotonicClock;
+  account: Pick<AccountService, "store">;
+  logger: Logger;
 }
 
-/** Locks after `BACKGROUND_TIMEOUT_MS` in the background. */
+/** Locks after `BACKGROUND_TIMEOUT_MS` in the background, and at each sign-in and sign-out. */
 export function startAutoLock({
   lock,
   appLifecycle,
   clock,
   monotonicClock,
+  account,
+  logger,
 }: AutoLockDependencies): void {
   /** Returns the function to call when the app is in the foreground again. */
   function beginBackgroundPeriod(): () => void {
@@ -40,5 +46,11 @@ export function startAutoLock({
   appLifecycle.subscribe((isForeground) => {
     endBackgroundPeriod?.();
     endBackgroundPeriod = isForeground ? undefined : beginBackgroundPeriod();
+  });
+  account.store.subscribe(({ needsSignIn }) => {
+    if (needsSignIn) return;
+    lock.lockNow();
+    // Removing the local data has also removed the passcode.
+    lock.loadPasscodeStatus().catch((error) => logger.warn("loadPasscodeStatus failed", error));
   });
 }

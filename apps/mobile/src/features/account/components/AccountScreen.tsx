@@ -8,51 +8,55 @@ import { Button } from "@/components/Button";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { EmptyState } from "@/components/EmptyState";
+import { Notice } from "@/components/Notice";
 import { ScrollScreen } from "@/components/Screen";
-import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { showToast } from "@/lib/toastStore";
-import { SignOutSheet } from "./SignOutSheet";
+import { DeleteAccountSheet, SignOutSheet } from "./AccountSheets";
 
 export function AccountScreen(): ReactNode {
   const { account } = useServices();
-  const email = useStore(account.store, (state) => state.email);
+  const { email, needsSignIn } = useStore(account.store);
 
-  function confirmDeletion(): void {
-    openSheet(
-      <ConfirmSheet
-        title="Delete your account?"
-        message="Everything in the account is deleted from the server, and all your devices are signed out. The projects on this device stay here. This can't be undone."
-        confirmLabel="Delete account"
-        onConfirm={async () => {
-          await account.deleteAccount();
-          showToast({ message: "Account deleted" });
-        }}
-      />,
-    );
+  async function openDeletionSheet(): Promise<void> {
+    await account.assertUnlocked();
+    openSheet(<DeleteAccountSheet />);
   }
 
   return (
     <ScrollScreen title="Account" parentHref="/settings">
       {email ? (
         <>
+          {needsSignIn && (
+            <Notice
+              isError
+              message="Your session has ended, so this device isn't syncing."
+              action={{ label: "Sign in", onPress: () => router.navigate("/sign-in") }}
+            />
+          )}
           <CardSection>
-            <CardRow icon={UserCircleIcon} title={email} description="Signed in" />
+            <CardRow
+              icon={UserCircleIcon}
+              title={email}
+              description={needsSignIn ? "Session ended" : "Signed in"}
+            />
             <CardRow
               icon={SignOutIcon}
               title="Sign out"
               onPress={() => openSheet(<SignOutSheet />)}
             />
           </CardSection>
-          <CardSection footer="Deletes your synced projects, images, dictionary and audio from the server.">
-            <CardRow
-              icon={TrashIcon}
-              title="Delete account"
-              isDestructive
-              onPress={confirmDeletion}
-            />
-          </CardSection>
+          {!needsSignIn && (
+            <CardSection footer="Deletes your synced projects, images, dictionary and audio from the server.">
+              <CardRow
+                icon={TrashIcon}
+                title="Delete account"
+                isDestructive
+                onPress={() => runAction(openDeletionSheet)}
+              />
+            </CardSection>
+          )}
         </>
       ) : (
         <EmptyState

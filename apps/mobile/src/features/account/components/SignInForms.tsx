@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { getUserMessage } from "@joinery/core/common/UserError";
+import { UnlockRequiredError } from "@joinery/core/projects/UnlockRequiredError";
 import { codeRequestSchema, verifyRequestSchema } from "@joinery/shared/authPayloads";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -8,15 +9,18 @@ import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
 import { Text } from "@/components/Text";
 import { VERBATIM_INPUT_PROPS } from "@/components/TextField";
+import { runAction } from "@/lib/runAction";
 import { showToast } from "@/lib/toastStore";
 
 interface EmailFormProps {
   initialEmail: string;
   /** A rejection becomes the field's error. */
   onSubmit(email: string): Promise<void>;
+  /** Opens the code form without sending another code. */
+  onSkipSending(email: string): void;
 }
 
-export function EmailForm({ initialEmail, onSubmit }: EmailFormProps): ReactNode {
+export function EmailForm({ initialEmail, onSubmit, onSkipSending }: EmailFormProps): ReactNode {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email: initialEmail },
@@ -42,6 +46,11 @@ export function EmailForm({ initialEmail, onSubmit }: EmailFormProps): ReactNode
         onSubmitEditing={() => !formState.isSubmitting && submitForm()}
       />
       <Button label="Send code" isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button
+        variant="text"
+        label="I already have a code"
+        onPress={handleSubmit(({ email }) => onSkipSending(email))}
+      />
     </>
   );
 }
@@ -63,7 +72,14 @@ export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactNod
     defaultValues: { code: "" },
   });
   const showError = (error: unknown): void => setError("code", { message: getUserMessage(error) });
-  const submitForm = handleSubmit(({ code }) => onSubmit(code).catch(showError));
+  const submitCode = handleSubmit(({ code }) =>
+    onSubmit(code).catch((error) => {
+      // The app can lock while the user reads the email. `runAction` submits again after the unlock.
+      if (error instanceof UnlockRequiredError) throw error;
+      showError(error);
+    }),
+  );
+  const submitForm = (): Promise<void> => runAction(submitCode);
   const resend = useMutation({
     mutationFn: onResend,
     onSuccess: () => {
@@ -84,7 +100,7 @@ export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactNod
   return (
     <>
       <Text tone="secondary">
-        We sent a code to <Text variant="bodyMedium">{email}</Text>. It works for 10 minutes.
+        Enter the code sent to <Text variant="bodyMedium">{email}</Text>. It works for 10 minutes.
       </Text>
       <FormField
         control={control}

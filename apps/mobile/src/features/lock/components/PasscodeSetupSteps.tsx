@@ -30,9 +30,10 @@ function OwnerVerificationStep({ onAuthorized }: OwnerVerificationStepProps): Re
   const ownerEmail = useStore(account.store, (state) => state.ownerEmail);
   const hasPasscode = useStore(lock.passcodeStore, (status) => status.hasPasscode);
   const capabilities = useAuthenticationCapabilities();
+  const [isCodeSent, setIsCodeSent] = useState(false);
   const request = useMutation({
     async mutationFn(method: "screenLock" | "email"): Promise<void> {
-      if (method === "email") return account.requestOwnerCode();
+      if (method === "email") return account.requestOwnerCode().then(() => setIsCodeSent(true));
       const authorization = await passcodeSettings.authorizeWithScreenLock();
       if (!authorization) throw new UserError("The device didn't confirm it. Try again.");
       onAuthorized(authorization);
@@ -40,7 +41,7 @@ function OwnerVerificationStep({ onAuthorized }: OwnerVerificationStepProps): Re
   });
 
   if (!capabilities) return <Spinner />;
-  if (ownerEmail && request.isSuccess && request.variables === "email") {
+  if (ownerEmail && isCodeSent) {
     return (
       <CodeForm
         email={ownerEmail}
@@ -69,12 +70,19 @@ function OwnerVerificationStep({ onAuthorized }: OwnerVerificationStepProps): Re
           />
         )}
         {ownerEmail !== null && (
-          <Button
-            variant={capabilities.hasScreenLock ? "secondary" : "primary"}
-            label="Email me a code"
-            isBusy={request.isPending && request.variables === "email"}
-            onPress={() => request.mutate("email")}
-          />
+          <>
+            <Button
+              variant={capabilities.hasScreenLock ? "secondary" : "primary"}
+              label="Email me a code"
+              isBusy={request.isPending && request.variables === "email"}
+              onPress={() => request.mutate("email")}
+            />
+            <Button
+              variant="text"
+              label="I already have a code"
+              onPress={() => setIsCodeSent(true)}
+            />
+          </>
         )}
         {request.isError && (
           <Text role="alert" variant="caption" tone="danger" className="text-center">

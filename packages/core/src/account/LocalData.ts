@@ -1,0 +1,127 @@
+import type { FileStorage } from "@joinery/platform/fileStorage";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { StoreApi } from "zustand/vanilla";
+import type { Connection, Database } from "../database/Database";
+import * as schema from "../database/schema";
+import type { LockState } from "../projects/ProjectCatalog";
+import { UnlockRequiredError } from "../projects/UnlockRequiredError";
+import { findUnreferencedKeys, readRecordObjectKeys } from "../records/mediaReferences";
+import type { RecordRepository } from "../records/RecordRepository";
+import type { SessionManager } from "../session/SessionManager";
+import type { DataOwner } from "../session/session";
+import { writePasscodeRecord } from "../settings/passcodeRecord";
+import type { SecretStorage } from "../settings/SecretStorage";
+import type { MediaGarbageCollector } from "../sync/media/MediaGarbageCollector";
+import { readQueueSummary } from "../sync/readQueueSummary";
+import { resetSyncProgress } from "../sync/syncCursor";
+import type { SyncMetadata } from "../sync/syncMetadata";
+
+/** Derived from the schema, so that it includes each new table. No account holds the warehouse. */
+const REMOVED_TABLES = Object.values<SQLiteTable>(schema).filter(
+  (table) => table !== schema.warehouseEntriesTable,
+);
+
+/** What removing the local data would lose. */
+export interface RemovalSummary {
+  /** True only after a sync that succeeded just now and left no change waiting. */
+  isSynced: boolean;
+  unsyncedChangeCount: number;
+  /** Entries of "Replaced by sync", which exist on this device only. */
+  conflictCount: number;
+}
+
+export interface HiddenContentSources {
+  database: Database;
+}
+
+interface LocalDataDependencies extends HiddenContentSources {
+  records: RecordRepository;
+  sessions: SessionManager;
+  fileStorage: FileStorage;
+  secretStorage: SecretStorage;
+  garbageCollector: MediaGarbageCollector;
+  metadataStore: StoreApi<SyncMetadata>;
+  lockStore: StoreApi<LockState>;
+}
+
+/** Also true for text that remains of a deleted hidden project. */
+export function hasHiddenContent({ database }: HiddenContentSources): Promise<boolean> {
+  return database.runQuery(async (connection) => {
+    const rows = await connection.executeStatement(
+      `SELECT 1 FROM projects
+     WHERE (is_hidden OR (deleted AND id IN (SELECT id FROM replaced_projects WHERE is_hidden)))
+       AND (NOT deleted OR id IN (SELECT project_id FROM replaced_texts))
+     LIMIT 1`,
+    );
+    return rows.length > 0;
+  });
+}
+
+async function countConflictEntries(connection: Connection): Promise<number> {
+  const [row] = await connection.executeStatement("SELECT count(*) FROM replaced_texts");
+  return Number(row?.[0]);
+}
+
+/** Everything on the device that belongs to one account, or to none yet. */
+export class LocalData {
+  constructor(private readonly dependencies: LocalDataDependencies) {}
+
+  async isUnlockRequired(): Promise<boolean> {
+    return (
+      !this.dependencies.lockStore.getState().isUnlocked && hasHiddenContent(this.dependencies)
+    );
+  }
+
+  /** Call before `removeAll` or `assignOwner`. */
+  async assertUnlocked(): Promise<void> {
+    if (await this.isUnlockRequired())
+      throw new UnlockRequiredError("Unlock your hidden projects first.");
+  }
+
+  readSummary(hasJustSynced: boolean): Promise<RemovalSummary> {
+    const { database, records } = this.dependencies;
+    return database.runQuery(async (connection) => {
+      const unsyncedChangeCount = (await readQueueSummary(connection, records)).waitingCount;
+      return {
+        isSynced: hasJustSynced && unsyncedChangeCount === 0,
+        unsyncedChangeCount,
+        conflictCount: await countConflictEntries(connection),
+      };
+    });
+  }
+
+  /** Keeps the data, and queues all of it for `nextOwner`. */
+  async assignOwner(nextOwner: DataOwner | null): Promise<void> {
+    const { database, sessions, metadataStore } = this.dependencies;
+    await database.runTransaction(async (transaction) => {
+      await sessions.changeOwner(transaction, nextOwner);
+      if (nextOwner) await resetSyncProgress(transaction);
+    });
+    metadataStore.setState({ lastSyncAt: null });
+  }
+
+  /** Writes no tombstone, so the previous account keeps its copy. */
+  async removeAll(nextOwner: DataOwner | null): Promise<void> {
+    const { database, records, sessions, garbageCollector, metadataStore } = this.dependencies;
+    // First, so that an interruption cannot leave this passcode on the next owner's projects.
+    await writePasscodeRecord(this.dependencies.secretStorage, null);
+    const objectKeys = await this.readObjectKeys();
+    await database.runTransaction(async (transaction) => {
+      await records.deleteAllRecords(transaction);
+      for (const table of REMOVED_TABLES) await transaction.orm.delete(table);
+      await sessions.changeOwner(transaction, nextOwner);
+    });
+    metadataStore.setState({ lastSyncAt: null });
+    await garbageCollector.deleteUnreferencedFiles(objectKeys);
+  }
+
+  /** Omits a file that no row names, since it can belong to a warehouse write in progress. */
+  private async readObjectKeys(): Promise<string[]> {
+    const { database, fileStorage } = this.dependencies;
+    const fileKeys = new Set((await fileStorage.listFiles()).map(({ objectKey }) => objectKey));
+    return database.runQuery(async (connection) => {
+      for (const key of await findUnreferencedKeys(connection, [...fileKeys])) fileKeys.delete(key);
+      return [...fileKeys, ...(await readRecordObjectKeys(connection))];
+    });
+  }
+}
