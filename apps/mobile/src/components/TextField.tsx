@@ -60,6 +60,8 @@ export function TextField({
         {icon && <Icon icon={icon} size={18} tone="secondary" />}
         <Input
           aria-label={label}
+          // A multiline input grows with its text by itself on a device.
+          className={inputProps.multiline ? "web:[field-sizing:content]" : undefined}
           placeholderTextColor={palette.secondary}
           cursorColor={palette.primary}
           textAlignVertical={inputProps.multiline ? "top" : "center"}

@@ -44,7 +44,13 @@ export class PlaceholderResolver {
     private readonly scope: OutputScope,
   ) {}
 
-  resolveText(item: ProjectItem, itemNumber: number, placeholders: readonly Placeholder[]): string {
+  /** With `keepInput`, fields and `%{clipboard}` stay as typed, and it receives each at its new index. */
+  resolveText(
+    item: ProjectItem,
+    itemNumber: number,
+    placeholders: readonly Placeholder[],
+    keepInput?: (placeholder: Placeholder) => void,
+  ): string {
     const { context } = this;
     let text = "";
     let offset = 0;
@@ -61,6 +67,9 @@ export class PlaceholderResolver {
           kind === "%R"
             ? 1000 + Math.floor(context.generateRandomNumber(occurrence) * 9000)
             : context.generateUuid(occurrence);
+      } else if (keepInput && (kind === "field" || kind === "clipboard")) {
+        keepInput({ ...placeholder, index: text.length });
+        text += placeholder.token;
       } else text += this.getSharedValue(placeholder);
     }
     return text + item.text.slice(offset);

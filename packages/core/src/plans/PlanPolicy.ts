@@ -65,16 +65,27 @@ export class PlanPolicy {
     return Math.max(0, FREE_DAILY_COPY_LIMIT - this.getCopyUsage().copyCountToday);
   }
 
-  /** Runs one copy or share within the daily limit, and counts it if it resolves to true. */
-  runCountedCopy(performCopy: () => Promise<boolean>): Promise<boolean> {
-    if (this.isPremium()) return performCopy();
-    return this.copyMutex.runExclusive(async () => {
-      if (this.getRemainingCopyCount() === 0) throw new PaywallError("copyLimit");
-      if (!(await performCopy())) return false;
-      const { copyDay, copyCountToday } = this.getCopyUsage();
-      this.store.setState({ copyDay, copyCountToday: copyCountToday + 1 });
-      return true;
-    });
+  assertCanCopy(): void {
+    if (this.getRemainingCopyCount() === 0) throw new PaywallError("copyLimit");
+  }
+
+  /** Like `runCountedShare`, but one at a time, so that concurrent copies cannot pass the limit. */
+  runCountedCopy(copyText: () => Promise<boolean>): Promise<boolean> {
+    if (this.isPremium()) return copyText();
+    return this.copyMutex.runExclusive(() => this.runCountedShare(copyText));
+  }
+
+  /**
+   * Runs `shareText` within the daily limit, and counts it if it resolves to true. It holds no
+   * lock, because a share may never settle.
+   */
+  async runCountedShare(shareText: () => Promise<boolean>): Promise<boolean> {
+    if (this.isPremium()) return shareText();
+    this.assertCanCopy();
+    if (!(await shareText())) return false;
+    const { copyDay, copyCountToday } = this.getCopyUsage();
+    this.store.setState({ copyDay, copyCountToday: copyCountToday + 1 });
+    return true;
   }
 
   /** Only a later day resets the count, so setting the date or the time zone back gains nothing. */

@@ -26,12 +26,13 @@ export class TemplateInputs {
   }
 }
 
-export function isInputPlaceholder({ definition }: Placeholder): boolean {
-  return definition.kind === "field" || definition.kind === "clipboard";
-}
-
 /** Returns the entered value, or else the default. An empty value counts only as one of the choices. */
 export function getFieldValue({ key, choices }: Field, values?: FieldValues): string | undefined {
   const value = values?.get(key);
   return value || (value === "" && choices.includes("")) ? value : choices[0];
+}
+
+/** Returns the fields that would stay as typed. */
+export function findEmptyFields(fields: readonly Field[], values?: FieldValues): Field[] {
+  return fields.filter((field) => getFieldValue(field, values) === undefined);
 }

@@ -6,16 +6,16 @@ import { getPreviewHref } from "@/lib/navigation";
 
 /** Starts reading `item`, then opens its preview, which shows the highlight. */
 export async function readItemAloud(services: Services, item: ProjectItem): Promise<void> {
-  const { itemCache, output, playback, previewSettingsStore, projectCatalog } = services;
+  const { output, playback, previewSettingsStore } = services;
   const { projectId, id: itemId } = item;
-  const project = projectCatalog.getProject(projectId);
   const isMarkdown = previewSettingsStore.getState().markdownMode;
-  const previewDocument = await itemCache.runWithItems(projectId, (items) =>
-    createPreviewDocument(
-      output.createContext(project, items, output.randomValuesStore.getState()),
-      { projectId, itemId, isMarkdown, style: "A" },
-    ),
-  );
+  output.refreshTime();
+  const previewDocument = createPreviewDocument(await output.loadContext(projectId), {
+    projectId,
+    itemId,
+    isMarkdown,
+    style: "A",
+  });
   if (previewDocument) await playback.startReading(previewDocument);
   router.navigate(getPreviewHref({ projectId, itemId }));
 }

@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { hideToast } from "@/lib/toastStore";
+import { sendSource } from "../outputActions";
 
 const CONFIRMATION_DURATION_MS = 1_200;
 
@@ -18,7 +19,7 @@ export function CopyOutputButton({ projectId }: { projectId: string }): ReactNod
 
   async function copyOutput(): Promise<void> {
     setIsCopied(false);
-    await output.sendOutput(projectId, "clipboard");
+    if (!(await sendSource(output, { projectId }, "clipboard"))) return;
     hideToast();
     setIsCopied(true);
     AccessibilityInfo.announceForAccessibility("Copied");

@@ -1,4 +1,4 @@
-import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
+import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/outputSource";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";

@@ -8,14 +8,15 @@ import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { EmptySourceState } from "@/features/output/components/EmptySourceState";
-import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { InputPills } from "@/features/output/components/InputPills";
+import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { ReadAloudBar } from "@/features/speech/components/ReadAloudBar";
-import type { ProjectProps } from "@/hooks/useProjects";
+import { type ProjectProps, useProjectItems } from "@/hooks/useProjects";
 import { useFullscreen } from "../hooks/useFullscreen";
 import { usePreviewDocument } from "../hooks/usePreviewDocument";
 import { DocumentView } from "./DocumentView";
 import { MarkdownFontGate } from "./MarkdownFontGate";
-import { PreviewActions } from "./PreviewActions";
+import { PreviewActions, PreviewCopyBar } from "./PreviewActions";
 import { PreviewToolbar } from "./PreviewToolbar";
 
 /** Shows the project's output, or the one item that the route's `itemId` parameter names. */
@@ -23,6 +24,12 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
   const insets = useSafeAreaInsets();
   const previewDocument = usePreviewDocument(project, itemId);
+  const items = useProjectItems(project.id);
+  const source = {
+    projectId: project.id,
+    item: itemId ? items?.find(({ id }) => id === itemId) : undefined,
+  };
+  const isPremium = useIsPremium();
   const [isFullscreen, setFullscreen] = useFullscreen();
   const FontGate = previewDocument?.isMarkdown ? MarkdownFontGate : Fragment;
 
@@ -34,7 +41,8 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
       actions={
         previewDocument && (
           <PreviewActions
-            outputText={previewDocument.outputText}
+            source={source}
+            hasSendButtons={isPremium}
             onFullscreenPress={() => setFullscreen(true)}
           />
         )
@@ -42,14 +50,17 @@ export function PreviewScreen({ project }: ProjectProps): ReactNode {
     >
       {previewDocument === undefined && <Spinner />}
       {previewDocument === null && <EmptySourceState projectId={project.id} itemId={itemId} />}
-      {previewDocument && (
+      {previewDocument && items && (
         <>
-          {!isFullscreen && <RemainingCopiesLabel className={`${COLUMN_CLASSES} text-right`} />}
           {!isFullscreen && <PreviewToolbar project={project} hasStyleChoice={!itemId} />}
+          {!isFullscreen && <InputPills source={source} items={items} className={COLUMN_CLASSES} />}
           <FontGate key={previewDocument.style}>
             <DocumentView previewDocument={previewDocument} />
           </FontGate>
-          {!isFullscreen && <ReadAloudBar previewDocument={previewDocument} />}
+          {!isFullscreen && isPremium && <ReadAloudBar previewDocument={previewDocument} />}
+          {!isFullscreen && !isPremium && (
+            <PreviewCopyBar source={source} previewDocument={previewDocument} />
+          )}
         </>
       )}
       {isFullscreen && (

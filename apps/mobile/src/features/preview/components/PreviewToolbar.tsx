@@ -7,7 +7,10 @@ import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 
-const STYLE_NAMES = { A: "Style A, one document", B: "Style B, a card for each item" };
+const STYLE_LABELS = {
+  A: { label: "A: Document", accessibleName: "Style A, one document" },
+  B: { label: "B: Cards", accessibleName: "Style B, a card for each item" },
+};
 
 export function PreviewToolbar({
   project,
@@ -16,8 +19,8 @@ export function PreviewToolbar({
   const { previewSettingsStore, projects } = useServices();
   const isMarkdown = useStore(previewSettingsStore, (settings) => settings.markdownMode);
   return (
-    <View className={`${COLUMN_CLASSES} flex-row justify-between gap-2 pb-1`}>
-      <View role="radiogroup" aria-label="Format" className="shrink flex-row gap-2">
+    <View className={`${COLUMN_CLASSES} flex-row flex-wrap justify-between gap-x-2 pb-1`}>
+      <View role="radiogroup" aria-label="Format" className="flex-row gap-1">
         {[false, true].map((markdownMode) => (
           <Pill
             key={String(markdownMode)}
@@ -29,13 +32,12 @@ export function PreviewToolbar({
         ))}
       </View>
       {hasStyleChoice && (
-        <View role="radiogroup" aria-label="Style" className="flex-row gap-2">
+        <View role="radiogroup" aria-label="Style" className="flex-row gap-1">
           {(["A", "B"] as const).map((style) => (
             <Pill
               key={style}
               role="radio"
-              label={style}
-              accessibleName={STYLE_NAMES[style]}
+              {...STYLE_LABELS[style]}
               isActive={style === project.styleAB}
               onPress={() => runAction(() => projects.setPreviewStyle(project.id, style))}
             />

@@ -7,7 +7,6 @@ import { BottomBar } from "@/components/BottomBar";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { COLUMN_CLASSES } from "@/components/Screen";
-import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { PlayerLabel } from "./PlayerLabel";
@@ -19,7 +18,6 @@ const MIN_WIDTH_FOR_VOICE_NAME = 360;
 export function ReadAloudBar({ previewDocument }: { previewDocument: PreviewDocument }): ReactNode {
   const { playback } = useServices();
   const { width } = useWindowDimensions();
-  const isPremium = useIsPremium();
   const spokenDocument = useStore(playback.store, (state) => state.previewDocument);
   const startReading = (): Promise<void> => runAction(() => playback.startReading(previewDocument));
 
@@ -38,7 +36,7 @@ export function ReadAloudBar({ previewDocument }: { previewDocument: PreviewDocu
     <BottomBar label="Read aloud">
       <View className="flex-row items-center">
         <IconButton variant="filled" icon={PlayIcon} label="Read aloud" onPress={startReading} />
-        <PlayerLabel title="Read aloud" detail={isPremium ? "Or tap any word" : "With Premium"} />
+        <PlayerLabel title="Read aloud" detail="Or tap any word" />
         <PlayerOptions
           previewDocument={previewDocument}
           isCompact={width < MIN_WIDTH_FOR_VOICE_NAME}

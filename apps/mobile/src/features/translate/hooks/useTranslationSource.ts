@@ -1,5 +1,4 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { assembleOutput } from "@joinery/core/output/assembleOutput";
 import type { Project } from "@joinery/shared/records";
 import { useState } from "react";
 import { useServices } from "@/lib/services";
@@ -29,8 +28,7 @@ export function useTranslationSource(
 
   function readSource(): TranslationSource | null {
     if (itemId) return currentItem ? { text: currentItem.text, item: currentItem } : null;
-    const context = output.createContext(project, items, output.randomValuesStore.getState());
-    const text = assembleOutput(context);
+    const text = output.getTranslatableOutput(project, items);
     return text === null ? null : { text };
   }
 
