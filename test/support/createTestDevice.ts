@@ -70,6 +70,10 @@ export function createTestDevice(databasePath?: string) {
     },
     networkStatus: { isOnline: online.getValue, subscribe: online.subscribe },
     clipboard: { setText: async (text: string) => copiedTexts.push(text) > 0 },
+    clipboardReader: {
+      readText: async () => copiedTexts.at(-1) ?? "",
+      readImageUri: async (): Promise<string | null> => null,
+    },
     shareSheet: {
       shareText: async (text: string) => sharedTexts.push(text) > 0,
     },
@@ -78,7 +82,7 @@ export function createTestDevice(databasePath?: string) {
       generateRandomBytes: (byteCount: number): Uint8Array => randomBytes(byteCount),
       computeSha256: async (text: string) => hash("sha256", text),
     },
-    localization: { getLocale: (): string => "en-US" },
+    localization: { getLocale: (): string => "en-US", uses24HourClock: (): boolean => false },
     logSink: { warn: appendLogEntry, error: appendLogEntry },
   } satisfies BaseDependencies;
   return {

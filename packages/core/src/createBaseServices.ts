@@ -1,6 +1,7 @@
 import { createHttpClient, type HttpClient } from "@joinery/api-client/createHttpClient";
 import type { AppLifecycle } from "@joinery/platform/appLifecycle";
 import type { Clipboard } from "@joinery/platform/clipboard";
+import type { ClipboardReader } from "@joinery/platform/clipboardReader";
 import type { Clock } from "@joinery/platform/clock";
 import type { Cryptography } from "@joinery/platform/cryptography";
 import type { FileStorage } from "@joinery/platform/fileStorage";
@@ -40,6 +41,7 @@ export interface BaseDependencies {
   bodyCompressor: BodyCompressor;
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
+  clipboardReader: ClipboardReader;
   clock: Clock;
   cryptography: Cryptography;
   localization: Localization;

@@ -1,5 +1,5 @@
 import type { BackgroundScheduler } from "@joinery/platform/backgroundScheduler";
-import type { ClipboardReader } from "@joinery/platform/clipboardReader";
+
 import type { DocumentPicker } from "@joinery/platform/documentPicker";
 import type { ImageEncoder } from "@joinery/platform/imageEncoder";
 import type { PhotoPicker } from "@joinery/platform/photoPicker";
@@ -37,7 +37,6 @@ import { createShareJournalLoader } from "./warehouse/shareJournal";
 import { WarehouseService } from "./warehouse/WarehouseService";
 
 export interface CaptureDependencies {
-  clipboardReader: ClipboardReader;
   imageEncoder: ImageEncoder;
   photoPicker: PhotoPicker;
   shareReceiver: ShareReceiver;

@@ -6,7 +6,7 @@ import type { NativeStore } from "@joinery/platform/nativeStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { requireOptionalNativeModule } from "expo";
 import { setStringAsync } from "expo-clipboard";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { Platform } from "react-native";
 import { appleTranslationEngine, mlKitEngine } from "./ai/onDeviceEngines";
 import { processTextEngine, translationSheetEngine } from "./ai/systemEngines";
@@ -46,7 +46,10 @@ export function createDeviceDependencies(apiUrl: string): ServiceDependencies {
     clipboard: { setText: (text) => setStringAsync(text) },
     clock: { getTimeMs: () => Date.now() },
     cryptography,
-    localization: { getLocale: () => getLocales()[0].languageTag },
+    localization: {
+      getLocale: () => getLocales()[0].languageTag,
+      uses24HourClock: () => getCalendars()[0].uses24hourClock ?? undefined,
+    },
     logSink: console,
     networkStatus: createNetworkStatus(),
     shareSheet,

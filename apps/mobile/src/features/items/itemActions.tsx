@@ -16,7 +16,7 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { IconComponent } from "@/components/Icon";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { ItemEditorSheet } from "@/features/editor/components/ItemEditorSheet";
-import { copyText } from "@/features/output/copyText";
+import { copySource, sendSource } from "@/features/output/outputActions";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { readItemAloud } from "@/features/speech/readItemAloud";
 import { showUndoToast } from "@/lib/runAction";
@@ -44,13 +44,13 @@ export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
   copy: {
     label: "Copy",
     icon: CopyIcon,
-    perform: async ({ output }, item) => copyText(output, await output.getItemOutput(item)),
+    perform: ({ output }, item) => copySource(output, { projectId: item.projectId, item }),
   },
   share: {
     label: "Share",
     icon: ExportIcon,
-    perform: async ({ output }, item) =>
-      output.sendText(await output.getItemOutput(item), "shareSheet"),
+    perform: ({ output }, item) =>
+      sendSource(output, { projectId: item.projectId, item }, "shareSheet"),
   },
   duplicate: {
     label: "Duplicate",

@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from "@joinery/core/common/formatCount";
-import { countCharacters, truncateText } from "@joinery/core/common/strings";
+
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import type { Project } from "@joinery/shared/records";
 import { router } from "expo-router";
@@ -7,16 +7,18 @@ import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { ImagesIcon } from "phosphor-react-native/src/icons/Images";
 import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { AutoCopyLabel } from "@/features/plans/components/AutoCopyLabel";
+
 import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useLiveOutput } from "../hooks/useLiveOutput";
+import { openPreview, sendSource } from "../outputActions";
+import { AutoCopyLabel } from "./AutoCopyLabel";
 import { CopyOutputButton } from "./CopyOutputButton";
 
 const MAX_EXCERPT_LENGTH = 240;
@@ -39,8 +41,11 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
   const services = useServices();
   const hasExcerpt = useWindowDimensions().height >= MIN_HEIGHT_FOR_EXCERPT;
   // Deferred, so that a tapped checkbox paints before a large output is assembled.
-  const output = useLiveOutput(project, useDeferredValue(items));
-  const characterCount = useMemo(() => countCharacters(output ?? ""), [output]);
+  const { excerpt, characterCount, hasInputs } = useLiveOutput(
+    project,
+    useDeferredValue(items),
+    MAX_EXCERPT_LENGTH,
+  );
   const selectedCount = countSelectedItems(items);
   const filteredOutCount = selectedCount - countSelectedItems(visibleItems);
   const selectionLabel = `${formatNumber(selectedCount)} of ${formatNumber(items?.length ?? 0)} selected`;
@@ -70,28 +75,30 @@ export function OutputBar({ project, items, visibleItems }: OutputBarProps): Rea
       {hasExcerpt && (
         <Text
           variant="mono"
-          tone={output === null ? "secondary" : "foreground"}
+          tone={excerpt === null ? "secondary" : "foreground"}
           numberOfLines={2}
           className="-mt-1 mb-2.5 min-h-[38px]"
         >
-          {output === null ? emptyOutputHint : truncateText(output, MAX_EXCERPT_LENGTH)}
+          {excerpt ?? emptyOutputHint}
         </Text>
       )}
       {/* Above the buttons, so that they do not move when a label appears. */}
       <RemainingCopiesLabel className="mb-2 text-right" />
-      <AutoCopyLabel projectId={project.id} className="mb-2 text-right" />
+      <AutoCopyLabel projectId={project.id} hasInputs={hasInputs} className="mb-2 text-right" />
       <View className="flex-row gap-2.5">
         <IconButton
           variant="outlined"
           icon={EyeIcon}
           label="Preview"
-          onPress={() => router.navigate(`/projects/${project.id}/preview`)}
+          onPress={() => runAction(() => openPreview(services.output, project.id))}
         />
         <IconButton
           variant="outlined"
           icon={ExportIcon}
           label="Share"
-          onPress={() => runAction(() => services.output.sendOutput(project.id, "shareSheet"))}
+          onPress={() =>
+            runAction(() => sendSource(services.output, { projectId: project.id }, "shareSheet"))
+          }
         />
         <CopyOutputButton projectId={project.id} />
       </View>

@@ -5,6 +5,7 @@ import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { EmptySourceState } from "@/features/output/components/EmptySourceState";
+import { InputPills } from "@/features/output/components/InputPills";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { useProjectItems } from "@/hooks/useProjects";
 import { useTranslationSource } from "../hooks/useTranslationSource";
@@ -25,12 +26,15 @@ function TranslateBody({ project, items, itemId }: TranslateBodyProps): ReactNod
       source={source}
       isSourceDeleted={source.item !== undefined && !currentItem}
       notice={
-        currentItem &&
-        currentItem.text !== source.text && (
+        currentItem && currentItem.text !== source.text ? (
           <Notice
             message="This item has changed since you opened it here."
             action={{ label: "Load new text", onPress: reloadSource }}
           />
+        ) : (
+          !itemId && (
+            <InputPills source={{ projectId: project.id }} items={items} onChange={reloadSource} />
+          )
         )
       }
     />

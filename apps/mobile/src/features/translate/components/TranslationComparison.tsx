@@ -15,6 +15,7 @@ import { Pill } from "@/components/Pill";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { copyText } from "@/features/output/copyText";
+import { copySource } from "@/features/output/outputActions";
 import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { useIsTablet } from "@/hooks/useWindowLayout";
@@ -56,10 +57,8 @@ export function TranslationComparison({
 
   /** Resolves placeholders, as copying the item itself does. */
   async function copyTranslation({ text }: Translation): Promise<void> {
-    await copyText(
-      output,
-      source.item ? await output.getItemOutput({ ...source.item, text }) : text,
-    );
+    if (!source.item) return copyText(output, text);
+    await copySource(output, { projectId: project.id, item: { ...source.item, text } });
   }
 
   function openUseSheet(translation: Translation): void {
