@@ -111,7 +111,7 @@ export class ItemDraft {
       await this.writeContent();
       const { itemId, text, color } = this.store.getState();
       const isOnlyItem = await itemCache.runWithItems(projectId, ({ length }) => length === 1);
-      const { undo } = await items.addItems(projectId, SPLITTERS[mode](text), {
+      const { undo } = await items.addItems(projectId, SPLITTERS[mode](text).texts, {
         color,
         selected,
         replacedItemId: itemId,
