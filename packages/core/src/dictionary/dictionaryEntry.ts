@@ -2,6 +2,7 @@ import { MAX_DICTIONARY_FIELD_LENGTH } from "@joinery/shared/limits";
 import type { RecordOf } from "@joinery/shared/records";
 import { removeUnstorableCharacters } from "@joinery/shared/storableText";
 import { z } from "zod";
+import { foldTypography } from "../common/foldText";
 
 export type DictionaryEntry = RecordOf<"dictEntry">;
 export type DictionaryFields = Pick<DictionaryEntry, "term" | "reading" | "caseSensitive">;
@@ -12,8 +13,8 @@ export function foldCase(text: string): string {
 }
 
 function isDuplicateTerm(first: DictionaryFields, second: DictionaryFields): boolean {
-  const firstTerm = first.term.normalize();
-  const secondTerm = second.term.normalize();
+  const firstTerm = foldTypography(first.term.normalize());
+  const secondTerm = foldTypography(second.term.normalize());
   return first.caseSensitive && second.caseSensitive
     ? firstTerm === secondTerm
     : foldCase(firstTerm) === foldCase(secondTerm);

@@ -34,7 +34,13 @@ export function createPreviewDocument(
   if (outputText === null) return null;
   const createBlocks = options.isMarkdown ? createMarkdownBlocks : createPlainBlocks;
   if (options.style === "A" || options.itemId !== undefined)
-    return { ...options, style: "A", outputText, blocks: createBlocks(outputText) };
+    return {
+      ...options,
+      style: "A",
+      outputText,
+      itemTexts: texts,
+      blocks: createBlocks(outputText),
+    };
 
   const blocks = items.flatMap(({ color }, itemIndex) =>
     createBlocks(texts[itemIndex] ?? "").map((block, index, { length }) => ({
@@ -47,5 +53,5 @@ export function createPreviewDocument(
       },
     })),
   );
-  return { ...options, outputText, blocks };
+  return { ...options, outputText, itemTexts: texts, blocks };
 }
