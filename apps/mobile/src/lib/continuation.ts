@@ -1,9 +1,9 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { goBack } from "./navigation";
 
 /** The screens that interrupt an action to obtain what it lacks. */
-type InterruptingRoute = "/paywall" | "/lock";
+type InterruptingRoute = "/paywall" | "/lock" | "/settings/provider-keys";
 
 const continuations = new Map<InterruptingRoute, (() => unknown)[]>();
 
@@ -20,7 +20,7 @@ export function navigateWithContinuation(
 }
 
 /** Returns the function that the screen at `pathname` calls on success. Any other exit drops the continuation. */
-export function useContinuation(pathname: InterruptingRoute): () => void {
+export function useContinuation(pathname: InterruptingRoute, fallbackHref?: Href): () => void {
   const hasSucceededRef = useRef(false);
   useEffect(
     () => () => {
@@ -35,6 +35,6 @@ export function useContinuation(pathname: InterruptingRoute): () => void {
   return useCallback(() => {
     if (hasSucceededRef.current) return;
     hasSucceededRef.current = true;
-    goBack();
-  }, []);
+    goBack(fallbackHref);
+  }, [fallbackHref]);
 }
