@@ -68,6 +68,42 @@ describe("playback", () => {
     ]);
   });
 
+  it.each([
+    { delimiter: " ", isMarkdown: false, label: "S2:" },
+    { delimiter: "", isMarkdown: false, label: "s2：" },
+    { delimiter: "\t", isMarkdown: true, label: "**S2**:" },
+  ])(
+    "gives each item's label its voice with $delimiter and $label",
+    async ({ label, ...options }) => {
+      await app.startReading(["S1: Ready", `${label} The S1: bus`, "S1: Go"], options);
+      expect((await waitUntil(() => mocks.requests[0])).turns).toEqual([
+        { voice: "Kore", text: "Ready" },
+        { voice: "Puck", text: "The S1: bus" },
+        { voice: "Kore", text: "Go" },
+      ]);
+    },
+  );
+
+  it("sends a failed part once until Retry, whatever the speed", async () => {
+    await playToEnd("The GPU counts to 0.");
+    mocks.resetState();
+    mocks.setBehavior("gemini", { outcome: "truncated" });
+    const loadClip = vi.spyOn(app.audioCache, "loadClip");
+    await app.startReading("The GPU counts to 0. This part fails.");
+    await waitUntil(() => loadClip.mock.settledResults[1]?.type === "rejected");
+    app.voiceSettingsStore.setState({ rate: 2 });
+    await waitUntil(() => app.playedFiles.at(-1).rate === 2);
+    app.playedFiles.at(-1).resolve();
+    await waitUntil(() => app.getState().status === "failed");
+    app.voiceSettingsStore.setState({ rate: 1.5 });
+    expect([app.getState().status, mocks.requests.length]).toEqual(["failed", 1]);
+
+    mocks.setBehavior("gemini", {});
+    app.playback.resumePlayback();
+    await waitUntil(() => app.playedFiles.at(-1).rate === 1.5);
+    expect(mocks.requests.map(({ text }) => text)).toEqual(Array(2).fill("This part fails."));
+  });
+
   it("stays within the request limit when readings expand the text", async () => {
     await app.dictionary.saveEntry({ term: "x", reading: "y".repeat(500), caseSensitive: false });
     await playToEnd("x x x");
@@ -188,6 +224,39 @@ describe("export", () => {
     expect(await inspectAudio(aac)).toMatchObject({ codec: "mp4a.40.2", sampleRate: 24_000 });
     const { channelData, sampleRate } = await decodeAac(aac);
     expect(Math.abs(channelData[0].length / sampleRate - expectedSeconds)).toBeLessThan(0.1);
+  });
+
+  it.each([0, 1, 2, 3, 7, 30, 59])(
+    "requests at most one part without line %i of 60",
+    async (index) => {
+      const lines = Array.from(
+        { length: 60 },
+        (_, line) => `Line ${line}${" on".repeat(line % 7)}`,
+      );
+      await exportText(lines, "wav");
+      mocks.resetState();
+      await exportText(lines.toSpliced(index, 1), "wav");
+      expect(mocks.requests.length).toBeLessThanOrEqual(1);
+      const [before, after] = app.sharedFiles.map(({ bytes }) =>
+        getDurationSeconds(parseWav(bytes)),
+      );
+      expect(before - after).toBeCloseTo((lines[index].length + 1) * SECONDS_PER_CHARACTER);
+
+      mocks.resetState();
+      await exportText(lines, "wav");
+      expect(mocks.requests).toEqual([]);
+    },
+  );
+
+  it("shares a hidden project's audio only after the unlock when the app locks meanwhile", async () => {
+    app.lockStore.setState({ isUnlocked: true });
+    await app.projects.setHidden(app.projectId, true);
+    const onProgress = () => app.lockStore.setState({ isUnlocked: false });
+    const error = await exportText("Private", "wav", { onProgress }).catch((error) => error);
+    expect(app.sharedFiles).toEqual([]);
+    app.lockStore.setState({ isUnlocked: true });
+    await error.resumeAction();
+    expect([app.sharedFiles.length, mocks.requests.length]).toEqual([1, 1]);
   });
 
   it("refuses a text over the limit before any request", async () => {

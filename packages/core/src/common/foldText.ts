@@ -18,15 +18,17 @@ const BASE_CHARACTERS: Record<string, string> = {
   đ: "d",
   ı: "i",
   ς: "σ",
-  "‘": "'",
-  "’": "'",
-  ʼ: "'",
-  "‐": "-",
-  "„": '"',
-  "“": '"',
-  "”": '"',
 };
 const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(BASE_CHARACTERS).join("")}]`, "g");
+
+/** Replaces typographic quotes, hyphens, spaces and full-width forms with ASCII of the same length. */
+export function foldTypography(text: string): string {
+  return text
+    .replace(/[‘’ʼ]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[\u2010\u2011]/g, "-")
+    .replace(/[\u00a0\u202f\u3000\uff01-\uff5e]/g, (character) => character.normalize("NFKC"));
+}
 
 /**
  * Removes differences of case, accents, character width, kana and quote style. `items.search_text`
@@ -34,8 +36,7 @@ const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(BASE_CHARACTERS).join("")}
  */
 export function foldText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
-  return text
-    .normalize("NFKD")
+  return foldTypography(text.normalize("NFKD"))
     .replace(IGNORED_CHARACTERS, "")
     .toLowerCase()
     .replace(VARIANT_CHARACTERS, (character) => BASE_CHARACTERS[character] ?? character)

@@ -36,6 +36,8 @@ export interface PreviewDocument {
   itemId: string | undefined;
   /** What Copy and Share send. */
   outputText: string;
+  /** The resolved text of each item in `outputText`. */
+  itemTexts: readonly string[];
   isMarkdown: boolean;
   style: Project["styleAB"];
   blocks: PreviewBlock[];

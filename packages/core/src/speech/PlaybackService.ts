@@ -5,6 +5,7 @@ import { hasTechnicalCause } from "../common/UserError";
 import type { Database } from "../database/Database";
 import type { DocumentPosition, PreviewDocument } from "../preview/previewDocument";
 import type { TextRange } from "../preview/textBoundaries";
+import type { AudioCache } from "./ai/AudioCache";
 import { loadReadingScript, type ScriptDependencies } from "./loadReadingScript";
 import { type Highlight, ReadingScript, type ScriptCursor } from "./ReadingScript";
 import type { SpeechDriver } from "./SpeechDriver";
@@ -40,6 +41,7 @@ interface Session {
 }
 
 interface Dependencies extends ScriptDependencies {
+  audioCache: AudioCache;
   commits: Database["commits"];
   drivers: Record<VoiceSettings["voiceKind"], SpeechDriver>;
   voiceSettingsStore: StoreApi<VoiceSettings>;
@@ -61,8 +63,11 @@ export class PlaybackService {
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.voiceSettingsStore.subscribe((settings, previousSettings) => {
-      if (!shallow(settings, previousSettings) && this.store.getState().status !== "paused")
-        this.startRun();
+      if (shallow(settings, previousSettings)) return;
+      const state = this.store.getState();
+      if (isPlaybackRunning(state)) this.startRun();
+      else if (state.status === "failed" && settings.voiceKind !== previousSettings.voiceKind)
+        this.store.setState({ status: "paused", error: null });
     });
     dependencies.commits.subscribe(({ tableNames }) => {
       if (!this.session || !tableNames.has("dict_entries")) return;
@@ -83,6 +88,7 @@ export class PlaybackService {
         : await loadReadingScript(this.dependencies, previewDocument);
     const cursor = script.findCursor(position);
     this.session = { script, cursor, range: { start: cursor.offset, end: cursor.offset } };
+    this.allowRetry();
     this.publishSession(this.session, { previewDocument, status: "playing" });
     this.startRun();
   }
@@ -106,7 +112,9 @@ export class PlaybackService {
 
   /** Also retries after a failure. */
   resumePlayback(): void {
-    if (!isPlaybackRunning(this.store.getState())) this.startRun();
+    if (isPlaybackRunning(this.store.getState())) return;
+    this.allowRetry();
+    this.startRun();
   }
 
   stopPlayback(): void {
@@ -127,6 +135,12 @@ export class PlaybackService {
       onProgress: () => {},
       onBuffering: () => {},
     });
+  }
+
+  /** Only a new reading, or a start after the user has seen the failure, repeats a failed request. */
+  private allowRetry(): void {
+    const { status } = this.store.getState();
+    if (status === "idle" || status === "failed") this.dependencies.audioCache.clearFailures();
   }
 
   /** Returns the signal for the next run. */

@@ -6,7 +6,9 @@ import type { TextRange } from "../preview/textBoundaries";
 import { applyDictionary } from "./applyDictionary";
 import { findSentenceRanges } from "./findSentenceRanges";
 
-const SPEAKER_LABEL = /^[ \t]*S([12])[:：]/gim;
+/** The first group matches only at the start of a line. */
+const SPEAKER_LABEL = /(?:(^[ \t]*)S|S)([12])[*_]*[:：]/gim;
+const LABEL_AT_ITEM_START = /^[\s*_]*S[12][*_]*[:：]/i;
 
 export interface Sentence {
   /** With dictionary readings, and without markup or a speaker label. */
@@ -27,6 +29,39 @@ export interface Highlight extends TextRange {
   blockIndex: number;
 }
 
+interface SpeakerLabel {
+  offset: number;
+  speaker: Speaker;
+}
+
+/** A label starts a line or an item. Line feeds replace it, so that offsets stay the same. */
+function removeSpeakerLabels(
+  displayedText: string,
+  itemTexts: readonly string[],
+): { unlabeledText: string; labels: SpeakerLabel[] } {
+  const labels: SpeakerLabel[] = [];
+  const matchCount = displayedText.match(SPEAKER_LABEL)?.length;
+  if (!matchCount) return { unlabeledText: displayedText, labels };
+  // Markdown changes offsets, so a match is identified by its order among all matches.
+  const itemStartFlags = itemTexts.flatMap(
+    (text) =>
+      text.match(SPEAKER_LABEL)?.map((_, index) => index === 0 && LABEL_AT_ITEM_START.test(text)) ??
+      [],
+  );
+  let matchIndex = -1;
+  const unlabeledText = displayedText.replace(
+    SPEAKER_LABEL,
+    (label, indentation, digit, offset) => {
+      matchIndex += 1;
+      const isItemStart = itemStartFlags.length === matchCount && itemStartFlags[matchIndex];
+      if (indentation === undefined && !isItemStart) return label;
+      labels.push({ offset, speaker: digit === "1" ? "S1" : "S2" });
+      return "\n".repeat(label.length);
+    },
+  );
+  return { unlabeledText, labels };
+}
+
 /** What is spoken for a document, with the mapping between spoken and displayed positions. */
 export class ReadingScript {
   readonly sentences: Sentence[];
@@ -35,7 +70,7 @@ export class ReadingScript {
   private readonly getSourceRange: (start: number, end: number) => TextRange;
 
   constructor(
-    { blocks }: PreviewDocument,
+    { blocks, itemTexts }: PreviewDocument,
     readonly entries: readonly DictionaryFields[],
   ) {
     let displayedText = "";
@@ -43,12 +78,7 @@ export class ReadingScript {
       this.blockOffsets.push(displayedText.length);
       displayedText += `${block.getContent().text}\n`;
     }
-    const labels: { offset: number; speaker: Speaker }[] = [];
-    // Spaces replace each label, so that offsets stay the same.
-    const unlabeledText = displayedText.replace(SPEAKER_LABEL, (label, digit, offset) => {
-      labels.push({ offset, speaker: digit === "1" ? "S1" : "S2" });
-      return " ".repeat(label.length);
-    });
+    const { unlabeledText, labels } = removeSpeakerLabels(displayedText, itemTexts);
     const { spokenText, getSourceRange } = applyDictionary(unlabeledText, entries);
     this.getSourceRange = getSourceRange;
     this.sentences = findSentenceRanges(spokenText).map(({ start, end }) => {

@@ -1,7 +1,7 @@
 import { findPartitionIndex } from "../common/collections";
 import type { DictionaryFields } from "../dictionary/dictionaryEntry";
 import type { TextRange } from "../preview/textBoundaries";
-import { findTermMatches } from "./findTermMatches";
+import { findTermMatches, getWordSeparator } from "./findTermMatches";
 
 interface DictionaryResult {
   spokenText: string;
@@ -16,11 +16,16 @@ export function applyDictionary(
 ): DictionaryResult {
   let spokenText = "";
   let sourceOffset = 0;
-  const replacements = findTermMatches(text, entries).map((source) => {
-    spokenText += text.slice(sourceOffset, source.start) + source.reading;
-    sourceOffset = source.end;
-    const spokenEnd = spokenText.length;
-    return { source, spokenStart: spokenEnd - source.reading.length, spokenEnd };
+  const replacements = findTermMatches(text, entries).map((source, index, matches) => {
+    const { start, end, reading } = source;
+    const nextMatch = matches[index + 1];
+    const before = text.slice(sourceOffset, start);
+    const after = nextMatch?.start === end ? nextMatch.reading : text.slice(end, end + 2);
+    const spokenStart = spokenText.length + before.length;
+    spokenText +=
+      before + getWordSeparator(before, reading) + reading + getWordSeparator(reading, after);
+    sourceOffset = end;
+    return { source, spokenStart, spokenEnd: spokenText.length };
   });
   spokenText += text.slice(sourceOffset);
 

@@ -17,6 +17,28 @@ it.each([
   expect(splitSentences(input)).toEqual(expected);
 });
 
+it.each([
+  "See Fig. 2 now.",
+  "Komm am 4. Mai.",
+  "Tea, etc. are free.",
+  "No. 5 ships on Jan. 8 for approx. $20.",
+  "Freitag, 8. Januar, im 2. Stock, z. B. Raum Nr. 3 links.",
+  "Vea la pág. 7 con la Sra. Núñez.",
+  "См. рис. 2, автор А. С. Пушкин.",
+  "Acme Inc. & Co. sells it.",
+])("keeps %s in one sentence", (input) => {
+  expect(splitSentences(`${input} Next one.`)).toEqual([input, "Next one."]);
+});
+
+it.each([
+  ["I counted to 4.", "Then I left."],
+  ["We won.", "3 goals fell."],
+  ["Bring tea, etc.", "We have cups."],
+  ["She said no.", "He left."],
+])("splits between %s and %s", (...sentences) => {
+  expect(splitSentences(sentences.join(" "))).toEqual(sentences);
+});
+
 it.each(["red fox, ", "猫", "🌙"])(
   "bounds an endless sentence of %s and loses nothing",
   (input) => {

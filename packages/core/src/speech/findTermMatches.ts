@@ -1,3 +1,4 @@
+import { foldTypography } from "../common/foldText";
 import { type DictionaryFields, foldCase } from "../dictionary/dictionaryEntry";
 import { type TextRange, UNSPACED_SCRIPT_CLASS } from "../preview/textBoundaries";
 
@@ -38,7 +39,7 @@ function buildTrie(entries: readonly DictionaryFields[]): TrieNode {
   const root: TrieNode = {};
   for (const { term, reading, caseSensitive } of entries) {
     for (const spelling of new Set([term, term.normalize("NFC"), term.normalize("NFD")]))
-      insertEntry(root, { term: spelling, reading, caseSensitive });
+      insertEntry(root, { term: foldTypography(spelling), reading, caseSensitive });
   }
   return root;
 }
@@ -53,10 +54,23 @@ function isWordBoundary(text: string, offset: number): boolean {
   );
 }
 
-/** Scans `text` once. At each offset the longest term wins, and matches never overlap. */
-export function findTermMatches(text: string, entries: readonly DictionaryFields[]): TermMatch[] {
+/** Returns the space without which `before` and `after` would be read as one word. */
+export function getWordSeparator(before: string, after: string): string {
+  const isOneWord =
+    STARTS_IN_WORD.test(after) &&
+    !HANGUL.test(after.charAt(0)) &&
+    ENDS_IN_WORD.test(before.slice(-LOOKBEHIND_LENGTH));
+  return isOneWord ? " " : "";
+}
+
+/** Scans `sourceText` once. At each offset the longest term wins, and matches never overlap. */
+export function findTermMatches(
+  sourceText: string,
+  entries: readonly DictionaryFields[],
+): TermMatch[] {
   const initialNodes = buildTrie(entries).children;
   if (!initialNodes) return [];
+  const text = foldTypography(sourceText);
   const foldedText = foldCase(text);
   const matches: TermMatch[] = [];
   for (let start = 0; start < text.length;) {

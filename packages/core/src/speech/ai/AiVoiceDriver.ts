@@ -4,7 +4,7 @@ import type { ScriptCursor } from "../ReadingScript";
 import type { SpeechDriver, SpeechRun } from "../SpeechDriver";
 import type { AudioCache } from "./AudioCache";
 import { getCursorAtFraction, getFractionAtCursor } from "./chunkTiming";
-import { createClipRequest, groupIntoChunks } from "./speechChunks";
+import { ChunkPlanner, type SpeechChunk } from "./speechChunks";
 
 /** A cached clip loads sooner than this, and shows no loading state. */
 const BUFFERING_DELAY_MS = 100;
@@ -24,34 +24,39 @@ export class AiVoiceDriver implements SpeechDriver {
     const { sentences, startCursor, settings, signal } = run;
     const reportCursor = (cursor: ScriptCursor): void =>
       run.onProgress(cursor, { start: 0, end: sentences[cursor.sentenceIndex]?.text.length ?? 0 });
-    const chunks = groupIntoChunks(sentences).filter(
-      (chunk) => chunk.firstSentenceIndex + chunk.sentences.length > startCursor.sentenceIndex,
-    );
+    const planner = new ChunkPlanner(sentences, settings, audioCache);
+    const prefetchNextChunk = async (previous: SpeechChunk): Promise<SpeechChunk | undefined> => {
+      const nextChunk = await planner.planNextChunk(previous);
+      // The cache keeps a failure, which is reported when playback reaches the chunk.
+      if (nextChunk && !signal.aborted) audioCache.loadClip(nextChunk.request).catch(() => {});
+      return nextChunk;
+    };
 
-    for (const [index, chunk] of chunks.entries()) {
-      if (signal.aborted) return;
+    let nextChunk: SpeechChunk | undefined = await planner.planFirstChunk(
+      startCursor.sentenceIndex,
+    );
+    while (nextChunk && !signal.aborted) {
+      const chunk: SpeechChunk = nextChunk;
+      const sentenceIndex = chunk.firstSentenceIndex;
       const cursor =
-        index === 0 ? startCursor : { sentenceIndex: chunk.firstSentenceIndex, offset: 0 };
+        sentenceIndex > startCursor.sentenceIndex ? { sentenceIndex, offset: 0 } : startCursor;
       reportCursor(cursor);
       const timer = setTimeout(run.onBuffering, BUFFERING_DELAY_MS);
       const { uri, durationSec } = await audioCache
-        .loadClip(createClipRequest(chunk, settings))
+        .loadClip(chunk.request)
         .finally(() => clearTimeout(timer));
       if (signal.aborted) return;
       reportCursor(cursor);
 
-      const nextChunk = chunks[index + 1];
-      // If this fails, the next iteration requests the clip again and reports the error.
-      if (nextChunk) audioCache.loadClip(createClipRequest(nextChunk, settings)).catch(() => {});
-
       const startSeconds = getFractionAtCursor(chunk, cursor) * durationSec;
       const onProgress = (seconds: number): void =>
         reportCursor(getCursorAtFraction(chunk, Math.max(seconds, startSeconds) / durationSec));
-      await audioPlayer
+      const playbackPromise = audioPlayer
         .playFile({ uri, startSeconds, rate: settings.rate, signal, onProgress })
         .catch((error) => {
           throw new UserError(FAILURE_MESSAGE, { cause: error });
         });
+      [nextChunk] = await Promise.all([prefetchNextChunk(chunk), playbackPromise]);
     }
   }
 }

@@ -7,12 +7,14 @@ import { getDurationSeconds, parseWav } from "@joinery/shared/providers/wav";
 import type { EventEmitter } from "../../common/EventEmitter";
 import type { Database } from "../../database/Database";
 import type { ProviderCallRunner } from "../../providers/ProviderCallRunner";
+import type { ProviderErrorCode } from "../../providers/ProviderError";
 import type { RecordRepository } from "../../records/RecordRepository";
 import type { RecordWriter } from "../../records/RecordWriter";
 import type { SyncService } from "../../sync/SyncService";
 import type { ClipRequest } from "./speechChunks";
 
 const BYTES_PER_SECOND = SPEECH_SAMPLE_RATE * 2;
+const UNSENT_REQUEST_CODES: readonly ProviderErrorCode[] = ["offline", "missing_key"];
 
 export interface AudioCacheDependencies {
   database: Database;
@@ -33,20 +35,57 @@ interface AudioClip {
   durationSec: number;
 }
 
+function getRequestKey({ script, style }: ClipRequest): string {
+  return JSON.stringify([script, style]);
+}
+
 /** Synthesized clips, keyed by a hash of the spoken text, voices and style. Rows and files sync. */
 export class AudioCache {
   private readonly pendingClips = new Map<string, Promise<AudioClip>>();
+  private readonly failures = new Map<string, Error>();
 
   constructor(private readonly dependencies: AudioCacheDependencies) {}
 
-  /** Takes no abort signal: the user pays for a request once it is sent, so its clip is kept. */
+  /**
+   * Takes no abort signal: the user pays for a request once it is sent, so its clip is kept. For the
+   * same reason, a request that failed is not sent again until `clearFailures`.
+   */
   loadClip(request: ClipRequest): Promise<AudioClip> {
-    const requestKey = JSON.stringify([request.script, request.style]);
+    const requestKey = getRequestKey(request);
+    const failure = this.failures.get(requestKey);
+    if (failure) return Promise.reject(failure);
     const clipPromise =
       this.pendingClips.get(requestKey) ??
-      this.resolveClip(request, requestKey).finally(() => this.pendingClips.delete(requestKey));
+      this.resolveClip(request, requestKey)
+        .catch((error) => {
+          if (!UNSENT_REQUEST_CODES.includes(error.code)) this.failures.set(requestKey, error);
+          throw error;
+        })
+        .finally(() => this.pendingClips.delete(requestKey));
     this.pendingClips.set(requestKey, clipPromise);
     return clipPromise;
+  }
+
+  clearFailures(): void {
+    this.failures.clear();
+  }
+
+  /** Returns for each request whether it is already stored, pending or failed. */
+  async checkRequests(requests: readonly ClipRequest[]): Promise<boolean[]> {
+    const { cryptography, database } = this.dependencies;
+    const requestKeys = requests.map(getRequestKey);
+    const sentFlags = requestKeys.map(
+      (key) => this.pendingClips.has(key) || this.failures.has(key),
+    );
+    const textHashes = await Promise.all(requestKeys.map((key) => cryptography.computeSha256(key)));
+    const rows = await database.runQuery((connection) =>
+      connection.executeStatement(
+        "SELECT text_hash FROM audio_cache WHERE text_hash IN (SELECT value FROM json_each(?)) AND NOT deleted",
+        [JSON.stringify(textHashes)],
+      ),
+    );
+    const storedHashes = new Set(rows.flat());
+    return textHashes.map((textHash, index) => sentFlags[index] || storedHashes.has(textHash));
   }
 
   async readSizeBytes(): Promise<number> {

@@ -3,7 +3,6 @@ import type { FileSharer } from "@joinery/platform/fileSharer";
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import { MAX_AAC_DURATION_MINUTES, MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
 import { encodeWav, type PcmAudio, parseWav } from "@joinery/shared/providers/wav";
-import { splitIntoBatches } from "../../common/collections";
 import { truncateText } from "../../common/strings";
 import { UserError } from "../../common/UserError";
 import { uploadFromTemporaryFile } from "../../common/uploadFromTemporaryFile";
@@ -11,12 +10,13 @@ import type { DictionaryService } from "../../dictionary/DictionaryService";
 import type { PlanPolicy } from "../../plans/PlanPolicy";
 import type { PreviewDocument } from "../../preview/previewDocument";
 import type { ProjectCatalog } from "../../projects/ProjectCatalog";
+import { runResumableStep } from "../../projects/UnlockRequiredError";
 import type { ProviderCallRunner } from "../../providers/ProviderCallRunner";
 import { ProviderError } from "../../providers/ProviderError";
 import { loadReadingScript } from "../loadReadingScript";
 import type { VoiceSettings } from "../voiceSettings";
 import type { AudioCache } from "./AudioCache";
-import { type ClipRequest, createClipRequest, groupIntoChunks } from "./speechChunks";
+import { ChunkPlanner, type ClipRequest, estimateSeconds, type SpeechChunk } from "./speechChunks";
 
 const FILE_TYPES = {
   wav: { extension: "wav", mimeType: "audio/wav" },
@@ -71,11 +71,11 @@ export class AudioExporter {
     format: ExportFormat,
     { signal, onProgress }: ExportOptions = {},
   ): Promise<void> {
-    const { projectCatalog, voiceSettingsStore, fileSharer } = this.dependencies;
+    const { audioCache, projectCatalog, voiceSettingsStore, fileSharer } = this.dependencies;
     const settings = voiceSettingsStore.getState();
     const { sentences } = await loadReadingScript(this.dependencies, previewDocument);
-    const chunks = groupIntoChunks(sentences);
-    const minuteCount = Math.ceil(chunks.reduce((sum, chunk) => sum + chunk.totalSeconds, 0) / 60);
+    const totalSeconds = sentences.reduce((sum, { text }) => sum + estimateSeconds(text), 0);
+    const minuteCount = Math.ceil(totalSeconds / 60);
     if (minuteCount > MAX_AAC_DURATION_MINUTES) {
       throw new ProviderError(
         "too_long",
@@ -83,22 +83,27 @@ export class AudioExporter {
       );
     }
 
+    const planner = new ChunkPlanner(sentences, settings, audioCache);
     const clips: PcmAudio[] = [];
-    for (const batch of splitIntoBatches(chunks, CONCURRENT_REQUEST_COUNT)) {
-      const requests = batch.map((chunk) => createClipRequest(chunk, settings));
+    audioCache.clearFailures();
+    let chunk: SpeechChunk | undefined = await planner.planFirstChunk(0);
+    while (chunk) {
+      const requests: ClipRequest[] = [];
+      while (chunk && requests.length < CONCURRENT_REQUEST_COUNT) {
+        requests.push(chunk.request);
+        chunk = await planner.planNextChunk(chunk);
+      }
       clips.push(...(await Promise.all(requests.map((request) => this.loadSamples(request)))));
       if (signal?.aborted) return;
-      onProgress?.(clips.length / chunks.length);
+      onProgress?.(chunk ? chunk.firstSentenceIndex / sentences.length : 1);
     }
     const wavBytes = joinClips(clips);
     const bytes = format === "wav" ? wavBytes : await this.encodeAac(wavBytes, signal);
-    // Throws when the project was locked or deleted during the export.
-    const { title } = projectCatalog.getProject(previewDocument.projectId);
     const { extension, mimeType } = FILE_TYPES[format];
-    await fileSharer.shareFile({
-      fileName: `${createBaseName(title)}.${extension}`,
-      mimeType,
-      bytes,
+    await runResumableStep(async () => {
+      const { title } = projectCatalog.getProject(previewDocument.projectId);
+      const fileName = `${createBaseName(title)}.${extension}`;
+      await fileSharer.shareFile({ fileName, mimeType, bytes });
     });
   }
 

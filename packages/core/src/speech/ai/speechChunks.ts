@@ -17,35 +17,18 @@ export interface SpeechChunk {
   /** The estimated duration of each sentence. */
   sentenceSeconds: number[];
   totalSeconds: number;
+  request: ClipRequest;
 }
 
 export type ClipRequest = Pick<SynthesizeRequest, "script" | "style">;
 
-function estimateSeconds(text: string): number {
+export function estimateSeconds(text: string): number {
   const syllableCount = text.match(SYLLABIC_CHARACTERS)?.length ?? 0;
   return (text.length + syllableCount * 2) / CHARACTERS_PER_SECOND + SENTENCE_PAUSE_SECONDS;
 }
 
-/** Chunks depend on the text only, so playback from any position and export share cached audio. */
-export function groupIntoChunks(sentences: readonly Sentence[]): SpeechChunk[] {
-  const chunks: SpeechChunk[] = [];
-  for (const [index, sentence] of sentences.entries()) {
-    const seconds = estimateSeconds(sentence.text);
-    const maxSeconds = Math.min(FIRST_CHUNK_SECONDS * 2 ** (chunks.length - 1), MAX_CHUNK_SECONDS);
-    let chunk = chunks.at(-1);
-    if (!chunk || chunk.totalSeconds + seconds > maxSeconds) {
-      chunk = { firstSentenceIndex: index, sentences: [], sentenceSeconds: [], totalSeconds: 0 };
-      chunks.push(chunk);
-    }
-    chunk.sentences.push(sentence);
-    chunk.sentenceSeconds.push(seconds);
-    chunk.totalSeconds += seconds;
-  }
-  return chunks;
-}
-
-export function createClipRequest(
-  { sentences }: SpeechChunk,
+function createClipRequest(
+  sentences: readonly Sentence[],
   { aiVoices, aiStyle }: VoiceSettings,
 ): ClipRequest {
   const turns: Pick<Sentence, "speaker" | "text">[] = [];
@@ -62,4 +45,83 @@ export function createClipRequest(
       ? { kind: "monologue", voice: aiVoices[firstTurn.speaker], text: firstTurn.text }
       : { kind: "dialogue", voices: { S1: aiVoices.S1, S2: aiVoices.S2 }, turns };
   return { script, style: aiStyle.trim() || undefined };
+}
+
+/**
+ * Divides sentences into chunks around the clips that already exist. After an edit, only the chunk
+ * that held it needs a new request.
+ */
+export class ChunkPlanner {
+  private readonly sentenceSeconds: number[] = [];
+
+  constructor(
+    private readonly sentences: readonly Sentence[],
+    private readonly settings: VoiceSettings,
+    private readonly clips: { checkRequests(requests: ClipRequest[]): Promise<boolean[]> },
+  ) {}
+
+  /** Returns an existing chunk that includes the sentence, or else a short one that starts with it. */
+  async planFirstChunk(sentenceIndex: number): Promise<SpeechChunk> {
+    for (let start = sentenceIndex; start >= 0 && this.findEnd(start) > sentenceIndex; start -= 1) {
+      const chunk = await this.findExistingChunk(start);
+      if (chunk && start + chunk.sentences.length > sentenceIndex) return chunk;
+    }
+    return this.planNewChunk(sentenceIndex, FIRST_CHUNK_SECONDS);
+  }
+
+  /** Returns undefined after the last chunk. */
+  async planNextChunk(previous: SpeechChunk): Promise<SpeechChunk | undefined> {
+    const start = previous.firstSentenceIndex + previous.sentences.length;
+    if (start === this.sentences.length) return undefined;
+    const maxSeconds = Math.min(
+      Math.max(previous.totalSeconds, FIRST_CHUNK_SECONDS) * 2,
+      MAX_CHUNK_SECONDS,
+    );
+    return (await this.findExistingChunk(start)) ?? this.planNewChunk(start, maxSeconds);
+  }
+
+  /** A new chunk ends where an existing one starts. */
+  private async planNewChunk(start: number, maxSeconds: number): Promise<SpeechChunk> {
+    const maxEnd = this.findEnd(start, maxSeconds);
+    let end = start + 1;
+    while (end < maxEnd && !(await this.findExistingChunk(end))) end += 1;
+    return this.createChunk(start, end);
+  }
+
+  /** Returns the longest chunk from `start` that needs no new request. */
+  private async findExistingChunk(start: number): Promise<SpeechChunk | undefined> {
+    const maxEnd = this.findEnd(start);
+    const chunks = Array.from({ length: maxEnd - start }, (_, index) =>
+      this.createChunk(start, maxEnd - index),
+    );
+    const existenceFlags = await this.clips.checkRequests(chunks.map(({ request }) => request));
+    return chunks[existenceFlags.indexOf(true)];
+  }
+
+  /** Returns the exclusive end of the sentences that fit `maxSeconds`. The first one always does. */
+  private findEnd(start: number, maxSeconds = MAX_CHUNK_SECONDS): number {
+    let seconds = this.getSeconds(start);
+    for (let end = start + 1; end < this.sentences.length; end += 1) {
+      seconds += this.getSeconds(end);
+      if (seconds > maxSeconds) return end;
+    }
+    return this.sentences.length;
+  }
+
+  private getSeconds(index: number): number {
+    this.sentenceSeconds[index] ??= estimateSeconds(this.sentences[index]?.text ?? "");
+    return this.sentenceSeconds[index];
+  }
+
+  private createChunk(start: number, end: number): SpeechChunk {
+    const sentences = this.sentences.slice(start, end);
+    const sentenceSeconds = sentences.map((_, index) => this.getSeconds(start + index));
+    return {
+      firstSentenceIndex: start,
+      sentences,
+      sentenceSeconds,
+      totalSeconds: sentenceSeconds.reduce((sum, seconds) => sum + seconds, 0),
+      request: createClipRequest(sentences, this.settings),
+    };
+  }
 }
