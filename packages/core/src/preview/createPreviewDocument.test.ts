@@ -89,7 +89,15 @@ describe("Markdown blocks", () => {
     { input: "[docs][1] [top](#top)\n\n[1]: https://example.com", expected: ["docs top"] },
     { input: "```js\n# a\n\nb\n```", expected: ["# a\n\nb"] },
     { input: "> - a\n>   - b\n>\n> c", expected: ["a", "b", "c"] },
-    { input: "| a | *b* |\n|-|-|\n| 1 | 2 |", expected: ["a\nb\n", "1\n2\n"] },
+    { input: "| a | *b* |\n|-|-|\n| 1 | 2 |", expected: ["a\nb\n1\n2\n"] },
+    { input: "[note]: remember", expected: ["[note]: remember"] },
+    { input: "[Ann]: Hi\r\n[Bo]: Hello\r\nBye", expected: ["[Ann]: Hi\n[Bo]: Hello\nBye"] },
+    { input: "Dear [Name]\n\n- [Name]: Ann", expected: ["Dear [Name]", "[Name]: Ann"] },
+    { input: "[source]: https://a.test", expected: ["[source]: https://a.test"] },
+    {
+      input: "[a]\n\n[A]: https://a.test\n[a]: https://b.test",
+      expected: ["a", "[a]: https://b.test"],
+    },
   ])("displays $input", ({ input, expected }) => {
     expect(getTexts(createMarkdown(input))).toEqual(expected);
   });
@@ -105,6 +113,23 @@ describe("Markdown blocks", () => {
     },
   ])("links only http, https and mailto in $input", ({ input, expected }) => {
     expect(findNodes(input, "link").map(({ attributes }) => attributes.url)).toEqual(expected);
+  });
+
+  it.each([
+    { input: "**注意：**请看", type: "strong", expected: "注意：" },
+    { input: "これは**「重要」**です", type: "strong", expected: "「重要」" },
+    { input: "*사과(apple)*는", type: "em", expected: "사과(apple)" },
+    { input: "~~旧价。~~新价", type: "s", expected: "旧价。" },
+  ])("formats $input, which has no space after its punctuation", ({ input, type, expected }) => {
+    expect(findNodes(input, type).map(({ children }) => children[0].content)).toEqual([expected]);
+  });
+
+  it("gives all blocks of a long table the widths that fit its longest words", () => {
+    const source = `|a|b|c|\n|-|-|-|\n${"|1|2|3|\n".repeat(100)}|$1,299.00|[x](https://a.test/long/path)|1|`;
+    const tables = findNodes(source, "table");
+    expect(tables.map(({ children }) => children.length)).toEqual([20, 20, 20, 20, 20, 2]);
+    for (const { attributes } of tables)
+      expect(attributes.columnWidths.map(Math.ceil)).toEqual([6, 2, 2]);
   });
 
   it("gives only web images a URL", () => {

@@ -1,9 +1,11 @@
 import { findPartitionIndex } from "@joinery/core/common/collections";
+import { EventEmitter } from "@joinery/core/common/EventEmitter";
 import type { DocumentPosition, PreviewBlock } from "@joinery/core/preview/previewDocument";
 import { estimateLineCount, type RowLayout, RowOffsets } from "@/lib/listLayout";
 
 const CARD_CHROME_HEIGHT = 60;
-const DOUBLE_WIDTH_CHARACTERS = /[\u3000-\u9fff\uac00-\ud7a3\uff01-\uff60]/g;
+/** In a taller block, an estimate from character counts can put a line outside the viewport. */
+const MAX_ESTIMATED_BLOCK_HEIGHT = 200;
 
 interface TextMetrics {
   lineHeight: number;
@@ -22,6 +24,8 @@ let nextLayoutId = 0;
 /** Vertical positions of all blocks, so that the list can jump to one that it has not rendered. */
 export class BlockLayout {
   readonly id = nextLayoutId++;
+  readonly lineMeasurements = new EventEmitter<number>();
+  private measuredLine: { blockIndex: number; y: number } | undefined;
   private metrics: TextMetrics = { lineHeight: 0, charactersPerLine: 0 };
   private estimatedHeights: number[] = [];
   /** Measured over estimated height. Unlike a height, it stays useful after the text is resized. */
@@ -43,12 +47,12 @@ export class BlockLayout {
     this.offsets.invalidateFrom(0);
   }
 
-  readonly setBlockHeight = (index: number, height: number): void => {
+  setBlockHeight(index: number, height: number): void {
     // A list under another screen measures 0.
     if (height === 0) return;
     this.correctionFactors.set(index, height / (this.estimatedHeights[index] ?? height));
     this.offsets.invalidateFrom(index);
-  };
+  }
 
   readonly getItemLayout = (_blocks: unknown, index: number): RowLayout =>
     this.offsets.getLayout(index);
@@ -69,14 +73,24 @@ export class BlockLayout {
     };
   }
 
-  /** Estimates the middle of the line at `position`, since nested text cannot be measured. */
+  needsLineMeasurement(blockIndex: number): boolean {
+    return this.getHeight(blockIndex) > MAX_ESTIMATED_BLOCK_HEIGHT;
+  }
+
+  /** Records where the highlighted line ends, from the top of its block's text. */
+  setLineBottom(blockIndex: number, bottom: number): void {
+    const textTop = this.blocks[blockIndex]?.card?.isFirstBlock ? CARD_CHROME_HEIGHT / 2 : 0;
+    this.measuredLine = { blockIndex, y: textTop + bottom - this.metrics.lineHeight / 2 };
+    this.lineMeasurements.emit(blockIndex);
+  }
+
+  /** Returns the middle of the highlighted line at `position`, estimated until it is measured. */
   findAnchorAtPosition({ blockIndex, offset }: DocumentPosition): ScrollAnchor {
+    if (this.measuredLine?.blockIndex === blockIndex && this.needsLineMeasurement(blockIndex))
+      return { blockIndex, fraction: this.measuredLine.y / this.getHeight(blockIndex) };
     const text = this.blocks[blockIndex]?.getContent().text ?? "";
     const countLines = (part: string): number =>
-      estimateLineCount(
-        part.replace(DOUBLE_WIDTH_CHARACTERS, "  "),
-        this.metrics.charactersPerLine,
-      );
+      estimateLineCount(part, this.metrics.charactersPerLine);
     return { blockIndex, fraction: (countLines(text.slice(0, offset)) - 0.5) / countLines(text) };
   }
 

@@ -4,6 +4,7 @@ import type { MarkdownTheme, ThemeColors } from "./markdownThemes";
 const HEADING_SCALES = [1.5, 1.28, 1.12, 1, 0.94, 0.88];
 const MAX_HEADING_LINE_SPACING = 1.5;
 const CODE_SCALE = 0.9;
+export const TABLE_CELL_PADDING = 8;
 
 /**
  * `<type>` styles the node of that type, and `<type>_text` the text directly inside it. A
@@ -20,7 +21,7 @@ export function createMarkdownStyles(
   const lineHeight = Math.round(fontSize * lineSpacing);
   const borderColor = colors.border;
   const codeText = { fontFamily: "JetBrainsMono-Regular", fontSize: fontSize * CODE_SCALE };
-  const cell = { flex: 1, minWidth: 0, paddingHorizontal: 8, paddingVertical: 6 };
+  const cell = { minWidth: 0, paddingHorizontal: TABLE_CELL_PADDING, paddingVertical: 6 };
   const styles: MarkdownStyles = {
     body_text: { fontFamily: `${bodyTypeface}-Regular`, fontSize, lineHeight, color: colors.text },
     // Empty styles replace the library's defaults.

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { Linking, StyleSheet, Text, View } from "react-native";
 import { runAction } from "@/lib/runAction";
 import { MarkdownImage } from "./components/MarkdownImage";
+import { MarkdownTable } from "./components/MarkdownTable";
 import { getLastLinePadding, ReadableText } from "./components/ReadableText";
 import type { MarkdownStyles } from "./createMarkdownStyles";
 
@@ -32,6 +33,12 @@ async function openLink(url: string): Promise<void> {
     throw new UserError("No app on this device can open this link.");
   });
 }
+
+const renderTableCell: RenderRule = ({ key, type, attributes }, children, _parents, styles) => (
+  <View key={key} style={[styles[type], { flex: attributes.columnWidth }]}>
+    {children}
+  </View>
+);
 
 /** The rules that differ from those of react-native-markdown-display. */
 export const MARKDOWN_RULES: Record<string, RenderRule> = {
@@ -74,6 +81,13 @@ export const MARKDOWN_RULES: Record<string, RenderRule> = {
   image: ({ key, content, attributes }) => (
     <MarkdownImage key={key} url={attributes.url} description={content} />
   ),
+  table: ({ key, attributes: { columnWidths = [] } }, children, _parents, styles) => (
+    <MarkdownTable key={key} columnWidths={columnWidths} fontSize={styles.body_text?.fontSize ?? 0}>
+      {children}
+    </MarkdownTable>
+  ),
+  th: renderTableCell,
+  td: renderTableCell,
   fence: ({ key, attributes }, children, _parents, styles) => (
     <View
       key={key}

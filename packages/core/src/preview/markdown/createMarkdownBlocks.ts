@@ -1,13 +1,7 @@
 import type { Token } from "markdown-it";
 import type { BlockContent, PreviewBlock } from "../previewDocument";
-import {
-  createCodeLeaves,
-  createEmptyLeaf,
-  createRowLeaves,
-  createTextLeaves,
-  type LeafBlock,
-  type TableCell,
-} from "./leafBlocks";
+import { createTableLeaves, type TableCell } from "./createTableLeaves";
+import { createCodeLeaves, createEmptyLeaf, createTextLeaves, type LeafBlock } from "./leafBlocks";
 import { createNode, type MarkdownNode } from "./markdownNode";
 import { parseMarkdown } from "./markdownParser";
 
@@ -46,13 +40,13 @@ export function createMarkdownBlocks(source: string): PreviewBlock[] {
   const containers: Container[] = [];
   /** For each open list, the number of its next item, or null for bullets. */
   const nextItemNumbers: (number | null)[] = [];
-  let rowCells: TableCell[] = [];
+  let tableRows: TableCell[][] = [];
 
-  function appendLeaves(leaves: readonly LeafBlock[], isAttached = false): void {
+  function appendLeaves(leaves: readonly LeafBlock[]): void {
     const ancestors = containers.slice(0, MAX_INDENT_DEPTH);
     for (const leaf of leaves) {
       const blockIndex = blocks.length;
-      const hasSpacer = blockIndex > 0 && leaf === leaves[0] && !isAttached;
+      const hasSpacer = blockIndex > 0 && leaf === leaves[0];
       let content: BlockContent | undefined;
       const getContent = (): BlockContent => {
         if (content) return content;
@@ -109,13 +103,16 @@ export function createMarkdownBlocks(source: string): PreviewBlock[] {
       case "hr":
         appendLeaves([createEmptyLeaf("hr")]);
         break;
+      case "tr_open":
+        tableRows.push([]);
+        break;
       case "th_open":
       case "td_open":
-        rowCells.push({ openToken: token, source: inlineSource });
+        tableRows.at(-1)?.push({ openToken: token, source: inlineSource });
         break;
-      case "tr_close":
-        appendLeaves(createRowLeaves(rowCells, parseInline), rowCells[0]?.openToken.tag === "td");
-        rowCells = [];
+      case "table_close":
+        appendLeaves(createTableLeaves(tableRows, parseInline));
+        tableRows = [];
         break;
     }
   }

@@ -11,6 +11,10 @@ interface MarkdownAttributes {
   isContinued?: boolean;
   /** `th` and `td`. */
   textAlign?: "left" | "center" | "right";
+  /** `th` and `td`: the column's minimum width, as a multiple of the font size. */
+  columnWidth?: number;
+  /** `table`: every block of one table has the same array. */
+  columnWidths?: readonly number[];
   /** `spacer`: separates the items of a list. */
   isCompact?: boolean;
 }
@@ -34,4 +38,17 @@ export function createNode(
 ): MarkdownNode {
   lastNodeId += 1;
   return { type, key: String(lastNodeId), content, attributes, children };
+}
+
+/** Returns the part of a block's tree that displays its text up to `endOffset`. */
+export function truncateNodes(nodes: readonly MarkdownNode[], endOffset: number): MarkdownNode[] {
+  let isComplete = false;
+  function truncateNode(node: MarkdownNode): MarkdownNode[] {
+    if (isComplete) return [];
+    const { offset } = node.attributes;
+    if (offset === undefined) return [{ ...node, children: node.children.flatMap(truncateNode) }];
+    isComplete = offset + node.content.length >= endOffset;
+    return [{ ...node, content: node.content.slice(0, Math.max(endOffset - offset, 0)) }];
+  }
+  return nodes.flatMap(truncateNode);
 }

@@ -3,7 +3,7 @@ import { findPartitionIndex } from "../../common/collections";
 import type { TextRange } from "../textBoundaries";
 import { createNode, type MarkdownNode } from "./markdownNode";
 
-const LINK_URL = /^(?:https?:\/\/|mailto:)/i;
+export const LINK_URL = /^(?:https?:\/\/|mailto:)/i;
 const IMAGE_URL = /^https?:\/\//i;
 const FORMATS = ["strong", "em", "s"];
 

@@ -49,7 +49,7 @@ export function DocumentView({ previewDocument }: DocumentViewProps): ReactNode 
         block={item}
         blockIndex={index}
         appearance={appearance}
-        onHeightChange={layout.setBlockHeight}
+        layout={layout}
         onPositionPress={readFromPosition}
       />
     ),

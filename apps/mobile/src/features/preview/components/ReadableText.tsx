@@ -9,11 +9,10 @@ interface BlockReading {
   onWordPress: ((offset: number) => void) | undefined;
 }
 
+export const NO_READING: BlockReading = { highlight: null, onWordPress: undefined };
+
 /** Reaches the text inside a block's Markdown tree without rendering the tree again. */
-export const BlockReadingContext = createContext<BlockReading>({
-  highlight: null,
-  onWordPress: undefined,
-});
+export const BlockReadingContext = createContext(NO_READING);
 
 /** A text view collapses an empty last line, so such a line needs a space. */
 export function getLastLinePadding(text: string): string | null {

@@ -31,8 +31,9 @@ export function useDocumentScroll(
     targetScrollY: 0,
     viewportHeight: 0,
     hasContent: false,
-    /** Waits for the list's first layout. */
-    pendingPosition: null as DocumentPosition | null,
+    position: null as DocumentPosition | null,
+    /** True while `position` waits for the list's first layout. */
+    isPositionPending: false,
     anchor: { blockIndex: 0, fraction: 0, viewportY: 0 },
     anchoredUntilMs: 0,
     suspendedUntilMs: 0,
@@ -44,7 +45,7 @@ export function useDocumentScroll(
     if (state.scrollY > 0) state.anchoredUntilMs = Date.now() + ANCHOR_DURATION_MS;
   }, [appearance]);
 
-  return useMemo(() => {
+  const documentScroll = useMemo((): DocumentScroll => {
     const scrollToAnchor = (animated: boolean): void => {
       state.targetScrollY = Math.max(layout.getAnchorY(state.anchor) - state.anchor.viewportY, 0);
       listRef.current?.scrollToOffset({ offset: state.targetScrollY, animated });
@@ -56,8 +57,9 @@ export function useDocumentScroll(
     const followPosition = (position: DocumentPosition): void => {
       const { viewportHeight } = state;
       const scrollY = Date.now() < state.animatingUntilMs ? state.targetScrollY : state.scrollY;
-      state.pendingPosition = viewportHeight > 0 && state.hasContent ? null : position;
-      if (state.pendingPosition || Date.now() < state.suspendedUntilMs) return;
+      state.position = position;
+      state.isPositionPending = viewportHeight === 0 || !state.hasContent;
+      if (state.isPositionPending || Date.now() < state.suspendedUntilMs) return;
       const anchor = layout.findAnchorAtPosition(position);
       const fraction = (layout.getAnchorY(anchor) - scrollY) / viewportHeight;
       if (fraction >= FOLLOW_MIN_FRACTION && fraction <= FOLLOW_MAX_FRACTION) return;
@@ -69,7 +71,7 @@ export function useDocumentScroll(
       scrollToAnchor(isNear);
     };
     const followPendingPosition = (): void => {
-      if (state.pendingPosition) followPosition(state.pendingPosition);
+      if (state.isPositionPending && state.position) followPosition(state.position);
     };
     return {
       listProps: {
@@ -98,4 +100,14 @@ export function useDocumentScroll(
       followPosition,
     };
   }, [layout, state]);
+
+  useLayoutEffect(
+    () =>
+      layout.lineMeasurements.subscribe((blockIndex) => {
+        if (state.position?.blockIndex === blockIndex)
+          documentScroll.followPosition(state.position);
+      }),
+    [layout, state, documentScroll],
+  );
+  return documentScroll;
 }
