@@ -22,6 +22,7 @@ it.each(TRANSLATE_ENGINE_IDS)(
     expect(await translateText("Parcel %d ships on %D", engine)).toEqual({
       text: "Colis %d ships on %D",
       missingTokens: [],
+      extraTokens: [],
     });
   },
 );
@@ -45,6 +46,7 @@ it("reports a dropped token", async () => {
   expect(await translateText("Parcel %d ships on %D")).toEqual({
     text: "Colis %d expédié",
     missingTokens: ["%D"],
+    extraTokens: [],
   });
 });
 

@@ -39,7 +39,7 @@ export class TranslationService {
     const displayName = PROVIDER_NAMES[engine];
     assertTextLength(text, MAX_TRANSLATION_LENGTHS[engine], displayName);
     const { maskedText, restoreTokens } = maskTokens(text, isTemplate);
-    if (!/\p{L}/u.test(maskedText)) return { text, missingTokens: [] };
+    if (!/\p{L}/u.test(maskedText)) return { text, missingTokens: [], extraTokens: [] };
     // A marker is longer than the placeholder that it replaces.
     assertTextLength(maskedText, MAX_TRANSLATION_LENGTHS[engine], displayName);
     return restoreTokens(await this.callEngine({ ...request, text: maskedText }, options));

@@ -1,4 +1,5 @@
-import { findPlaceholders, URL_PATTERN } from "../templates/placeholders";
+import { findPlaceholders, PERCENT_WORD_PATTERN } from "../templates/placeholders";
+import { findUrls } from "./findUrls";
 
 export interface ProtectedToken {
   index: number;
@@ -8,10 +9,6 @@ export interface ProtectedToken {
 }
 
 const SPACE_DELIMITED_PATTERNS = {
-  // Chinese, Japanese and Korean text can follow a host name without a space.
-  origin: /https?:\/\/[\w.-]+\w(?=[\u3040-\u9fff\uac00-\ud7af])/,
-  urlInParentheses: /https?:\/\/[\w%/.~:?#=&+@-]+(?=\))/,
-  url: new RegExp(`${URL_PATTERN.source}(?<![.,:;!?])`),
   emailAddress: /(?<![\w.+%-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+/,
   parameter: /(?<![^\s,;|])--[a-z][\w-]*(?:[ =]\d+(?:[.:]\d+)*\b)?/,
 };
@@ -20,7 +17,12 @@ const SELF_DELIMITED_PATTERNS = {
   codeBlock: /```[\s\S]*?```/,
   inlineCode: /`[^`\n]+`/,
   tag: /<\/?[a-z][\w.-]*(?:(?::|\s+[\w:-]+=)[^<>\n]*|\s*\/)?>/,
-  templateVariable: /\{\{[^{}\n]+\}\}|\$?\{[^\s{}|:,"']+\}/,
+  templateVariable: /\$?\{\{[^{}\n]+\}\}|\$\{[^{}\n]+\}|\{[^\s{}|:,"']+\}|\[\[[^[\]\n]+\]\]/,
+  templateStatement: /\{%[^{}\n]+%\}|<%[^<>\n]+%>/,
+  formatSpecifier: /%(?:\([^\s()%]+\)|\d\$)[-+]?[\d.]*[a-z@]|(?<!\d)%(?:s|\.\d+f)\b/,
+  encodedBytes: /(?:%[\da-f]{2}){2,}/,
+  environmentVariable: new RegExp(`${PERCENT_WORD_PATTERN.source}(?<=%)|\\$[a-z_]\\w+`),
+  wildcard: /(?<!\w)__[^\s_,]+(?:_[^\s_,]+)*__/,
   promptWeight: /:\d*\.\d+(?=[)\]])/,
 };
 
@@ -50,6 +52,7 @@ export function findProtectedTokens(text: string): ProtectedToken[] {
       isSpaceDelimited: match[1] !== undefined,
     }),
   );
+  for (const url of findUrls(text)) candidates.push({ ...url, isSpaceDelimited: true });
   for (const { index, token } of findPlaceholders(text))
     candidates.push({ index, text: token, isSpaceDelimited: false });
 

@@ -6,6 +6,12 @@ export interface Translation {
   text: string;
   /** The protected tokens that the engine dropped. */
   missingTokens: string[];
+  /** The tokens that the engine repeated, and the markers that it invented. */
+  extraTokens: string[];
+}
+
+export function hasTokenErrors({ missingTokens, extraTokens }: Translation): boolean {
+  return missingTokens.length > 0 || extraTokens.length > 0;
 }
 
 interface MaskedText {
@@ -25,11 +31,9 @@ function parseMarkerIndex(digits: string): number {
   );
 }
 
-/** Returns a space when the translation puts a word against a token that had none in the source. */
+/** Returns a space when the translation puts a word against a token, which would then include it. */
 function getSeparator(token: ProtectedToken, neighbor: string, sourceNeighbor: string): string {
-  return token.isSpaceDelimited &&
-    WORD_CHARACTER.test(neighbor) &&
-    !WORD_CHARACTER.test(sourceNeighbor)
+  return token.isSpaceDelimited && WORD_CHARACTER.test(neighbor) && neighbor !== sourceNeighbor
     ? " "
     : "";
 }
@@ -50,12 +54,13 @@ export function maskTokens(sourceText: string, isTemplate: boolean): MaskedText 
 
   function restoreTokens(translatedText: string): Translation {
     const missingTokens = new Set(tokens);
+    const extraTokens = new Set<string>();
     const parts: string[] = [];
     let offset = 0;
     for (const match of translatedText.matchAll(MARKER_PATTERN)) {
       const token = tokens[parseMarkerIndex(match[1] ?? "")];
+      if (!token || !missingTokens.delete(token)) extraTokens.add(token?.text ?? match[0]);
       if (!token) continue;
-      missingTokens.delete(token);
       const words = translatedText.slice(offset, match.index);
       offset = match.index + match[0].length;
       const sourceEndIndex = token.index + token.text.length;
@@ -70,6 +75,7 @@ export function maskTokens(sourceText: string, isTemplate: boolean): MaskedText 
     return {
       text: isTemplate ? joinTemplates(parts) : parts.join(""),
       missingTokens: [...new Set(Array.from(missingTokens, (token) => token.text))],
+      extraTokens: [...extraTokens],
     };
   }
 
