@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 import { test } from "./support/fixtures";
 
-test("a provider key is validated, trimmed, masked and removable", async ({ app }) => {
+test("a provider key is validated, saved with consent, trimmed, masked and removable", async ({
+  app,
+}) => {
   await app.launch("/settings");
   await app.tap("Provider keys None added");
   await app.tap(/^Claude/);
@@ -10,6 +12,13 @@ test("a provider key is validated, trimmed, masked and removable", async ({ app 
   await expect(app.page.getByRole("alert")).toContainText("contains a space");
   await app.getField("API key").fill("  test-secret-key-1234 ");
   await app.tap("Save key");
+  await expect(app.page.getByRole("dialog")).toContainText(/Anthropic receives.*text.*photos/);
+  await app.tap("Cancel");
+  expect(
+    await app.page.evaluate(() => joinery.services.providerKeys.readKey("anthropic")),
+  ).toBeNull();
+  await app.tap("Save key");
+  await app.tap("Agree and save");
   await expect(app.getButton(/^Claude/)).toContainText("••••1234");
 
   await app.relaunch();

@@ -96,6 +96,7 @@ test("a missing engine or key is explained on its card, and the output is only a
   await expect(app.getHeading("DeepL key")).toBeVisible();
   await app.getField("API key").fill("deepl-test-key");
   await app.tap("Save key");
+  await app.tap("Agree and save");
   await getCard(app, "DeepL").getByRole("button", { name: "Retry" }).click();
   await app.tap("Use DeepL translation");
   await expect(app.page.getByRole("dialog").getByRole("button")).toHaveText([

@@ -11,6 +11,7 @@ export const TEST_PHOTO = {
   width: 1,
   height: 1,
   uri: "encoded.jpg",
+  extension: "jpg" as const,
 };
 
 /** Starts the AI services with mock functions as providers. All seven engines share `translateText`. */
@@ -27,7 +28,7 @@ export async function launchAiApp({
     ),
     analyzeImage: vi.fn(async (_request: AnalyzeImageRequest) => "A harbor at dusk"),
     pickPhotos: vi.fn(async () => ["original.heic"]),
-    encodeJpeg: vi.fn(async () => TEST_PHOTO),
+    encodeImage: vi.fn(async () => TEST_PHOTO),
   };
   const providerServices = createProviderServices(app);
   const aiServices = await createAiServices({

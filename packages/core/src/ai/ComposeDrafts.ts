@@ -1,4 +1,4 @@
-import type { EncodedImage } from "@joinery/platform/imageEncoder";
+import type { StorableImage } from "@joinery/platform/imageEncoder";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { RecordRepository } from "../records/RecordRepository";
@@ -21,7 +21,7 @@ const EMPTY_DRAFT: ComposeDraft = { prompt: "", photoMode: "prompt", result: nul
 
 /** Each project's unfinished composition. Its text survives a relaunch, and its photo does not. */
 export class ComposeDrafts {
-  readonly photoStore = createStore<Record<string, EncodedImage | undefined>>(() => ({}));
+  readonly photoStore = createStore<Record<string, StorableImage | undefined>>(() => ({}));
 
   constructor(
     readonly store: StoreApi<z.output<typeof composeDraftsSchema>>,
@@ -41,11 +41,11 @@ export class ComposeDrafts {
     this.store.setState({ [projectId]: { ...this.getDraft(projectId), ...fields } });
   }
 
-  getPhoto(projectId: string): EncodedImage | undefined {
+  getPhoto(projectId: string): StorableImage | undefined {
     return this.photoStore.getState()[projectId];
   }
 
-  setPhoto(projectId: string, photo: EncodedImage | undefined): void {
+  setPhoto(projectId: string, photo: StorableImage | undefined): void {
     this.photoStore.setState({ [projectId]: photo });
   }
 

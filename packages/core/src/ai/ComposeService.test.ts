@@ -1,5 +1,5 @@
 import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
-import { createOpenProject } from "@joinery/test/support/createTestDevice";
+import { createOpenProject, grantPremium } from "@joinery/test/support/createTestDevice";
 import { launchAiApp, TEST_PHOTO } from "@joinery/test/support/launchAiApp";
 import { expect, it } from "vitest";
 
@@ -61,8 +61,44 @@ it("keeps the prompt, photo and previous result after a failure", async () => {
 
 it("explains a photo that cannot be decoded", async () => {
   const { compose, mocks, projectId } = await setUpDraft();
-  mocks.encodeJpeg.mockRejectedValue(new Error("Decoding failed"));
+  mocks.encodeImage.mockRejectedValue(new Error("Decoding failed"));
   await expect(compose.attachPhoto(projectId)).rejects.toThrow("This photo can't be opened");
+});
+
+it("sends a transparent photo as a PNG, smaller if it exceeds the upload limit", async () => {
+  const { compose, mocks, projectId } = await setUpDraft();
+  mocks.encodeImage.mockImplementation(async (_uri, maxDimension) => ({
+    extension: "png",
+    bytes: new Uint8Array(maxDimension ** 2 * 4),
+  }));
+  await compose.attachPhoto(projectId);
+  await compose.generateResult(projectId);
+  const { mediaType, bytes } = mocks.analyzeImage.mock.calls[0][0].image;
+  expect([mediaType, bytes.length]).toEqual(["image/png", 4 * 1024 * 1024]);
+});
+
+it("attaches the photo after the unlock when the app locks in the picker", async () => {
+  const app = await setUpDraft();
+  const { compose, composeDrafts, lockStore, mocks, projectId } = app;
+  grantPremium(app);
+  lockStore.setState({ isUnlocked: true });
+  await app.projects.setHidden(projectId, true);
+  mocks.pickPhotos.mockImplementation(async () => {
+    lockStore.setState({ isUnlocked: false });
+    return ["original.heic"];
+  });
+  const error = await compose.attachPhoto(projectId).catch((error) => error);
+  lockStore.setState({ isUnlocked: true });
+  await error.resumeAction();
+  expect(composeDrafts.getPhoto(projectId)).toBe(TEST_PHOTO);
+  expect(mocks.pickPhotos).toHaveBeenCalledOnce();
+});
+
+it("inserts a result so that its output is the text that was shown", async () => {
+  const result = 'date +%Y-%m-%d\nprintf("%d%%") %{Name}';
+  const { compose, output, projectId } = await setUpDraft({ result });
+  await compose.insertResult(projectId);
+  expect(await output.getOutput(projectId)).toBe(`First\n${result}`);
 });
 
 it("can undo the replacement of an edited result", async () => {

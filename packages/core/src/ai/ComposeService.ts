@@ -1,24 +1,28 @@
 import type { ImageAnalyzer } from "@joinery/platform/imageAnalyzer";
-import type { ImageEncoder } from "@joinery/platform/imageEncoder";
+import type { ImageEncoder, StorableImage } from "@joinery/platform/imageEncoder";
 import type { Localization } from "@joinery/platform/localization";
 import type { PhotoPicker } from "@joinery/platform/photoPicker";
 import type { TextGenerator } from "@joinery/platform/textGenerator";
 import { PROVIDER_NAMES } from "@joinery/shared/providers/catalog";
 import { LANGUAGE_NAMES } from "@joinery/shared/providers/languages";
-import { MAX_PROMPT_LENGTH } from "@joinery/shared/providers/limits";
+import { MAX_ANALYZED_IMAGE_BYTES, MAX_PROMPT_LENGTH } from "@joinery/shared/providers/limits";
 import { UserError } from "../common/UserError";
 import type { ItemService, UndoAction } from "../items/ItemService";
 import { splitByLines } from "../items/splitText";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import { runResumableStep } from "../projects/UnlockRequiredError";
 import { findDefaultLanguage } from "../providers/findDefaultLanguage";
 import type { ProviderCallRunner } from "../providers/ProviderCallRunner";
 import { assertTextLength } from "../providers/ProviderError";
+import { escapePlaceholders } from "../templates/placeholders";
 import type { AiAssignments } from "./AiAssignments";
 import { buildComposeMessages } from "./buildComposeMessages";
 import type { ComposeDrafts } from "./ComposeDrafts";
 
-/** Enough detail for every provider's vision model, and far below the upload limit. */
+/** Enough detail for every provider's vision model. */
 const MAX_PHOTO_DIMENSION = 1_568;
+/** At four bytes a pixel, even a PNG that does not compress fits the upload limit. */
+const FALLBACK_PHOTO_DIMENSION = 1_024;
 
 export interface ComposeDependencies {
   items: ItemService;
@@ -29,7 +33,7 @@ export interface ComposeDependencies {
   providerCalls: ProviderCallRunner;
   textGenerator: TextGenerator;
   imageAnalyzer: ImageAnalyzer;
-  imageEncoder: Pick<ImageEncoder, "encodeJpeg">;
+  imageEncoder: Pick<ImageEncoder, "encodeImage">;
   photoPicker: PhotoPicker;
 }
 
@@ -39,13 +43,16 @@ export class ComposeService {
 
   /** Re-encodes the chosen photo, so that no provider receives its location or other metadata. */
   async attachPhoto(projectId: string): Promise<void> {
-    const { photoPicker, imageEncoder, composeDrafts } = this.dependencies;
+    const { photoPicker, composeDrafts, projectCatalog } = this.dependencies;
     const [uri] = await photoPicker.pickPhotos(1);
     if (!uri) return;
-    const photo = await imageEncoder.encodeJpeg(uri, MAX_PHOTO_DIMENSION).catch(() => {
+    const photo = await this.encodePhoto(uri).catch(() => {
       throw new UserError("This photo can't be opened. Choose another one.");
     });
-    composeDrafts.setPhoto(projectId, photo);
+    await runResumableStep(async () => {
+      projectCatalog.getProject(projectId);
+      composeDrafts.setPhoto(projectId, photo);
+    });
   }
 
   /** Stores the answer in the draft; a failure changes nothing. Returns an undo if it replaced one. */
@@ -62,9 +69,16 @@ export class ComposeService {
   async insertResult(projectId: string): ReturnType<ItemService["addItems"]> {
     const { composeDrafts, items } = this.dependencies;
     const lines = splitByLines(composeDrafts.getDraft(projectId).result ?? "");
-    const { itemIds, undo } = await items.addItems(projectId, lines);
+    const { itemIds, undo } = await items.addItems(projectId, lines.map(escapePlaceholders));
     const restoreDraft = composeDrafts.removeDraft(projectId);
     return { itemIds, undo: () => undo().then(restoreDraft) };
+  }
+
+  private async encodePhoto(uri: string): Promise<StorableImage> {
+    const { imageEncoder } = this.dependencies;
+    const photo = await imageEncoder.encodeImage(uri, MAX_PHOTO_DIMENSION);
+    if (photo.bytes.length <= MAX_ANALYZED_IMAGE_BYTES) return photo;
+    return imageEncoder.encodeImage(uri, FALLBACK_PHOTO_DIMENSION);
   }
 
   private requestAnswer(projectId: string, signal?: AbortSignal): Promise<string> {
@@ -78,7 +92,8 @@ export class ComposeService {
       ...buildComposeMessages(prompt, photo ? photoMode : null, languageName),
     };
     assertTextLength(prompt, MAX_PROMPT_LENGTH, PROVIDER_NAMES[request.provider]);
-    const image = photo && ({ bytes: photo.bytes, mediaType: "image/jpeg" } as const);
+    const mediaType = photo?.extension === "png" ? "image/png" : "image/jpeg";
+    const image = photo && ({ bytes: photo.bytes, mediaType } as const);
     return providerCalls.runProviderCall(
       request.provider,
       (call) =>

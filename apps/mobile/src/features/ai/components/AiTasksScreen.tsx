@@ -10,7 +10,7 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { useServices } from "@/lib/services";
 import { openProviderKeys } from "../aiNavigation";
 import { useAssignment } from "../hooks/useAssignment";
-import { describeDataUse, TASK_LABELS } from "../taskLabels";
+import { describeDataUse, TASK_LABELS } from "../providerDescriptions";
 import { ModelSheet } from "./ModelSheet";
 import { ProviderPickerSheet } from "./ProviderPickerSheet";
 

@@ -1,5 +1,5 @@
 import { PHOTO_MODES, type PhotoMode } from "@joinery/core/ai/ComposeDrafts";
-import type { EncodedImage } from "@joinery/platform/imageEncoder";
+import type { StorableImage } from "@joinery/platform/imageEncoder";
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { ImageIcon } from "phosphor-react-native/src/icons/Image";
@@ -30,7 +30,7 @@ const MODE_DESCRIPTIONS: Record<PhotoMode, string> = {
 
 interface ComposePhotoFieldProps {
   projectId: string;
-  photo: EncodedImage | undefined;
+  photo: StorableImage | undefined;
   photoMode: PhotoMode;
 }
 

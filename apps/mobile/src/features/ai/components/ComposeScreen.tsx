@@ -16,7 +16,7 @@ import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { useAssignment } from "../hooks/useAssignment";
 import { useGeneration } from "../hooks/useGeneration";
-import { describeDataUse } from "../taskLabels";
+import { describeDataUse } from "../providerDescriptions";
 import { ComposePhotoField } from "./ComposePhotoField";
 import { InsertResultBar } from "./InsertResultBar";
 import { ProgressRow } from "./ProgressRow";
@@ -31,7 +31,8 @@ export function ComposeScreen({ project }: ProjectProps): ReactNode {
   const photo = useStore(composeDrafts.photoStore, (photos) => photos[project.id]);
   const task = photo ? "image" : "generate";
   const { provider } = useAssignment(task);
-  const { isPending, error, startGeneration, cancelGeneration } = useGeneration(project.id);
+  const { pendingCall, error, startGeneration, cancelGeneration } = useGeneration(project.id, task);
+  const call = pendingCall ?? ({ task, provider } as const);
   const needsPrompt = isPromptRequired(photo ? photoMode : null);
 
   function clearDraft(): void {
@@ -70,7 +71,7 @@ export function ComposeScreen({ project }: ProjectProps): ReactNode {
           onChangeText={(text) => composeDrafts.updateDraft(project.id, { prompt: text })}
         />
         <ComposePhotoField projectId={project.id} photo={photo} photoMode={photoMode} />
-        {!isPending && (
+        {!pendingCall && (
           <Button
             variant={result === null ? "primary" : "secondary"}
             icon={SparkleIcon}
@@ -82,13 +83,13 @@ export function ComposeScreen({ project }: ProjectProps): ReactNode {
             }}
           />
         )}
-        {(isPending || error) && (
+        {(pendingCall || error) && (
           <Card className="px-3.5 py-px">
             {error ? (
               <ProviderErrorRow error={error} onRetry={startGeneration} />
             ) : (
               <ProgressRow
-                message={`${PROVIDER_NAMES[provider]} is writing…`}
+                message={`${PROVIDER_NAMES[call.provider]} is writing…`}
                 onCancel={cancelGeneration}
               />
             )}
@@ -106,7 +107,7 @@ export function ComposeScreen({ project }: ProjectProps): ReactNode {
           />
         )}
         <Text variant="caption" tone="secondary" className="px-0.5">
-          {describeDataUse(task, provider)}
+          {describeDataUse(call.task, call.provider)}
         </Text>
       </ScrollScreen>
       {result !== null && <InsertResultBar projectId={project.id} result={result} />}

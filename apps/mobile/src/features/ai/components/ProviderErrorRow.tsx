@@ -10,46 +10,58 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
 import { Text } from "@/components/Text";
+import { navigateWithContinuation } from "@/lib/continuation";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { openProviderKeys } from "../aiNavigation";
 
 interface ProviderErrorRowProps {
   error: unknown;
   onRetry(): void;
+  /** Runs on the return from the key form. A sheet, which that navigation closes, reopens itself. */
+  onKeySaved?(): void;
 }
 
 /** Shows a failed provider call with Retry and, when a key or model is at fault, a link to Settings. */
-export function ProviderErrorRow({ error, onRetry }: ProviderErrorRowProps): ReactNode {
-  const { code, provider, isFixedInSettings }: Partial<ProviderError> =
+export function ProviderErrorRow({ error, onRetry, onKeySaved }: ProviderErrorRowProps): ReactNode {
+  const { code, provider, keyRevision, isFixedInSettings }: Partial<ProviderError> =
     error instanceof ProviderError ? error : {};
-  const hasKey = useStore(useServices().providerKeys.store, (keys) =>
-    Boolean(provider && keys[provider]),
+  const hasNewKey = useStore(
+    useServices().providerKeys.revisionStore,
+    (revisions) => provider !== undefined && revisions[provider] !== keyRevision,
   );
   const message = getUserMessage(error);
-  const openSettings = (): void =>
-    code === "provider_unknown_model"
-      ? router.navigate("/settings/ai-tasks")
-      : openProviderKeys(provider);
 
-  if (code === "missing_key" && !hasKey) {
+  function openSettings(): void {
+    if (provider && code !== "provider_unknown_model")
+      navigateWithContinuation(
+        "/settings/provider-keys",
+        { provider },
+        onKeySaved && (() => runAction(onKeySaved)),
+      );
+    else router.navigate("/settings/ai-tasks");
+  }
+
+  if (code === "missing_key" && !hasNewKey) {
     return (
       <View role="alert" className="-ml-2 items-start">
         <Button variant="text" icon={KeyIcon} label={message} onPress={openSettings} />
       </View>
     );
   }
-  const isKeyAdded = code === "missing_key";
-  const tone = isKeyAdded ? "secondary" : "danger";
+  const tone = hasNewKey ? "secondary" : "danger";
   return (
-    <View role="alert" className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2">
+    <View
+      role={hasNewKey ? "status" : "alert"}
+      className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2"
+    >
       <View className="shrink grow flex-row items-center gap-1.5">
-        <Icon icon={isKeyAdded ? KeyIcon : WarningCircleIcon} size={16} tone={tone} />
+        <Icon icon={hasNewKey ? KeyIcon : WarningCircleIcon} size={16} tone={tone} />
         <Text variant="caption" tone={tone} className="shrink py-2">
-          {isKeyAdded ? "Key added" : message}
+          {hasNewKey ? "Key added" : message}
         </Text>
       </View>
       <View className="flex-row gap-2">
-        {isFixedInSettings && !isKeyAdded && (
+        {isFixedInSettings && !hasNewKey && (
           <Pill label="Settings" accessibleName="Open Settings" onPress={openSettings} />
         )}
         {code !== "too_long" && <Pill label="Retry" onPress={onRetry} />}

@@ -14,13 +14,14 @@ import { CardRow } from "@/components/CardRow";
 import { FormField } from "@/components/FormField";
 import { ScrollScreen } from "@/components/Screen";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
-import { openSheet } from "@/components/sheet/sheetStore";
+import { openSheet, requestSheetAnswer } from "@/components/sheet/sheetStore";
 import { VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import { goBack } from "@/lib/navigation";
+import { useContinuation } from "@/lib/continuation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { showToast } from "@/lib/toastStore";
-import { PROVIDER_ACCOUNTS } from "../providerAccounts";
+import { PROVIDER_ACCOUNTS } from "../providerDescriptions";
+import { ConsentSheet } from "./ConsentSheet";
 
 const PARENT_HREF = "/settings/provider-keys";
 const formSchema = z.object({ key: providerKeySchema });
@@ -28,6 +29,7 @@ const formSchema = z.object({ key: providerKeySchema });
 export function ProviderKeyFormScreen({ provider }: { provider: ProviderId }): ReactNode {
   const { providerKeys } = useServices();
   const maskedKey = useStore(providerKeys.store, (maskedKeys) => maskedKeys[provider]);
+  const closeWithSuccess = useContinuation(PARENT_HREF, PARENT_HREF);
   const name = PROVIDER_NAMES[provider];
   const { company, consoleUrl } = PROVIDER_ACCOUNTS[provider];
   const { control, handleSubmit, formState } = useForm({
@@ -37,8 +39,12 @@ export function ProviderKeyFormScreen({ provider }: { provider: ProviderId }): R
 
   const saveKey = handleSubmit(({ key }) =>
     runAction(async () => {
+      const hasConsent = await requestSheetAnswer<true>((submitAnswer) => (
+        <ConsentSheet provider={provider} onAgree={() => submitAnswer(true)} />
+      ));
+      if (!hasConsent) return;
       await providerKeys.saveKey(provider, key);
-      goBack(PARENT_HREF);
+      closeWithSuccess();
       showToast({ message: `${name} key saved` });
     }),
   );

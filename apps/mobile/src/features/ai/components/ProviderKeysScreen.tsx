@@ -7,7 +7,7 @@ import { CardRow } from "@/components/CardRow";
 import { ScrollScreen } from "@/components/Screen";
 import { useServices } from "@/lib/services";
 import { openProviderKeys } from "../aiNavigation";
-import { PROVIDER_ACCOUNTS } from "../providerAccounts";
+import { PROVIDER_ACCOUNTS } from "../providerDescriptions";
 import { ProviderKeyFormScreen } from "./ProviderKeyFormScreen";
 
 /** Lists the providers, or shows the key form of the one in the `provider` parameter. */

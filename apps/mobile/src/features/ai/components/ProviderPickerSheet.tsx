@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { useServices } from "@/lib/services";
 import { useAssignment } from "../hooks/useAssignment";
-import { TASK_LABELS } from "../taskLabels";
+import { TASK_LABELS } from "../providerDescriptions";
 
 export function ProviderPickerSheet({ task }: { task: AiTask }): ReactNode {
   const { aiAssignments, providerKeys } = useServices();

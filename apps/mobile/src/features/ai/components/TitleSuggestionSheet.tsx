@@ -31,9 +31,14 @@ export function TitleSuggestionSheet({ project }: ProjectProps): ReactNode {
     showUndoToast("Project renamed", () => projects.renameProject(project.id, previousTitle));
   }
 
+  function reopenSheet(): void {
+    openSheet(<TitleSuggestionSheet project={projectCatalog.getProject(project.id)} />);
+  }
+
   function renderContent(): ReactNode {
     if (isFetching) return <ProgressRow message={`Asking ${PROVIDER_NAMES[provider]}…`} />;
-    if (error instanceof ProviderError) return <ProviderErrorRow error={error} onRetry={refetch} />;
+    if (error instanceof ProviderError)
+      return <ProviderErrorRow error={error} onRetry={refetch} onKeySaved={reopenSheet} />;
     if (error) return <Notice message={getUserMessage(error)} />;
     return (
       <>

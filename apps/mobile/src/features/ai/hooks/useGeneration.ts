@@ -1,31 +1,47 @@
+import type { AiTask, TaskProvider } from "@joinery/core/ai/AiAssignments";
 import { ProviderError } from "@joinery/core/providers/ProviderError";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { reportActionError, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import { useAssignment } from "./useAssignment";
+
+interface GenerationCall {
+  task: AiTask;
+  provider: TaskProvider;
+  controller: AbortController;
+}
 
 interface Generation {
-  isPending: boolean;
+  /** The running call. A later change of the service or photo does not affect it. */
+  pendingCall: GenerationCall | undefined;
   error: ProviderError | null;
   startGeneration(): void;
   cancelGeneration(): void;
 }
 
 /** Generates the result of the project's draft. Unmounting cancels the call. */
-export function useGeneration(projectId: string): Generation {
+export function useGeneration(projectId: string, task: AiTask): Generation {
   const { compose } = useServices();
-  const { mutate, variables, isPending, error } = useMutation({
-    mutationFn: ({ signal }: AbortController) => compose.generateResult(projectId, signal),
+  const { provider, model } = useAssignment(task);
+  const { mutate, reset, variables, isPending, error } = useMutation({
+    mutationFn: ({ controller }: GenerationCall) =>
+      compose.generateResult(projectId, controller.signal),
     onSuccess: (undo) => undo && showUndoToast("Result replaced", undo),
     onError(error): void {
       if (!(error instanceof ProviderError)) reportActionError(error);
     },
   });
-  useEffect(() => () => variables?.abort(), [variables]);
+  useEffect(() => () => variables?.controller.abort(), [variables]);
+  const clearError = useEffectEvent(() => {
+    if (error) reset();
+  });
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new service or model outdates the error.
+  useEffect(() => clearError(), [provider, model]);
   return {
-    isPending,
+    pendingCall: isPending ? variables : undefined,
     error: error instanceof ProviderError && error.code !== "canceled" ? error : null,
-    startGeneration: () => mutate(new AbortController()),
-    cancelGeneration: () => variables?.abort(),
+    startGeneration: () => mutate({ task, provider, controller: new AbortController() }),
+    cancelGeneration: () => variables?.controller.abort(),
   };
 }

@@ -5,7 +5,7 @@ import { Pill } from "@/components/Pill";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { useServices } from "@/lib/services";
-import { useTargetLanguage } from "../hooks/useTargetLanguage";
+import { useTargetLanguage } from "../hooks/useTranslationCards";
 
 export function LanguagePill(): ReactNode {
   const { translateSettings } = useServices();

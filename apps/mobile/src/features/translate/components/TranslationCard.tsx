@@ -1,5 +1,5 @@
 import { truncateText } from "@joinery/core/common/strings";
-import type { Translation } from "@joinery/core/translate/maskTokens";
+import { hasTokenErrors, type Translation } from "@joinery/core/translate/maskTokens";
 import type { TranslateStage } from "@joinery/platform/translateEngine";
 import { PROVIDER_NAMES, type TranslateEngineId } from "@joinery/shared/providers/catalog";
 import { openURL } from "expo-linking";
@@ -14,7 +14,7 @@ import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { ProgressRow } from "@/features/ai/components/ProgressRow";
 import { ProviderErrorRow } from "@/features/ai/components/ProviderErrorRow";
-import { PROVIDER_ACCOUNTS } from "@/features/ai/providerAccounts";
+import { PROVIDER_ACCOUNTS } from "@/features/ai/providerDescriptions";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import type { CardState } from "../hooks/useTranslationCards";
@@ -31,6 +31,13 @@ function describeEngine(engine: TranslateEngineId): string {
   if (engine === "system") return "Opens this device's translator, where you choose the language.";
   if (engine === "onDevice") return "Free and private. Downloads each language once.";
   return `Sends the text to ${PROVIDER_ACCOUNTS[engine].company} with your key.`;
+}
+
+function describeTokenErrors({ missingTokens, extraTokens }: Translation): string {
+  const phrases = Object.entries({ "left out": missingTokens, "added an extra": extraTokens })
+    .filter(([, tokens]) => tokens.length > 0)
+    .map(([verb, tokens]) => `${verb} ${truncateText(tokens.join(", "), MAX_TOKEN_LIST_LENGTH)}`);
+  return `This translation ${phrases.join(" and ")}`;
 }
 
 function GoogleAttribution(): ReactNode {
@@ -111,10 +118,11 @@ export function TranslationCard({
             isTemplate={isTemplate}
             collapsedLineCount={12}
           />
-          {card.translation.missingTokens.length > 0 && (
+          {hasTokenErrors(card.translation) && (
             <Notice
               isError
-              message={`This translation left out ${truncateText(card.translation.missingTokens.join(", "), MAX_TOKEN_LIST_LENGTH)}`}
+              message={describeTokenErrors(card.translation)}
+              action={{ label: "Retry", onPress: onStart }}
             />
           )}
           {translation.isPoweredByGoogle(card.engine) && <GoogleAttribution />}

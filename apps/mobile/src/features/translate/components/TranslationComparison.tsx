@@ -96,7 +96,7 @@ export function TranslationComparison({
                 <TranslationCard
                   card={card}
                   isTemplate={isTemplate}
-                  onStart={() => startTranslation(card.engine)}
+                  onStart={() => startTranslation(card.engine, { ignoresResult: true })}
                   onCopy={(translation) => runAction(() => copyTranslation(translation))}
                   onUse={openUseSheet}
                 />

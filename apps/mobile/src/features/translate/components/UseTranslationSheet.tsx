@@ -2,7 +2,7 @@ import { formatCount } from "@joinery/core/common/formatCount";
 import { truncateText } from "@joinery/core/common/strings";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { splitByLines } from "@joinery/core/items/splitText";
-import type { Translation } from "@joinery/core/translate/maskTokens";
+import { hasTokenErrors, type Translation } from "@joinery/core/translate/maskTokens";
 import { ItemChangedError } from "@joinery/core/translate/TranslationWriter";
 import { router } from "expo-router";
 import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
@@ -28,11 +28,12 @@ interface UseTranslationSheetProps {
 
 export function UseTranslationSheet({
   projectId,
-  translation: { text, missingTokens },
+  translation,
   sourceItem,
   isSourceDeleted,
 }: UseTranslationSheetProps): ReactNode {
   const { translationWriter } = useServices();
+  const { text } = translation;
 
   async function replaceItemText(item: ProjectItem): Promise<void> {
     try {
@@ -56,7 +57,7 @@ export function UseTranslationSheet({
   }
 
   const options: MenuOption[] = [];
-  if (sourceItem && !isSourceDeleted && missingTokens.length === 0) {
+  if (sourceItem && !isSourceDeleted && !hasTokenErrors(translation)) {
     options.push({
       label: "Replace item text",
       icon: PencilSimpleIcon,
@@ -72,7 +73,7 @@ export function UseTranslationSheet({
         : addOutputTexts([text]),
   });
   const lines = splitByLines(text);
-  if (!sourceItem && missingTokens.length === 0 && lines.length > 1) {
+  if (!sourceItem && !hasTokenErrors(translation) && lines.length > 1) {
     options.push({
       label: `Add as ${formatCount(lines.length, "item")}`,
       detail: "One per line",

@@ -2,14 +2,15 @@ import type { Translation } from "@joinery/core/translate/maskTokens";
 import type { TranslationRequest } from "@joinery/core/translate/TranslationService";
 import type { TranslateStage } from "@joinery/platform/translateEngine";
 import { isAiProvider, type TranslateEngineId } from "@joinery/shared/providers/catalog";
+import type { LanguageCode } from "@joinery/shared/providers/languages";
 import { MAX_TRANSLATION_LENGTHS } from "@joinery/shared/providers/limits";
 import type { Project } from "@joinery/shared/records";
 import { noop, useQueries, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useTargetLanguage } from "./useTargetLanguage";
 import type { TranslationSource } from "./useTranslationSource";
 
 const RESULT_RETENTION_MS = 60 * 60_000;
@@ -17,7 +18,7 @@ const RESULT_RETENTION_MS = 60 * 60_000;
 interface TranslationQuery {
   queryKey: unknown[];
   queryFn(context: { signal: AbortSignal }): Promise<Translation>;
-  meta: { projectId: string };
+  meta: { projectId?: string };
   staleTime: "static";
   gcTime: number;
 }
@@ -32,8 +33,13 @@ export type CardState = { engine: TranslateEngineId } & (
 interface TranslationCards {
   /** One for each selected engine. */
   cards: CardState[];
-  /** Does nothing when the engine is running or already has this result. */
-  startTranslation(engine: TranslateEngineId): void;
+  /** Does nothing when the engine is running or, without `ignoresResult`, already has this result. */
+  startTranslation(engine: TranslateEngineId, options?: { ignoresResult: boolean }): void;
+}
+
+export function useTargetLanguage(): LanguageCode {
+  const { translateSettings } = useServices();
+  return useStore(translateSettings.store, () => translateSettings.getTargetLanguage());
 }
 
 /**
@@ -41,7 +47,7 @@ interface TranslationCards {
  * changing the language or leaving the screen cancels its call.
  */
 export function useTranslationCards(project: Project, source: TranslationSource): TranslationCards {
-  const { translation, translateSettings, aiAssignments } = useServices();
+  const { translation, translateSettings, aiAssignments, projectCatalog } = useServices();
   const queryClient = useQueryClient();
   const targetLanguage = useTargetLanguage();
   const engines = useStore(
@@ -54,6 +60,27 @@ export function useTranslationCards(project: Project, source: TranslationSource)
 
   useEffect(() => () => translateSettings.resetEmptySelection(), [translateSettings]);
 
+  // The system translator can keep the user away until the app locks. Its call and result outlast
+  // that lock, but not the visit, because the user chose the language in the translator.
+  const systemControllerRef = useRef<AbortController>(undefined);
+  useEffect(
+    () => () => {
+      if (!projectCatalog.store.getState().entriesById.has(project.id)) return;
+      systemControllerRef.current?.abort();
+      queryClient.removeQueries({ queryKey: ["translation", project.id, "system"] });
+    },
+    [projectCatalog, queryClient, project.id],
+  );
+
+  async function translateWithSystem(request: TranslationRequest): Promise<Translation> {
+    systemControllerRef.current = new AbortController();
+    const { signal } = systemControllerRef.current;
+    const result = await translation.translateText(request, { signal });
+    // Prompts for the unlock if the app has locked meanwhile.
+    await runAction(() => projectCatalog.getProject(project.id));
+    return result;
+  }
+
   function buildQuery(engine: TranslateEngineId): TranslationQuery {
     const request: TranslationRequest = {
       engine,
@@ -65,18 +92,20 @@ export function useTranslationCards(project: Project, source: TranslationSource)
     const isTooLong = source.text.length > MAX_TRANSLATION_LENGTHS[engine];
     return {
       // Keys are serialized on every render, and an output far over the limit can be megabytes long.
-      queryKey: ["translation", project.id, isTooLong ? [engine, source.text.length] : request],
-      queryFn({ signal }): Promise<Translation> {
+      queryKey: ["translation", project.id, engine, isTooLong ? source.text.length : request],
+      queryFn(context): Promise<Translation> {
+        // Reading `context.signal` makes an unmount cancel the query.
+        if (engine === "system") return translateWithSystem(request);
+        const { signal } = context;
         const onProgress = (stage: TranslateStage): void => {
           if (!signal.aborted) setStages((previous) => ({ ...previous, [engine]: stage }));
         };
         onProgress("translating");
         return translation.translateText(request, { signal, onProgress });
       },
-      meta: { projectId: project.id },
+      meta: engine === "system" ? {} : { projectId: project.id },
       staleTime: "static",
-      // The system translator chooses its own language, so its result may not suit a later visit.
-      gcTime: engine === "system" ? 0 : RESULT_RETENTION_MS,
+      gcTime: RESULT_RETENTION_MS,
     };
   }
 
@@ -85,14 +114,16 @@ export function useTranslationCards(project: Project, source: TranslationSource)
   });
   const cards = engines.map((engine, index): CardState => {
     const { data, error, errorUpdatedAt = 0, isFetching } = results[index] ?? {};
-    if (data) return { engine, status: "done", translation: data };
     if (isFetching) return { engine, status: "running", stage: stages[engine] ?? "translating" };
     // An error from an earlier visit, such as Offline, may no longer apply.
-    const hasFailed = error && errorUpdatedAt >= mountTimeMs;
-    return hasFailed ? { engine, status: "failed", error } : { engine, status: "idle" };
+    if (error && errorUpdatedAt >= mountTimeMs) return { engine, status: "failed", error };
+    return data ? { engine, status: "done", translation: data } : { engine, status: "idle" };
   });
   return {
     cards,
-    startTranslation: (engine) => void queryClient.query(buildQuery(engine)).catch(noop),
+    startTranslation(engine, options): void {
+      const staleTime = options?.ignoresResult ? 0 : "static";
+      queryClient.query({ ...buildQuery(engine), staleTime }).catch(noop);
+    },
   };
 }
