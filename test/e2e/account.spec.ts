@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { test } from "./support/apiFixtures";
+import { grantPremium } from "./support/grantPremium";
+import { enterPasscode, hideProject, TEST_PASSCODE, triggerAutoLock } from "./support/lockActions";
 import { signInByForm } from "./support/signInByForm";
 
 async function openAccountScreen(app: AppDriver) {
@@ -34,6 +36,40 @@ test("sign-in explains a malformed address and a wrong code, and resends", async
   await expect(app.getButton("Synced just now")).toBeVisible();
 });
 
+test("a code works after leaving the form and after an auto-lock", async ({
+  app,
+  apiServer,
+  email,
+}) => {
+  await app.page.clock.install();
+  await app.launch("/settings");
+  await hideProject(app, await app.seedProject("Diary"));
+  for (const buttonName of [/^Sign in to sync/, "Unlock"]) await app.tap(buttonName);
+  await enterPasscode(app, TEST_PASSCODE);
+  await app.getField("Email address").fill(email);
+  await app.tap("Send code");
+  await expect(app.getField("Six-digit code")).toBeVisible();
+  for (const buttonName of ["Back", /^Sign in to sync/]) await app.tap(buttonName);
+  await app.getField("Email address").fill(email);
+  await app.tap("I already have a code");
+  await triggerAutoLock(app);
+  await app.getField("Six-digit code").fill(apiServer.smtpServer.readCode(email));
+  await enterPasscode(app, TEST_PASSCODE);
+
+  for (const buttonName of [/^Account/, "Sign out", "Sign out and remove projects"])
+    await app.tap(buttonName);
+  await enterPasscode(app, TEST_PASSCODE);
+  await expect(app.getHeading("You're signed out")).toBeVisible();
+  await app.tap("Back");
+  await expect(app.getButton("Passcode and biometrics Off")).toBeVisible();
+});
+
+test("sign-in says so when the build has no API address", async ({ app }) => {
+  await app.setApiUrl("");
+  await app.launch("/sign-in");
+  await expect(app.getHeading("This version can't sign in")).toBeVisible();
+});
+
 test.describe("a signed-in device", () => {
   test.beforeEach(async ({ app, signIn }) => {
     await app.launch();
@@ -47,6 +83,7 @@ test.describe("a signed-in device", () => {
     signIn,
   }) => {
     await app.tap("Sign out");
+    await expect(app.getText("Everything has synced")).toBeVisible();
     await app.tap("Sign out and remove projects");
     await expect(app.getText(/^Signed out$/)).toBeVisible();
     await app.launch();
@@ -65,11 +102,30 @@ test.describe("a signed-in device", () => {
     await app.tap("Sign in");
     await app.seedProject("Unsynced", ["only here"]);
     await signInByForm(app, apiServer, `other-${email}`);
-    await expect(app.getText(/2 changes that haven't synced yet/)).toBeVisible();
+    await expect(
+      app.getText(/only copy of “Unsynced” and “Replies”, with 2 changes/),
+    ).toBeVisible();
     await app.tap("Replace and sign in");
     await expect(app.getText("Up to date")).toBeVisible();
     await app.tap("Back");
     await expect(app.getHeading("Create your first project")).toBeVisible();
+  });
+
+  test("after a deletion elsewhere, it warns, offers Sign in and asks before uploading", async ({
+    app,
+    apiServer,
+    email,
+    expectedConsoleErrors,
+  }) => {
+    expectedConsoleErrors.push(/status of 401/);
+    await apiServer.database.pool.query("DELETE FROM accounts WHERE email = $1", [email]);
+    await app.tap("Sign out");
+    await expect(app.getText("This device may hold the only copy of “Replies”.")).toBeVisible();
+    for (const buttonName of ["Cancel", "Sign in"]) await app.tap(buttonName);
+    await signInByForm(app, apiServer, email);
+    await expect(app.getText("no longer existed")).toBeVisible();
+    for (const buttonName of ["Add and sign in", "Sign out"]) await app.tap(buttonName);
+    await expect(app.getText("Everything has synced")).toBeVisible();
   });
 
   test("deleting the account keeps the projects on the device", async ({
@@ -77,7 +133,9 @@ test.describe("a signed-in device", () => {
     apiServer,
     email,
   }) => {
+    await grantPremium(app);
     await app.tap("Delete account");
+    await expect(app.getText("Billing continues until you cancel")).toBeVisible();
     await app.page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
     await expect(app.getText("Account deleted")).toBeVisible();
     const accounts = await apiServer.database.pool.query("SELECT FROM accounts WHERE email = $1", [

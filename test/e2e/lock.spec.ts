@@ -1,8 +1,17 @@
 import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { syncDevice, test } from "./support/apiFixtures";
+import { grantPremium } from "./support/grantPremium";
 import { listRoutes } from "./support/listRoutes";
-import { enterPasscode, hideProject, TEST_PASSCODE } from "./support/lockActions";
+import {
+  enterPasscode,
+  hideProject,
+  setPageVisibility,
+  TEST_PASSCODE,
+  triggerAutoLock,
+  unlockProjects,
+} from "./support/lockActions";
+import { drawPhoto, getImageTiles } from "./support/photos";
 
 const SECRET_TITLE = "Zqxtitle diary";
 const SECRET_TEXT = "zqxtext lantern";
@@ -21,23 +30,12 @@ async function chooseNewPasscode(app: AppDriver, passcode: string) {
   await enterPasscode(app, passcode);
 }
 
-function setPageVisibility({ page }: AppDriver, visibilityState: "visible" | "hidden") {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, "visibilityState", { value, configurable: true });
-    document.dispatchEvent(new Event("visibilitychange"));
-  }, visibilityState);
-}
-
 /** Searches the markup, so that accessible names and covered screens count too. */
 async function expectNoSecret({ page }: AppDriver) {
   await expect(page.getByRole("heading").first()).toBeVisible();
   await page.evaluate(() => joinery.services.database.runQuery(async () => undefined));
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   expect(SECRET_PATTERN.test(await page.content()), page.url()).toBe(false);
-}
-
-function unlockProjects({ page }: AppDriver) {
-  return page.evaluate((code) => joinery.services.lock.unlockWithPasscode(code), TEST_PASSCODE);
 }
 
 async function expectSecretOnlyWhileUnlocked(app: AppDriver) {
@@ -128,6 +126,40 @@ test("the app is covered in the background, and locks after 60 s there", async (
   await app.tap("Unlock");
   await enterPasscode(app, TEST_PASSCODE);
   await app.expectItems([SECRET_TEXT]);
+});
+
+test("an action continues after an auto-lock in the photo picker or in a purchase", async ({
+  app,
+}) => {
+  await app.page.clock.install();
+  await app.launch();
+  for (const title of ["One", "Two", "Three"]) await app.seedProject(title);
+  await grantPremium(app);
+  await hideProject(app, await app.seedProject(SECRET_TITLE, [SECRET_TEXT]));
+  await unlockProjects(app);
+  await app.openProject(SECRET_TITLE);
+
+  // The store reports the plan again at the next foreground, as it does after a purchase.
+  await app.page.evaluate(() => joinery.services.planPolicy.store.setState({ plan: "free" }));
+  await app.page.getByRole("checkbox").click();
+  await expect(app.getHeading("Joinery Premium")).toBeVisible();
+  await triggerAutoLock(app);
+  await enterPasscode(app, TEST_PASSCODE);
+  await expect(app.page.getByRole("checkbox")).not.toBeChecked();
+
+  await app.tap("Images");
+  const chooserPromise = app.page.waitForEvent("filechooser");
+  await app.tap("Add images");
+  const chooser = await chooserPromise;
+  await triggerAutoLock(app);
+  await chooser.setFiles(Array(2).fill(await drawPhoto(app)));
+  await expect(app.getText("lock after 60 seconds away")).toBeVisible();
+  await expectNoSecret(app);
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  for (const name of ["1", "0", "Forgot passcode?"])
+    await expect(app.getButton(name)).toBeInViewport({ ratio: 1 });
+  await enterPasscode(app, TEST_PASSCODE);
+  await expect(getImageTiles(app)).toHaveCount(2);
 });
 
 test("a project's menu on the list closes when the project becomes hidden", async ({ app }) => {

@@ -10,7 +10,9 @@ test("acceptance 05: a fourth project opens the Paywall, and a purchase continue
   for (const title of ["One", "Two", "Three"]) await app.seedProject(title);
   await app.tap("New project");
   await expect(app.getHeading("Joinery Premium")).toBeVisible();
-  await expect(app.getText("The free plan holds 3 projects.")).toBeVisible();
+  await expect(
+    app.getText("The free plan holds 3 projects. Hidden projects count too."),
+  ).toBeVisible();
   await expect(app.getRadio("Annual $19.99 a year, save 44%")).toBeChecked();
   await app.getRadio(/^Monthly/).click();
   await expect(app.getText("renews every month until you cancel")).toBeVisible();
@@ -52,6 +54,9 @@ test("the Paywall explains each outcome that grants no plan", async ({ app }) =>
   await selectDevOption(app, "Store unreachable");
   await app.tap("Get Premium");
   await expect(purchaseBar).toContainText("Couldn't reach the store");
+  await app.tap("Privacy");
+  await expect(app.getText("What the server keeps")).toBeVisible();
+  await app.tap("Back");
   await selectDevOption(app, "Fails");
   await app.tap("Try again");
   await app.tap(/^Subscribe/);

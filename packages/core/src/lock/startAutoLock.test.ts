@@ -38,3 +38,31 @@ it("cancels the timeout when the app returns in time", () => {
   vi.advanceTimersByTime(3_600_000);
   expect(app.isUnlocked()).toBe(true);
 });
+
+it("accepts a system prompt that is answered after an auto-lock", async () => {
+  const { authenticateWithBiometrics, authenticateWithScreenLock } =
+    app.device.deviceAuthentication;
+  for (const authenticate of [authenticateWithBiometrics, authenticateWithScreenLock]) {
+    authenticate.mockImplementation(async () => {
+      app.setForeground(false);
+      vi.advanceTimersByTime(62_000);
+      app.setForeground(true);
+      return true;
+    });
+  }
+  await app.passcodeSettings.enableBiometrics(PASSCODE);
+  await app.passcodeSettings.setPasscode(
+    "1379",
+    await app.passcodeSettings.authorizeWithScreenLock(),
+  );
+  expect(app.isUnlocked()).toBe(false);
+  await app.lock.unlockWithBiometrics();
+  expect(app.isUnlocked()).toBe(true);
+});
+
+it("locks again on return when an unlock completed in the background", async () => {
+  vi.advanceTimersByTime(62_000);
+  await app.lock.unlockWithPasscode(PASSCODE);
+  app.setForeground(true);
+  expect(app.isUnlocked()).toBe(false);
+});
