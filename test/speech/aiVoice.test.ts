@@ -140,6 +140,37 @@ describe("playback", () => {
   });
 });
 
+describe("a paused player after an item is deleted", () => {
+  let items = [];
+  beforeEach(async () => {
+    app.voiceSettingsStore.setState({ voiceKind: "system" });
+    await app.items.addItems(app.projectId, ["Kept.", "Deleted."]);
+    items = await app.itemCache.runWithItems(app.projectId, (items) => items);
+    await app.startReading(["Kept.", "Deleted."]);
+    app.playback.pausePlayback();
+    await app.items.deleteItem(items[1]);
+  });
+
+  it("sends only the current output to a new voice", async () => {
+    app.voiceSettingsStore.setState({ voiceKind: "ai" });
+    app.playback.resumePlayback();
+    await waitUntil(() => app.playedFiles[0]);
+    expect(mocks.requests).toMatchObject([{ text: "Kept." }]);
+  });
+
+  it("exports only the current output, also from an earlier document", async () => {
+    await app.audioExporter.exportCurrentAudio(app.createDocument(["Kept.", "Deleted."]), "wav");
+    expect(mocks.requests).toMatchObject([{ text: "Kept." }]);
+  });
+
+  it("stays paused, and stops when nothing is selected", async () => {
+    await waitUntil(() => app.getState().sentenceCount === 1);
+    expect(app.getState().status).toBe("paused");
+    await app.items.updateItem(items[0], { selected: false });
+    await expect.poll(() => app.getState().status).toBe("idle");
+  });
+});
+
 describe("cache", () => {
   it("replays offline with no provider call, until it is cleared", async () => {
     expect(await playToEnd(THREE_CHUNK_TEXT)).toBe(3);

@@ -1,10 +1,32 @@
+import type { BaseDependencies } from "@joinery/core/createBaseServices";
 import type { ServiceDependencies } from "@joinery/core/createServices";
 import type { TranslateEngine } from "@joinery/platform/translateEngine";
+import { ProviderFailure } from "@joinery/shared/providers/ProviderFailure";
 import { Platform } from "react-native";
+import { createFakeTranslateEngine } from "../providers/createFakeProviders";
 import { createSwitchableProviders } from "../providers/createSwitchableProviders";
 import { providerControls } from "./aiControlStores";
 import { browserSystemEngine } from "./browserSystemEngine";
-import { createFakeOnDeviceEngine } from "./createFakeOnDeviceEngine";
+
+/** Downloads a pack the first time a language is used, which needs a connection, and then works offline. */
+function createFakeOnDeviceEngine(
+  { settingsStorage, networkStatus }: Pick<BaseDependencies, "settingsStorage" | "networkStatus">,
+  getDownloadDurationMs: () => number,
+): TranslateEngine {
+  return {
+    async translateText(request): Promise<string> {
+      const storageKey = `dev.language-pack.${request.targetLanguage}`;
+      if (!(await settingsStorage.getItem(storageKey))) {
+        if (!networkStatus.isOnline()) throw new ProviderFailure("download_failed");
+        request.onProgress?.("downloading");
+        await new Promise((resolve) => setTimeout(resolve, getDownloadDurationMs()));
+        await settingsStorage.setItem(storageKey, "installed");
+        request.onProgress?.("translating");
+      }
+      return createFakeTranslateEngine("onDevice").translateText(request);
+    },
+  };
+}
 
 const DOWNLOAD_LATENCY_FACTOR = 6;
 

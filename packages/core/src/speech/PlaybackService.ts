@@ -3,6 +3,8 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { Logger } from "../common/createLogger";
 import { hasTechnicalCause } from "../common/UserError";
 import type { Database } from "../database/Database";
+import type { OutputService } from "../output/OutputService";
+import { createPreviewDocument } from "../preview/createPreviewDocument";
 import type { DocumentPosition, PreviewDocument } from "../preview/previewDocument";
 import type { TextRange } from "../preview/textBoundaries";
 import type { AudioCache } from "./ai/AudioCache";
@@ -45,6 +47,7 @@ interface Dependencies extends ScriptDependencies {
   commits: Database["commits"];
   drivers: Record<VoiceSettings["voiceKind"], SpeechDriver>;
   voiceSettingsStore: StoreApi<VoiceSettings>;
+  output: OutputService;
   logger: Logger;
 }
 
@@ -69,8 +72,12 @@ export class PlaybackService {
       else if (state.status === "failed" && settings.voiceKind !== previousSettings.voiceKind)
         this.store.setState({ status: "paused", error: null });
     });
-    dependencies.commits.subscribe(({ tableNames }) => {
-      if (!this.session || !tableNames.has("dict_entries")) return;
+    dependencies.commits.subscribe(({ tableNames, projectIds }) => {
+      const projectId = this.store.getState().previewDocument?.projectId;
+      if (!projectId) return;
+      if (projectIds.has(projectId) && (tableNames.has("items") || tableNames.has("projects")))
+        void this.reloadDocument(projectId);
+      if (!tableNames.has("dict_entries")) return;
       this.reloadDictionary().catch((error) =>
         dependencies.logger.warn("Reading the dictionary failed", error),
       );
@@ -181,6 +188,21 @@ export class PlaybackService {
           this.store.setState({ status: "failed", error });
         },
       );
+  }
+
+  /** Stops when the project has no text left or cannot be read, rather than speak outdated text. */
+  private async reloadDocument(projectId: string): Promise<void> {
+    const { output, logger } = this.dependencies;
+    const context = await output.loadContext(projectId).catch((error) => {
+      if (hasTechnicalCause(error)) logger.warn("Reading the project failed", error);
+    });
+    const current = this.store.getState().previewDocument;
+    if (current?.projectId !== projectId) return;
+    const next = context && createPreviewDocument(context, current);
+    if (!next) this.stopPlayback();
+    // An equal document keeps its identity, by which the preview finds its highlight.
+    else if (next.outputText !== current.outputText || !shallow(next.itemTexts, current.itemTexts))
+      this.rebuildScript(next);
   }
 
   private async reloadDictionary(): Promise<void> {

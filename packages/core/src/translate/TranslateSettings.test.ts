@@ -1,6 +1,6 @@
+import { findDefaultLanguage } from "@joinery/shared/providers/languages";
 import { launchAiApp } from "@joinery/test/support/launchAiApp";
 import { expect, it } from "vitest";
-import { findDefaultLanguage } from "../providers/findDefaultLanguage";
 
 it.each([
   { input: "ja-JP", expected: "ja" },

@@ -1,10 +1,13 @@
 import type { Localization } from "@joinery/platform/localization";
 import { TRANSLATE_ENGINE_IDS, type TranslateEngineId } from "@joinery/shared/providers/catalog";
-import { LANGUAGE_CODES, type LanguageCode } from "@joinery/shared/providers/languages";
+import {
+  findDefaultLanguage,
+  LANGUAGE_CODES,
+  type LanguageCode,
+} from "@joinery/shared/providers/languages";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import type { AiAssignments } from "../ai/AiAssignments";
-import { findDefaultLanguage } from "../providers/findDefaultLanguage";
 
 /** A field is null until the user first changes it. */
 export const translateSettingsSchema = z.object({

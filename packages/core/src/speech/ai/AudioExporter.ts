@@ -7,7 +7,9 @@ import { truncateText } from "../../common/strings";
 import { UserError } from "../../common/UserError";
 import { uploadFromTemporaryFile } from "../../common/uploadFromTemporaryFile";
 import type { DictionaryService } from "../../dictionary/DictionaryService";
+import type { OutputService } from "../../output/OutputService";
 import type { PlanPolicy } from "../../plans/PlanPolicy";
+import { createPreviewDocument } from "../../preview/createPreviewDocument";
 import type { PreviewDocument } from "../../preview/previewDocument";
 import type { ProjectCatalog } from "../../projects/ProjectCatalog";
 import { runResumableStep } from "../../projects/UnlockRequiredError";
@@ -31,6 +33,7 @@ export type ExportFormat = keyof typeof FILE_TYPES;
 interface Dependencies {
   fileStorage: FileStorage;
   generateId(): string;
+  output: OutputService;
   planPolicy: PlanPolicy;
   projectCatalog: ProjectCatalog;
   aacEncoder: AacEncoder;
@@ -64,6 +67,18 @@ function joinClips(clips: readonly PcmAudio[]): Uint8Array {
 /** Joins a document's AI voice clips into one file. The file is built in memory, hence the limit. */
 export class AudioExporter {
   constructor(private readonly dependencies: Dependencies) {}
+
+  /** Exports the text that the project or item of `previewDocument` has now. */
+  async exportCurrentAudio(
+    previewDocument: PreviewDocument,
+    format: ExportFormat,
+    options?: ExportOptions,
+  ): Promise<void> {
+    const context = await this.dependencies.output.loadContext(previewDocument.projectId);
+    const currentDocument = createPreviewDocument(context, previewDocument);
+    if (!currentDocument) throw new UserError("There is no text left to export.");
+    await this.exportAudio(currentDocument, format, options);
+  }
 
   /** Opens the share sheet, unless `options.signal` aborts first. Finished clips stay cached. */
   async exportAudio(

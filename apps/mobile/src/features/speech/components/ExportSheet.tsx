@@ -1,38 +1,61 @@
+import { PaywallError } from "@joinery/core/plans/PaywallError";
 import type { PreviewDocument } from "@joinery/core/preview/previewDocument";
 import type { ExportFormat } from "@joinery/core/speech/ai/AudioExporter";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { Spinner } from "@/components/Spinner";
 import { Sheet } from "@/components/sheet/Sheet";
-import { closeSheet } from "@/components/sheet/sheetStore";
+import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { ProviderErrorRow } from "@/features/ai/components/ProviderErrorRow";
+import { reportActionError } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 
-/** Closing the sheet cancels the export. */
+interface ExportCall {
+  format: ExportFormat;
+  controller: AbortController;
+}
+
+/** Closing the sheet cancels the export. A lock, which also removes the sheet, does not. */
 export function ExportSheet({ previewDocument }: { previewDocument: PreviewDocument }): ReactNode {
-  const { audioExporter, voiceSettingsStore } = useServices();
+  const { audioExporter, voiceSettingsStore, projectCatalog } = useServices();
   const voice = useStore(voiceSettingsStore, (settings) => settings.aiVoices.S1);
   const [progress, setProgress] = useState(0);
-  const controllerRef = useRef<AbortController>(undefined);
+  const [isRemovedByLock] = useState(() => {
+    const { concealmentCount } = projectCatalog.store.getState();
+    return () => projectCatalog.store.getState().concealmentCount !== concealmentCount;
+  });
   const exportMutation = useMutation({
-    mutationFn: (format: ExportFormat) => {
-      controllerRef.current = new AbortController();
-      setProgress(0);
-      const { signal } = controllerRef.current;
-      return audioExporter.exportAudio(previewDocument, format, {
+    mutationFn: ({ format, controller: { signal } }: ExportCall) =>
+      audioExporter.exportCurrentAudio(previewDocument, format, {
         signal,
         onProgress: setProgress,
-      });
+      }),
+    onMutate: () => setProgress(0),
+    onError(error): void {
+      if (isRemovedByLock() || error instanceof PaywallError) reportActionError(error);
     },
   });
-  const startExport = (format: ExportFormat): void =>
-    exportMutation.mutate(format, { onSuccess: closeSheet });
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const controller = exportMutation.variables?.controller;
+  useEffect(
+    () => () => {
+      if (!isRemovedByLock()) controller?.abort();
+    },
+    [controller, isRemovedByLock],
+  );
+
+  function startExport(format: ExportFormat): void {
+    exportMutation.mutate({ format, controller: new AbortController() }, { onSuccess: closeSheet });
+  }
+
+  function reopenSheet(): void {
+    projectCatalog.getProject(previewDocument.projectId);
+    openSheet(<ExportSheet previewDocument={previewDocument} />);
+  }
 
   return (
     <Sheet title="Export audio" closeLabel="Cancel">
@@ -64,7 +87,8 @@ export function ExportSheet({ previewDocument }: { previewDocument: PreviewDocum
       {exportMutation.isError && (
         <ProviderErrorRow
           error={exportMutation.error}
-          onRetry={() => startExport(exportMutation.variables)}
+          onRetry={() => startExport(exportMutation.variables.format)}
+          onKeySaved={reopenSheet}
         />
       )}
     </Sheet>

@@ -9,8 +9,7 @@ import { Pill } from "@/components/Pill";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { useServices } from "@/lib/services";
-import { useVoiceName } from "../hooks/useVoiceName";
-import { VoiceSheet } from "./VoiceSheet";
+import { useVoiceName, VoiceSheet } from "./VoiceSheet";
 
 interface PlayerOptionsProps {
   previewDocument: PreviewDocument;

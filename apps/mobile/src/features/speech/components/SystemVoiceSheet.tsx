@@ -1,4 +1,5 @@
 import { formatCount } from "@joinery/core/common/formatCount";
+import { containsSearchTerms, parseSearchTerms } from "@joinery/core/common/searchTerms";
 import { listVoiceOptions } from "@joinery/core/speech/system/listVoiceOptions";
 import type { VoiceSettings } from "@joinery/core/speech/voiceSettings";
 import { useQuery } from "@tanstack/react-query";
@@ -29,10 +30,9 @@ export function SystemVoiceSheet({ onVoiceSelected }: { onVoiceSelected(): void 
     queryFn: async () =>
       listVoiceOptions(await speechEngine.listVoices(), localization.getLocale()),
   });
+  const terms = parseSearchTerms(query);
   const listedVoices = voices
-    .filter(({ name, languageName }) =>
-      `${name} ${languageName}`.toLowerCase().includes(query.trim().toLowerCase()),
-    )
+    .filter(({ name, languageName }) => containsSearchTerms(`${name} ${languageName}`, terms))
     .slice(0, MAX_LISTED_VOICE_COUNT);
 
   const createOption = (systemVoice: VoiceSettings["systemVoice"], detail: string): MenuOption => ({

@@ -15,6 +15,12 @@ import { AiVoiceOptions } from "./AiVoiceOptions";
 import { ExportSheet } from "./ExportSheet";
 import { AUTOMATIC_VOICE_LABEL, SystemVoiceSheet } from "./SystemVoiceSheet";
 
+export function useVoiceName(): string {
+  return useStore(useServices().voiceSettingsStore, ({ voiceKind, systemVoice, aiVoices }) =>
+    voiceKind === "ai" ? aiVoices.S1 : (systemVoice?.name ?? "System"),
+  );
+}
+
 const VOICE_KIND_LABELS = { system: "System voice", ai: "AI voice" };
 
 /** The player passes `previewDocument`, which adds the dictionary and export rows. */
