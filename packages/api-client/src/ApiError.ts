@@ -1,7 +1,7 @@
 interface ApiErrorDetails {
   /**
    * The server's `error.code`, or `network`, `timeout`, `canceled`, `invalid_response` or
-   * `server_outdated`.
+   * `unsupported_protocol_version`.
    */
   code: string;
   /** HTTP status; absent when no response arrived. */

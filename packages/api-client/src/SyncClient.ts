@@ -28,7 +28,7 @@ export class SyncClient {
     private readonly bodyCompressor: BodyCompressor,
   ) {}
 
-  /** Rejects with `server_outdated` when the server would drop fields of this protocol version. */
+  /** Rejects with `unsupported_protocol_version` when the server would drop fields of this protocol version. */
   async exchangeChanges(
     envelope: Omit<SyncRequest, "changes" | "protocolVersion">,
     changes: readonly SerializedChange[],
@@ -52,7 +52,7 @@ export class SyncClient {
     const body = await sendRequest(this.httpClient, config, { ...credentials, bodyByteCount });
     const response = parseResponseBody(syncResponseSchema, body);
     if ((response.protocolVersion ?? 1) < SYNC_PROTOCOL_VERSION)
-      throw new ApiError({ code: "server_outdated", status: 200 });
+      throw new ApiError({ code: "unsupported_protocol_version", status: 200 });
     return response;
   }
 }

@@ -32,7 +32,7 @@ export function describeRequestError(error: unknown, isOnline: boolean): string 
   if (error.status === undefined && !isOnline) return "You're offline.";
   if (error.code === "network") return "Couldn't reach the server.";
   if (error.code === "timeout") return "The server took too long to answer.";
-  if (error.code === "server_outdated") return SERVER_OUTDATED_MESSAGE;
+  if (error.code === "unsupported_protocol_version") return SERVER_OUTDATED_MESSAGE;
   if (error.status === 401) return SESSION_ENDED_MESSAGE;
   if (isServerBusy(error)) return "The server is busy right now.";
   return "The server had a problem.";
