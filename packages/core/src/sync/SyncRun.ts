@@ -12,6 +12,9 @@ import { type PushEntry, readPushBatch } from "./readPushBatch";
 import type { SyncRequestSender } from "./SyncRequestSender";
 import { readCursor } from "./syncCursor";
 
+/** Below this count, compiling the schema takes longer than it saves. */
+const MIN_COMPILED_CHANGE_COUNT = 100;
+
 export interface SyncRunDependencies {
   database: Database;
   records: RecordRepository;
@@ -124,6 +127,7 @@ export class SyncRun {
     const { records, correctedClock } = this.dependencies;
     const isCursorCurrent = response.serverTime === since && !response.isCursorUnknown;
     if (isCursorCurrent && batch.length === 0 && response.changes.length === 0) return;
+    if (response.changes.length >= MIN_COMPILED_CHANGE_COUNT) compileRecordSchema();
     const { correctedRecordIds } = this;
     await this.database.runTransaction((transaction) => {
       const timestamp = correctedClock.getTimestamp();
