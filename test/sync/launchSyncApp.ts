@@ -1,4 +1,5 @@
 import { createSyncServices } from "@joinery/core/createSyncServices";
+import type { RecoveryList } from "@joinery/core/recovery/recoveryQueries";
 import type { SyncRecord } from "@joinery/shared/records";
 import { ENTITY_TYPES } from "@joinery/shared/records";
 import { type createTestDevice, grantPremium, launchTestApp } from "../support/createTestDevice";
@@ -27,9 +28,12 @@ export function readAllRecords({ database, records }: SyncApp) {
   });
 }
 
-export async function readReplacedTexts(app: SyncApp) {
-  const groups = await app.replacedTexts.listGroups();
-  return groups.flatMap(({ versions }) => versions.map(({ text }) => text));
+export async function readEntryTexts(app: Pick<SyncApp, "recovery">, list: RecoveryList) {
+  return (await app.recovery.listEntries(list)).map(({ excerpt }) => excerpt);
+}
+
+export function readReplacedTexts(app: SyncApp) {
+  return readEntryTexts(app, { cause: "conflict" });
 }
 
 /** Stores a file and creates its record, as the images feature does. */

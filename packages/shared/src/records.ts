@@ -39,7 +39,7 @@ export interface TimestampedField {
 
 interface EntityDescription<Schema = z.ZodObject> {
   schema: Schema;
-  /** Fields that the user types. They are empty in a tombstone. */
+  /** Strings and arrays that the user enters. They are empty in a tombstone. */
   userTextFields: readonly string[];
   /** `deleted` and every field that can change after creation. */
   timestampedFields: readonly TimestampedField[];
@@ -124,13 +124,12 @@ export const ENTITIES = {
     },
   }),
   savedSelection: describeEntity("savedSelection", {
-    userText: { name: createTextSchema(MAX_SELECTION_NAME_LENGTH) },
-    mutable: {},
-    immutable: {
-      projectId: idSchema,
+    userText: {
+      name: createTextSchema(MAX_SELECTION_NAME_LENGTH),
       itemIds: z.array(idSchema).max(MAX_SELECTION_ITEM_COUNT),
-      createdAt: timestampSchema,
     },
+    mutable: {},
+    immutable: { projectId: idSchema, createdAt: timestampSchema },
   }),
   dictEntry: describeEntity("dictEntry", {
     userText: {
@@ -190,6 +189,7 @@ export function getFieldValue(record: SyncRecord, name: string): unknown {
 
 export function clearUserText(record: SyncRecord): SyncRecord {
   const clearedRecord: Record<string, unknown> = { ...record };
-  for (const name of ENTITIES[record.entityType].userTextFields) clearedRecord[name] = "";
+  for (const name of ENTITIES[record.entityType].userTextFields)
+    clearedRecord[name] = Array.isArray(clearedRecord[name]) ? [] : "";
   return clearedRecord as SyncRecord;
 }

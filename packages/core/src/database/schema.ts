@@ -121,6 +121,11 @@ export const syncQueueTable = sqliteTable(
     entityType: text("entity_type").$type<EntityType>().notNull(),
     recordId: text("record_id").notNull(),
     rejectionReason: text("rejection_reason").$type<RejectedChange["reason"] | "too_large">(),
+    /**
+     * Null unless the queued changes created, edited or moved the record. Then it concatenates the
+     * timestamps of the texts that they replaced, by which a merge tells an ancestor from a conflict.
+     */
+    replacedTimestamps: text("replaced_timestamps"),
   },
   (table) => [
     uniqueIndex("sync_queue_by_record").on(table.entityType, table.recordId),
@@ -141,22 +146,29 @@ export const mediaTransfersTable = sqliteTable("media_transfers", {
   direction: text("direction", { enum: ["upload", "download"] }).notNull(),
 });
 
-export const replacedTextsTable = sqliteTable(
-  "replaced_texts",
+/** Content that a deletion, an edit or a merge removed. Its record holds the other fields. */
+export const recoveryEntriesTable = sqliteTable(
+  "recovery_entries",
   {
     id: integer("id").primaryKey({ autoIncrement: true }),
-    itemId: text("item_id").notNull(),
-    projectId: text("project_id").notNull(),
-    replacedAt: text("replaced_at").notNull(),
+    entityType: text("entity_type").$type<EntityType>().notNull(),
+    recordId: text("record_id").notNull(),
+    /** The project that held the content. The item may have moved since. */
+    projectId: text("project_id"),
+    cause: text("cause", { enum: ["deletion", "edit", "conflict"] }).notNull(),
+    /** Shared by the records that one deletion removed. Null when only a text was replaced. */
+    actionId: text("action_id"),
+    origin: text("origin", { enum: ["local", "remote"] }).notNull(),
+    createdAt: text("created_at").notNull(),
+    viewedAt: text("viewed_at"),
+    /** JSON with the timestamps of the user-text fields, and their values other than `text`. */
+    fields: text("fields").notNull(),
+    /** The value of the entity's first user-text field. */
     text: text("text").notNull(),
   },
-  (table) => [index("replaced_texts_by_item").on(table.itemId)],
+  (table) => [
+    index("recovery_entries_by_record").on(table.recordId),
+    index("recovery_entries_by_action").on(table.actionId).where(sql`action_id IS NOT NULL`),
+    index("recovery_entries_conflicts").on(table.viewedAt).where(sql`cause = 'conflict'`),
+  ],
 );
-
-/** The last live fields of projects that sync deleted. */
-export const replacedProjectsTable = sqliteTable("replaced_projects", {
-  id: text("id").primaryKey(),
-  title: text("title").notNull(),
-  delimiter: text("delimiter").notNull(),
-  isHidden: integer("is_hidden", { mode: "boolean" }).notNull(),
-});

@@ -35,8 +35,9 @@ export class DictionaryService {
 
   /** Creates an entry, or replaces the one with `id`, even if sync has deleted it meanwhile. */
   async saveEntry(input: DictionaryFields, id = this.dependencies.generateId()): Promise<void> {
-    const otherEntries = (await this.loadEntries()).filter((entry) => entry.id !== id);
-    const { data: fields, error } = createEntrySchema(otherEntries).safeParse(input);
+    const { data: fields, error } = createEntrySchema(await this.loadEntries(), id).safeParse(
+      input,
+    );
     if (error) throw new UserError(error.issues[0]?.message ?? error.message);
     await this.saveWrite({ entityType: "dictEntry", id, operation: "create", fields });
   }
@@ -44,7 +45,12 @@ export class DictionaryService {
   /** Resolves to a function that undoes the delete. */
   async deleteEntry(entry: DictionaryEntry): Promise<() => Promise<void>> {
     await this.saveWrite({ entityType: "dictEntry", id: entry.id, operation: "delete" });
-    return () => this.saveEntry(entry, entry.id);
+    const { database, recordWriter } = this.dependencies;
+    return async () => {
+      await database.runTransaction((transaction) =>
+        recordWriter.restoreRecords(transaction, [entry.id]),
+      );
+    };
   }
 
   private async saveWrite(write: RecordWrite<"dictEntry">): Promise<void> {

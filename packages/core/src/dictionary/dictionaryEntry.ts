@@ -29,10 +29,18 @@ function createFieldSchema(emptyMessage: string): z.ZodString {
     .max(MAX_DICTIONARY_FIELD_LENGTH, `Use up to ${MAX_DICTIONARY_FIELD_LENGTH} characters`);
 }
 
-/** Validates an entry that must not duplicate any of `otherEntries`. */
+/**
+ * Validates an entry that must not become a duplicate among `entries`. Two devices can add the same
+ * term, so the duplicates that the entry with `editedId` already has are accepted.
+ */
 export function createEntrySchema(
-  otherEntries: readonly DictionaryFields[],
+  entries: readonly DictionaryEntry[],
+  editedId?: string,
 ): z.ZodType<DictionaryFields, DictionaryFields> {
+  const editedEntry = entries.find(({ id }) => id === editedId);
+  const otherEntries = entries.filter(
+    (entry) => !editedEntry || !isDuplicateTerm(entry, editedEntry),
+  );
   return z
     .object({
       term: createFieldSchema("Enter a term"),

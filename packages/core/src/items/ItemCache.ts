@@ -31,6 +31,7 @@ function areItemsEqual(first: ProjectItem, second: ProjectItem): boolean {
 export class ItemCache {
   readonly store = createStore<Record<string, readonly ProjectItem[] | undefined>>(() => ({}));
   private readonly entries = new Map<string, CacheEntry>();
+  private readonly openProjectIds = new Map<ProjectHandle, string>();
 
   constructor(
     private readonly database: Database,
@@ -41,6 +42,20 @@ export class ItemCache {
 
   /** Keeps the project's items in `store` until every handle is released. */
   openProject(projectId: string): ProjectHandle {
+    const handle = this.retainProject(projectId);
+    this.openProjectIds.set(handle, projectId);
+    const release = (): void => {
+      if (this.openProjectIds.delete(handle)) handle.release();
+    };
+    return { ...handle, release };
+  }
+
+  /** Returns the project of each `openProject` handle, oldest first. */
+  getOpenProjectIds(): string[] {
+    return [...this.openProjectIds.values()];
+  }
+
+  private retainProject(projectId: string): ProjectHandle {
     const entry = this.entries.get(projectId) ?? this.createEntry(projectId);
     entry.referenceCount += 1;
     const release = (): void => {
@@ -52,12 +67,12 @@ export class ItemCache {
     return { loadPromise: entry.loadPromise, release };
   }
 
-  /** Runs `operation` with the project open. An already loaded project runs it synchronously. */
+  /** Runs `operation` with the project loaded. An already loaded project runs it synchronously. */
   async runWithItems<Result>(
     projectId: string,
     operation: (items: readonly ProjectItem[]) => Result | Promise<Result>,
   ): Promise<Result> {
-    const handle = this.openProject(projectId);
+    const handle = this.retainProject(projectId);
     try {
       if (!this.store.getState()[projectId]) await handle.loadPromise;
       return await operation(this.store.getState()[projectId] ?? []);

@@ -1,24 +1,32 @@
 import type { EventEmitter } from "../common/EventEmitter";
 import type { Database, Transaction } from "../database/Database";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
-import type { RecordFields, RecordWrite } from "../records/applyWrite";
-import type { RecordWriter, SavedRecord } from "../records/RecordWriter";
+import type { RecordWriter, SavedRecord, SaveOptions } from "../records/RecordWriter";
 import type { ItemCache } from "./ItemCache";
-import { readLastPosition } from "./itemQueries";
-import { type PositionPlan, planPositions } from "./planPositions";
-import { assertItemTextLength, type ProjectItem } from "./projectItem";
+import { readLastPosition, readProjectItems } from "./itemQueries";
+import {
+  createDelete,
+  createInsert,
+  createRenumberWrites,
+  createUndoWrites,
+  createUpdate,
+  type ItemFields,
+  type ItemWrite,
+  type NewItem,
+} from "./itemWrites";
+import { getAppendPosition, planPositions } from "./planPositions";
+import type { ProjectItem } from "./projectItem";
 
 export type ItemReference = Pick<ProjectItem, "id" | "projectId">;
 export type ItemContent = Pick<ProjectItem, "text" | "color">;
 export type UndoAction = () => Promise<void>;
-type ItemWrite = RecordWrite<"item">;
 
 interface InsertOptions {
   color?: number;
   selected?: boolean;
   /** Inserts after this item instead of at the end. */
   afterItemId?: string;
-  /** Inserts in the position of this item and deletes it. */
+  /** Gives the first text to this item, and inserts the others after it. */
   replacedItemId?: string;
 }
 
@@ -28,40 +36,8 @@ interface ItemServiceDependencies {
   itemCache: ItemCache;
   projectCatalog: ProjectCatalog;
   arrangementChanges: EventEmitter<string>;
+  appendOffset: number;
   generateId(): string;
-}
-
-function createUpdate(
-  id: string,
-  fields: Partial<RecordFields<"item">>,
-  revive = false,
-): ItemWrite {
-  return { entityType: "item", id, operation: "update", fields, revive };
-}
-
-function createDelete(id: string): ItemWrite {
-  return { entityType: "item", id, operation: "delete" };
-}
-
-function createRenumberWrites(plan: PositionPlan): ItemWrite[] {
-  return plan.renumberedItems.map(({ id, position }) => createUpdate(id, { position }));
-}
-
-/** Returns the writes that revert the creations and deletions in `savedRecords`. */
-function createUndoWrites(savedRecords: readonly SavedRecord<"item">[]): ItemWrite[] {
-  return savedRecords.flatMap(({ previous, current }): ItemWrite[] => {
-    if (!previous) return [createDelete(current.id)];
-    return current.deleted
-      ? [
-          {
-            entityType: "item",
-            id: current.id,
-            operation: "restore",
-            fields: { text: previous.text },
-          },
-        ]
-      : [];
-  });
 }
 
 export class ItemService {
@@ -71,65 +47,114 @@ export class ItemService {
   addItems(
     projectId: string,
     texts: readonly string[],
-    options: InsertOptions = {},
+    { replacedItemId, afterItemId = replacedItemId, color, selected }: InsertOptions = {},
   ): Promise<{ itemIds: string[]; undo: UndoAction }> {
-    const { replacedItemId, afterItemId = replacedItemId } = options;
-    return this.dependencies.itemCache.runWithItems(projectId, async (items) => {
-      const index = items.findIndex(({ id }) => id === afterItemId) + 1 || items.length;
-      const plan = planPositions(items, index, texts.length);
-      const creations = this.createItemWrites(projectId, texts, plan.getPosition, options);
-      const deletions = replacedItemId ? [createDelete(replacedItemId)] : [];
-      const savedRecords = await this.commitWrites(projectId, [
-        ...createRenumberWrites(plan),
-        ...creations,
-        ...deletions,
-      ]);
-      return {
-        itemIds: creations.map(({ id }) => id),
-        undo: this.createUndoAction(projectId, savedRecords),
-      };
+    const { itemCache, appendOffset, generateId } = this.dependencies;
+    return itemCache.runWithItems(projectId, async (items) => {
+      const anchorIndex = items.findIndex(({ id }) => id === afterItemId);
+      const replacements =
+        replacedItemId && anchorIndex !== -1
+          ? [createUpdate(replacedItemId, { text: texts[0] })]
+          : [];
+      const newTexts = texts.slice(replacements.length);
+      const plan = planPositions(
+        items,
+        anchorIndex + 1 || items.length,
+        newTexts.length,
+        appendOffset,
+      );
+      const writes = replacements.concat(
+        newTexts.map((text, offset) =>
+          createInsert(generateId(), projectId, plan.getPosition(offset), {
+            text,
+            color,
+            selected,
+          }),
+        ),
+      );
+      const savedRecords = await this.commitWrites(
+        projectId,
+        createRenumberWrites(plan).concat(writes),
+      );
+      const undo = this.createUndoAction(projectId, savedRecords, ["text"]);
+      return { itemIds: writes.map(({ id }) => id), undo };
     });
   }
 
-  /** Adds items at the end of a project inside `transaction`. The caller checks that it is editable. */
+  /**
+   * Adds items at the end of a project inside `transaction`. The caller checks that it is editable.
+   * Passing the previous call's `lastPosition` saves a scan of the project.
+   */
   async appendItems(
     transaction: Transaction,
     projectId: string,
-    texts: readonly string[],
+    texts: readonly (string | NewItem)[],
     lastPosition?: number,
-  ): Promise<number> {
-    const firstPosition = (lastPosition ?? (await readLastPosition(transaction, projectId))) + 1;
-    const writes = this.createItemWrites(projectId, texts, (offset) => firstPosition + offset);
-    await this.dependencies.recordWriter.saveRecords(transaction, writes);
-    return firstPosition + texts.length - 1;
+  ): Promise<{ itemIds: string[]; lastPosition: number }> {
+    const { recordWriter, generateId } = this.dependencies;
+    const position = await this.readAppendPosition(transaction, projectId, lastPosition);
+    const writes = texts.map((text, offset) =>
+      createInsert(
+        generateId(),
+        projectId,
+        position + offset,
+        typeof text === "string" ? { text } : text,
+      ),
+    );
+    await recordWriter.saveRecords(transaction, writes);
+    return { itemIds: writes.map(({ id }) => id), lastPosition: position + texts.length - 1 };
   }
 
-  /** Writing text revives an item that sync deleted meanwhile, so that the text is not lost. */
-  async updateItem({ id, projectId }: ItemReference, content: Partial<ItemContent>): Promise<void> {
-    if (content.text !== undefined) assertItemTextLength(content.text);
-    await this.commitWrites(projectId, [createUpdate(id, content, content.text !== undefined)]);
+  /** The replaced text becomes an earlier version, unless it equals `sessionText`. */
+  async updateItem(
+    { id, projectId }: ItemReference,
+    content: Partial<ItemContent>,
+    options?: Pick<SaveOptions, "sessionText">,
+  ): Promise<void> {
+    await this.commitWrites(projectId, [createUpdate(id, content)], options);
   }
 
-  async setItemsSelected(
+  setItemsSelected(
     projectId: string,
     itemIds: readonly string[],
     selected: boolean,
-  ): Promise<void> {
-    await this.commitArrangement(
+  ): Promise<UndoAction> {
+    return this.commitField(
       projectId,
+      "selected",
       itemIds.map((id) => createUpdate(id, { selected })),
+    );
+  }
+
+  /** Selects exactly those of `selectedIds` that the project holds. */
+  setSelection(projectId: string, selectedIds: readonly string[]): Promise<UndoAction> {
+    const selection = new Set(selectedIds);
+    return this.dependencies.itemCache.runWithItems(projectId, (items) => {
+      const writes = items
+        .filter(({ id, selected }) => selected !== selection.has(id))
+        .map(({ id, selected }) => createUpdate(id, { selected: !selected }));
+      return this.commitField(projectId, "selected", writes);
+    });
+  }
+
+  setItemsColor(projectId: string, itemIds: readonly string[], color: number): Promise<UndoAction> {
+    return this.commitField(
+      projectId,
+      "color",
+      itemIds.map((id) => createUpdate(id, { color })),
     );
   }
 
   /** Moves the item directly after `afterItemId`, or to the top when that is null. */
   moveItem({ id, projectId }: ItemReference, afterItemId: string | null): Promise<void> {
-    return this.dependencies.itemCache.runWithItems(projectId, async (items) => {
+    const { itemCache, appendOffset } = this.dependencies;
+    return itemCache.runWithItems(projectId, async (items) => {
       const otherItems = items.filter((item) => item.id !== id);
       const index = otherItems.findIndex((item) => item.id === afterItemId) + 1;
-      const isAnchorMissing = afterItemId !== null && index === 0;
-      if (isAnchorMissing || items[index]?.id === id) return;
-      const plan = planPositions(otherItems, index, 1);
-      await this.commitArrangement(projectId, [
+      const isMissing = otherItems.length === items.length || (afterItemId !== null && index === 0);
+      if (isMissing || items[index]?.id === id) return;
+      const plan = planPositions(otherItems, index, 1, appendOffset);
+      await this.commitField(projectId, "position", [
         ...createRenumberWrites(plan),
         createUpdate(id, { position: plan.getPosition(0) }),
       ]);
@@ -142,90 +167,123 @@ export class ItemService {
     );
   }
 
-  async duplicateItem({ id, projectId, text, color, selected }: ProjectItem): Promise<void> {
-    await this.addItems(projectId, [text], {
+  /** Returns the new item's id. */
+  async duplicateItem({ id, projectId, text, color, selected }: ProjectItem): Promise<string> {
+    const { itemIds } = await this.addItems(projectId, [text], {
       color,
       selected,
       afterItemId: id,
     });
+    return itemIds[0] as string;
   }
 
-  /**
-   * Deletes the item and creates a copy at the end of the target project. A new id keeps a stale
-   * device's write from moving the item back, and gives both projects a change event.
-   */
-  async moveItemToProject(item: ItemReference, targetProjectId: string): Promise<UndoAction> {
+  /** Appends copies to the target project, in list order. The source may be read-only. */
+  async copyItemsToProject(
+    projectId: string,
+    itemIds: readonly string[],
+    targetProjectId: string,
+  ): Promise<UndoAction> {
+    const { database, projectCatalog } = this.dependencies;
+    projectCatalog.getProject(projectId);
+    projectCatalog.assertProjectEditable(targetProjectId);
+    const copies = await database.runTransaction(async (transaction) =>
+      this.appendItems(
+        transaction,
+        targetProjectId,
+        await readProjectItems(transaction, projectId, itemIds),
+      ),
+    );
+    return async () => void (await this.deleteItems(targetProjectId, copies.itemIds));
+  }
+
+  /** The items keep their ids, so that an edit on another device follows them. */
+  async moveItemsToProject(
+    projectId: string,
+    itemIds: readonly string[],
+    targetProjectId: string,
+  ): Promise<UndoAction> {
     const { database, projectCatalog, recordWriter } = this.dependencies;
-    projectCatalog.assertProjectEditable(item.projectId);
+    projectCatalog.assertProjectEditable(projectId);
     projectCatalog.assertProjectEditable(targetProjectId);
     const savedRecords = await database.runTransaction(async (transaction) => {
-      const [deletion] = await recordWriter.saveRecords(transaction, [createDelete(item.id)]);
-      if (!deletion?.previous) return [];
-      const position = (await readLastPosition(transaction, targetProjectId)) + 1;
-      const writes = this.createItemWrites(
-        targetProjectId,
-        [deletion.previous.text],
-        () => position,
-        deletion.previous,
+      const position = await this.readAppendPosition(transaction, targetProjectId);
+      const writes = (await readProjectItems(transaction, projectId, itemIds)).map(
+        ({ id }, offset) =>
+          createUpdate(id, { projectId: targetProjectId, position: position + offset }),
       );
-      return [deletion, ...(await recordWriter.saveRecords(transaction, writes))];
+      return recordWriter.saveRecords(transaction, writes);
     });
-    return this.createUndoAction(item.projectId, savedRecords);
+    const undo = this.createUndoAction(projectId, savedRecords, ["projectId", "position"]);
+    return async () => {
+      projectCatalog.getProject(targetProjectId);
+      await undo();
+    };
   }
 
-  async deleteItem({ id, projectId }: ItemReference): Promise<UndoAction> {
-    return this.createUndoAction(projectId, await this.commitWrites(projectId, [createDelete(id)]));
+  moveItemToProject(
+    { id, projectId }: ItemReference,
+    targetProjectId: string,
+  ): Promise<UndoAction> {
+    return this.moveItemsToProject(projectId, [id], targetProjectId);
   }
 
-  private createItemWrites(
+  /** Undo restores the items from Recently deleted, where they stay if it fails. */
+  async deleteItems(projectId: string, itemIds: readonly string[]): Promise<UndoAction> {
+    const { database, projectCatalog, recordWriter } = this.dependencies;
+    await this.commitWrites(projectId, itemIds.map(createDelete));
+    return () =>
+      database.runTransaction(async (transaction) => {
+        projectCatalog.getProject(projectId);
+        await recordWriter.restoreRecords(transaction, itemIds);
+      });
+  }
+
+  deleteItem({ id, projectId }: ItemReference): Promise<UndoAction> {
+    return this.deleteItems(projectId, [id]);
+  }
+
+  private async readAppendPosition(
+    transaction: Transaction,
     projectId: string,
-    texts: readonly string[],
-    getPosition: PositionPlan["getPosition"],
-    { color = 0, selected = true }: InsertOptions = {},
-  ): ItemWrite[] {
-    return texts.map((text, offset) => {
-      assertItemTextLength(text);
-      const fields = {
-        projectId,
-        text,
-        color,
-        selected,
-        position: getPosition(offset),
-      };
-      return {
-        entityType: "item",
-        id: this.dependencies.generateId(),
-        operation: "create",
-        fields,
-      };
-    });
+    lastPosition?: number,
+  ): Promise<number> {
+    const position = lastPosition ?? (await readLastPosition(transaction, projectId));
+    return getAppendPosition(position, this.dependencies.appendOffset);
   }
 
   private createUndoAction(
     projectId: string,
     savedRecords: readonly SavedRecord<"item">[],
+    fieldNames: readonly (keyof ItemFields)[],
   ): UndoAction {
     return async () => {
-      await this.commitWrites(projectId, createUndoWrites(savedRecords));
+      await this.commitWrites(projectId, createUndoWrites(savedRecords, fieldNames));
     };
   }
 
-  private async commitArrangement(projectId: string, writes: readonly ItemWrite[]): Promise<void> {
+  private async commitField(
+    projectId: string,
+    fieldName: keyof ItemFields,
+    writes: readonly ItemWrite[],
+  ): Promise<UndoAction> {
     const savedRecords = await this.commitWrites(projectId, writes);
-    if (savedRecords.length > 0) this.dependencies.arrangementChanges.emit(projectId);
+    if (savedRecords.length > 0 && fieldName !== "color")
+      this.dependencies.arrangementChanges.emit(projectId);
+    return this.createUndoAction(projectId, savedRecords, [fieldName]);
   }
 
   /** Shows `writes` in the open project at once, and reverts them if the commit fails. */
   private async commitWrites(
     projectId: string,
     writes: readonly ItemWrite[],
+    options?: SaveOptions,
   ): Promise<SavedRecord<"item">[]> {
     const { database, recordWriter, itemCache, projectCatalog } = this.dependencies;
     projectCatalog.assertProjectEditable(projectId);
     const settleWrites = itemCache.applyPendingWrites(projectId, writes);
     try {
       return await database.runTransaction((transaction) =>
-        recordWriter.saveRecords(transaction, writes),
+        recordWriter.saveRecords(transaction, writes, options),
       );
     } finally {
       settleWrites();

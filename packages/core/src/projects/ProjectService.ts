@@ -8,7 +8,7 @@ import { projectsTable } from "../database/schema";
 import type { PlanPolicy } from "../plans/PlanPolicy";
 import type { RecordWrite } from "../records/applyWrite";
 import type { CorrectedClock } from "../records/CorrectedClock";
-import type { RecordRepository } from "../records/RecordRepository";
+import { LIVE_CHILD_CONDITION, type RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
 import { DEFAULT_DELIMITER } from "./delimiters";
 import type { ProjectCatalog } from "./ProjectCatalog";
@@ -137,8 +137,10 @@ export class ProjectService {
     await database.runTransaction(async (transaction) => {
       const writes: RecordWrite[] = [{ entityType: "project", id: projectId, operation: "delete" }];
       for (const entityType of PROJECT_CHILD_TYPES) {
-        for (const id of await records.findLiveChildIds(transaction, entityType, projectId))
-          writes.push({ entityType, id, operation: "delete" });
+        const ids = await records.findRecordIds(transaction, entityType, LIVE_CHILD_CONDITION, [
+          projectId,
+        ]);
+        for (const id of ids) writes.push({ entityType, id, operation: "delete" });
       }
       await recordWriter.saveRecords(transaction, writes);
     });

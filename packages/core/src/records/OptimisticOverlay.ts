@@ -1,17 +1,18 @@
 import type { EntityType } from "@joinery/shared/records";
+import { groupByKey } from "../common/collections";
 import type { RecordWrite } from "./applyWrite";
 
 /** Committed values by id, and the writes to them whose transactions have not settled. */
 export class OptimisticOverlay<Type extends EntityType, Value extends { id: string }> {
   readonly committedValues = new Map<string, Value>();
   /** Oldest first. */
-  private readonly pendingBatches = new Set<Map<string, RecordWrite<Type>>>();
+  private readonly pendingBatches = new Set<Map<string, RecordWrite<Type>[]>>();
 
   constructor(private readonly publishValues: (changedIds: Iterable<string>) => void) {}
 
   /** Shows `writes` at once. Call the returned function when their transaction has settled. */
   applyPendingWrites(writes: readonly RecordWrite<Type>[]): () => void {
-    const batch = new Map(writes.map((write) => [write.id, write]));
+    const batch = groupByKey(writes, ({ id }) => id);
     this.pendingBatches.add(batch);
     this.publishValues(batch.keys());
     return () => {
@@ -23,10 +24,11 @@ export class OptimisticOverlay<Type extends EntityType, Value extends { id: stri
   resolveValue(id: string): Value | undefined {
     let value = this.committedValues.get(id);
     for (const batch of this.pendingBatches) {
-      const write = batch.get(id);
-      if (write?.operation === "delete") value = undefined;
-      else if (write && (value || write.operation === "create"))
-        value = { ...(value as Value), id, ...write.fields };
+      for (const write of batch.get(id) ?? []) {
+        if (write.operation === "delete") value = undefined;
+        else if (value || write.operation === "create")
+          value = { ...(value as Value), id, ...write.fields };
+      }
     }
     return value;
   }

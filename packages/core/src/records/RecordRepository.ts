@@ -20,6 +20,11 @@ export interface RecordChangeEvent {
 }
 
 const ROWS_PER_STATEMENT = 100;
+/** Bounds the work between two SQL statements, each of which ends the JavaScript task. */
+export const RECORDS_PER_BATCH = 500;
+
+/** Its parameter is a project id. */
+export const LIVE_CHILD_CONDITION = "project_id = ? AND NOT deleted";
 
 const ROW_MAPPERS = Object.fromEntries(
   ENTITY_TYPES.map((entityType) => [entityType, new RowMapper(entityType)]),
@@ -60,9 +65,13 @@ export class RecordRepository {
     entityType: EntityType,
     keys: readonly { id: string }[],
   ): Promise<Map<string, SyncRecord>> {
-    const ids = keys.map(({ id }) => id);
-    const records = await this.findRecordsByIds(connection, entityType, ids);
-    return new Map(records.map((record) => [record.id, record]));
+    const recordsById = new Map<string, SyncRecord>();
+    for (const batch of splitIntoBatches(keys, RECORDS_PER_BATCH)) {
+      const ids = batch.map(({ id }) => id);
+      for (const record of await this.findRecordsByIds(connection, entityType, ids))
+        recordsById.set(record.id, record);
+    }
+    return recordsById;
   }
 
   /** Pairs each of `keys` that has a stored record with it, in the order of `keys`. */
@@ -83,19 +92,19 @@ export class RecordRepository {
     entityType: Type,
     projectId: string,
   ): Promise<RecordOf<Type>[]> {
-    return this.findRecords(connection, entityType, "project_id = ? AND NOT deleted", [projectId]);
+    return this.findRecords(connection, entityType, LIVE_CHILD_CONDITION, [projectId]);
   }
 
-  async findLiveChildIds(
+  /** Like `findRecords`, without reading the records. */
+  async findRecordIds(
     connection: Connection,
-    entityType: ProjectChildType,
-    projectId: string,
+    entityType: EntityType,
+    condition: string,
+    parameters: SqlValue[],
   ): Promise<string[]> {
-    const rows = await connection.executeStatement(
-      `SELECT json_group_array(id) FROM ${getTableName(ENTITY_REGISTRY[entityType].table)}
-       WHERE project_id = ? AND NOT deleted`,
-      [projectId],
-    );
+    const tableName = getTableName(ENTITY_REGISTRY[entityType].table);
+    const statement = `SELECT json_group_array(id) FROM ${tableName} WHERE ${condition}`;
+    const rows = await connection.executeStatement(statement, parameters);
     return JSON.parse(rows[0]?.[0] as string);
   }
 
@@ -103,19 +112,18 @@ export class RecordRepository {
   async storeVersions(
     transaction: Transaction,
     versions: readonly { previous: SyncRecord | undefined; current: SyncRecord }[],
-    origin: RecordChangeEvent["origin"],
   ): Promise<void> {
     const recordsByMode: Record<WriteMode, SyncRecord[]> = { insert: [], upsert: [] };
     for (const { previous, current } of versions) {
       recordsByMode[previous ? "upsert" : "insert"].push(current);
+      addProjectId(transaction, current);
       if (previous) addProjectId(transaction, previous);
     }
     await writeRows(transaction, "insert", recordsByMode.insert);
     await writeRows(transaction, "upsert", recordsByMode.upsert);
-    this.emitAfterCommit(transaction, { records: versions.map(({ current }) => current), origin });
   }
 
-  /** Like `storeVersions`, for a caller that has not read the rows. */
+  /** `storeVersions` and `emitAfterCommit`, for a caller that has not read the rows. */
   async upsertRecords(
     transaction: Transaction,
     records: readonly SyncRecord[],
@@ -136,7 +144,7 @@ export class RecordRepository {
     this.emitAfterCommit(transaction, { records, origin: "remote" });
   }
 
-  private emitAfterCommit(transaction: Transaction, event: RecordChangeEvent): void {
+  emitAfterCommit(transaction: Transaction, event: RecordChangeEvent): void {
     for (const record of event.records) addProjectId(transaction, record);
     if (event.records.length > 0) transaction.runAfterCommit(() => this.changes.emit(event));
   }

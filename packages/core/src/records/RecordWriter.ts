@@ -1,13 +1,22 @@
-import type { Clock } from "@joinery/platform/clock";
-import type { EntityType, RecordOf } from "@joinery/shared/records";
+import {
+  type EntityType,
+  type Item,
+  isLiveItem,
+  type RecordOf,
+  type SyncRecord,
+} from "@joinery/shared/records";
+import { splitIntoBatches } from "../common/collections";
 import type { Transaction } from "../database/Database";
-import { applyWrite, type RecordWrite } from "./applyWrite";
+import { applyWrite, getNextTimestamp, type RecordWrite } from "./applyWrite";
+import type { CorrectedClock } from "./CorrectedClock";
 import { groupByEntityType } from "./entityRegistry";
 import { enqueueTransfers } from "./mediaQueue";
 import { getAddedObjectKeys } from "./mediaReferences";
-import type { RecordRepository } from "./RecordRepository";
-import { findOrphanedItems, saveReplacedTexts } from "./replacedTextWrites";
-import { enqueueRecords } from "./syncQueue";
+import { getTextTimestamp } from "./planRecoveryEntries";
+import { RECORDS_PER_BATCH, type RecordRepository } from "./RecordRepository";
+import { createRestoreWrite, findRecordEntries } from "./recoveryEntries";
+import { appendReplacedTimestamp, enqueueRecords } from "./syncQueue";
+import { updateRecoveryEntries } from "./updateRecoveryEntries";
 
 export interface SavedRecord<Type extends EntityType = EntityType> {
   /** The row as the transaction read it; undefined for a new record. */
@@ -15,39 +24,108 @@ export interface SavedRecord<Type extends EntityType = EntityType> {
   current: RecordOf<Type>;
 }
 
+export interface SaveOptions {
+  /** The text that an editing session saved last. Replacing it makes no earlier version. */
+  sessionText?: string;
+  /** Limits what `records.changes` reports, since that stays in memory until the commit. */
+  selectReportedRecords?(records: SyncRecord[]): SyncRecord[];
+}
+
+function isTextEdit(saved: SavedRecord): saved is { previous: Item; current: Item } {
+  const { previous, current } = saved;
+  return (
+    previous !== undefined && isLiveItem(current) && current.textUpdatedAt === current.updatedAt
+  );
+}
+
+/** True for a write that puts content into a project: a creation, a text edit or a move. */
+function addsContent(saved: SavedRecord): boolean {
+  const { previous, current } = saved;
+  const isMove = isLiveItem(current) && current.projectIdUpdatedAt === current.updatedAt;
+  return !previous || isMove || isTextEdit(saved);
+}
+
 export class RecordWriter {
   constructor(
     private readonly records: RecordRepository,
-    private readonly correctedClock: Clock,
+    private readonly correctedClock: CorrectedClock,
   ) {}
 
   /**
-   * The only local write path for synced entities: sets timestamps, upserts the rows and enqueues
-   * them and their media objects. Returns one entry for each write that changed something.
+   * The only local write path for synced entities: sets timestamps, stores the rows, enqueues them
+   * and their media objects, and keeps removed content for recovery. Returns one entry for each
+   * write that changed something.
    */
   async saveRecords<Write extends RecordWrite>(
     transaction: Transaction,
     writes: readonly Write[],
+    { sessionText, selectReportedRecords = (records) => records }: SaveOptions = {},
   ): Promise<SavedRecord<Write["entityType"]>[]> {
-    const timestamp = new Date(this.correctedClock.getTimeMs()).toISOString();
-    const savedRecords: SavedRecord[] = [];
-    for (const [entityType, group] of groupByEntityType(writes)) {
-      const recordsById = await this.records.findRecordMap(transaction, entityType, group);
-      for (const write of group) {
-        const previous = recordsById.get(write.id);
-        const current = applyWrite(write, previous, timestamp);
-        if (!current) continue;
-        recordsById.set(write.id, current);
-        savedRecords.push({ previous, current });
-      }
+    const { records } = this;
+    const timestamp = this.correctedClock.getTimestamp();
+    const storedRecords = new Map<EntityType, Map<string, SyncRecord>>();
+    for (const [entityType, group] of groupByEntityType(writes))
+      storedRecords.set(entityType, await records.findRecordMap(transaction, entityType, group));
+    // Other devices recognize the deletions of one action by their common timestamp.
+    let deletedAt = timestamp;
+    for (const { entityType, id, operation } of writes) {
+      const previous = operation === "delete" && storedRecords.get(entityType)?.get(id);
+      if (previous && previous.updatedAt >= deletedAt)
+        deletedAt = getNextTimestamp(previous, deletedAt);
     }
-    const changedRecords = savedRecords.map(({ current }) => current);
-    await this.records.storeVersions(transaction, savedRecords, "local");
-    await enqueueRecords(transaction, changedRecords);
-    await enqueueTransfers(transaction, "upload", getAddedObjectKeys(savedRecords));
-    // An edit can commit just after sync deleted its project.
-    const orphanedItems = await findOrphanedItems(transaction, changedRecords);
-    await saveReplacedTexts(transaction, orphanedItems, timestamp);
+
+    const savedRecords: SavedRecord[] = [];
+    for (const batch of splitIntoBatches(writes, RECORDS_PER_BATCH)) {
+      const savedBatch = batch.flatMap((write) => {
+        const recordsById = storedRecords.get(write.entityType);
+        const previous = recordsById?.get(write.id);
+        const current = applyWrite(
+          write,
+          previous,
+          write.operation === "delete" ? deletedAt : timestamp,
+        );
+        if (!current) return [];
+        recordsById?.set(write.id, current);
+        return { previous, current, sessionText };
+      });
+      await this.storeBatch(transaction, savedBatch);
+      savedRecords.push(...savedBatch);
+    }
+    const actionId = `${savedRecords[0]?.current.id}/${deletedAt}`;
+    await updateRecoveryEntries(
+      { transaction, records, origin: "local", timestamp, actionId },
+      savedRecords,
+    );
+    const reportedRecords = selectReportedRecords(savedRecords.map(({ current }) => current));
+    records.emitAfterCommit(transaction, { records: reportedRecords, origin: "local" });
     return savedRecords as SavedRecord<Write["entityType"]>[];
+  }
+
+  /** The one way to undo a deletion: revives `recordIds` from their recovery entries. */
+  async restoreRecords(
+    transaction: Transaction,
+    recordIds: readonly string[],
+  ): Promise<SavedRecord[]> {
+    const writes: RecordWrite[] = [];
+    for (const batch of splitIntoBatches(recordIds, RECORDS_PER_BATCH)) {
+      for (const entry of await findRecordEntries(transaction, batch))
+        if (entry.actionId !== null) writes.push(createRestoreWrite(entry));
+    }
+    return this.saveRecords(transaction, writes);
+  }
+
+  private async storeBatch(transaction: Transaction, batch: readonly SavedRecord[]): Promise<void> {
+    await this.records.storeVersions(transaction, batch);
+    for (const hasNewContent of [true, false]) {
+      const group = batch.filter((saved) => addsContent(saved) === hasNewContent);
+      await enqueueRecords(
+        transaction,
+        group.map(({ current }) => current),
+        hasNewContent,
+      );
+    }
+    for (const { previous } of batch.filter(isTextEdit))
+      await appendReplacedTimestamp(transaction, previous, getTextTimestamp(previous));
+    await enqueueTransfers(transaction, "upload", getAddedObjectKeys(batch));
   }
 }

@@ -17,6 +17,8 @@ export type RecordFields<Type extends EntityType> = Omit<
 type Operation<Type extends EntityType> =
   /** On an existing record, it is an update that revives. */
   | { operation: "create"; fields: RecordFields<Type> }
+  /** Adds a record with its own timestamps. Skips an existing one. */
+  | { operation: "insert"; fields: RecordOf<Type> }
   /** Skips a tombstone, unless `revive` is set. */
   | { operation: "update"; fields: Partial<RecordFields<Type>>; revive?: boolean }
   | { operation: "delete" }
@@ -74,6 +76,7 @@ export function applyWrite(
   timestamp: string,
 ): SyncRecord | null {
   const { entityType, id } = write;
+  if (write.operation === "insert") return previous ? null : write.fields;
   if (!previous) {
     if (write.operation !== "create") return null;
     const metadata = { entityType, id, updatedAt: timestamp, deleted: false };

@@ -31,7 +31,7 @@ export async function readRecordObjectKeys(connection: Connection): Promise<stri
   return (await connection.executeStatement(selectObjectKeys("TRUE"))).flat() as string[];
 }
 
-/** Returns those of `objectKeys` that no live record and no warehouse entry references. */
+/** Returns those of `objectKeys` that no live record, recovery entry or warehouse entry references. */
 export async function findUnreferencedKeys(
   connection: Connection,
   objectKeys: readonly string[],
@@ -39,6 +39,8 @@ export async function findUnreferencedKeys(
   const rows = await connection.executeStatement(
     `SELECT value FROM json_each(?)
      EXCEPT SELECT object_key FROM (${SELECT_LIVE_OBJECT_KEYS})
+     EXCEPT SELECT object_key FROM project_images
+       WHERE EXISTS (SELECT 1 FROM recovery_entries WHERE record_id = project_images.id)
      EXCEPT SELECT object_key FROM warehouse_entries`,
     [JSON.stringify(objectKeys)],
   );

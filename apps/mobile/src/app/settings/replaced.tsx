@@ -1,3 +1,3 @@
-import { ReplacedTextsScreen } from "@/features/recovery/components/ReplacedTextsScreen";
+import { ReplacedBySyncScreen } from "@/features/recovery/components/RecoveryScreens";
 
-export default ReplacedTextsScreen;
+export default ReplacedBySyncScreen;

@@ -15,7 +15,7 @@ interface MediaGarbageCollectorDependencies {
 
 /**
  * Deletes unreferenced files in two phases. While the app runs, such a file may belong to a write
- * in progress or to a delete that can be undone, so it is only marked. The next launch deletes it.
+ * in progress, so it is only marked. The next launch deletes it.
  */
 export class MediaGarbageCollector {
   constructor(private readonly dependencies: MediaGarbageCollectorDependencies) {}

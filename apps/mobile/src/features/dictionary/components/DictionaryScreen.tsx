@@ -1,4 +1,4 @@
-import { foldText } from "@joinery/core/common/foldText";
+import { containsSearchTerms, parseSearchTerms } from "@joinery/core/common/searchTerms";
 import { BookOpenTextIcon } from "phosphor-react-native/src/icons/BookOpenText";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -33,11 +33,12 @@ const NO_MATCHES_STATE = {
 export function DictionaryScreen(): ReactNode {
   const entries = useDictionaryEntries();
   const [query, setQuery] = useState("");
-  const foldedQuery = foldText(query.trim());
+  const searchTerms = parseSearchTerms(query);
   const listedEntries =
-    entries?.filter(({ term, reading }) => foldText(`${term} ${reading}`).includes(foldedQuery)) ??
-    [];
-  const emptyState = foldedQuery ? NO_MATCHES_STATE : NO_ENTRIES_STATE;
+    entries?.filter(({ term, reading }) =>
+      containsSearchTerms(`${term} ${reading}`, searchTerms),
+    ) ?? [];
+  const emptyState = searchTerms.length > 0 ? NO_MATCHES_STATE : NO_ENTRIES_STATE;
 
   return (
     <Screen title="Pronunciation dictionary" parentHref="/settings">

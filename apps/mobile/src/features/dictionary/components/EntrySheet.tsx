@@ -31,10 +31,10 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, draft }: EntrySheetProps): ReactNode {
   const { dictionary, playback } = useServices();
-  const otherEntries = useDictionaryEntries()?.filter(({ id }) => id !== entry?.id) ?? [];
+  const entries = useDictionaryEntries() ?? [];
   const { control, formState, getValues, handleSubmit, setFocus, trigger } = useForm({
     defaultValues: draft ?? entry ?? EMPTY_FIELDS,
-    resolver: zodResolver(createEntrySchema(otherEntries)),
+    resolver: zodResolver(createEntrySchema(entries, entry?.id)),
   });
   const { isDirty, isSubmitting } = formState;
   const { field: caseField } = useController({ control, name: "caseSensitive" });

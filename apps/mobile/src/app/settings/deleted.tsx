@@ -1,0 +1,3 @@
+import { RecentlyDeletedScreen } from "@/features/recovery/components/RecoveryScreens";
+
+export default RecentlyDeletedScreen;
