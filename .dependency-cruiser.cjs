@@ -6,8 +6,8 @@ const DIRECTORY_ORDERS = {
     dictionary search recovery selections history output editor warehouse import backup session sync
     account lock providers ai translate preview speech`,
   "apps/mobile/src": "adapters theme lib hooks components features app",
-  "apps/mobile/src/features": `plans backup sync account lock projects dictionary recovery images
-    output editor history ai speech preview translate warehouse search items import home settings shell`,
+  "apps/mobile/src/features": `plans backup sync account lock projects dictionary images output
+    recovery editor history ai speech preview translate warehouse search items import home settings shell`,
 };
 
 function createOrderRules([root, order]) {

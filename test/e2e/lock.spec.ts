@@ -83,8 +83,10 @@ test("no route shows a hidden project's title or text while locked", async ({ ap
     (id) =>
       joinery.services.database.runTransaction(async (transaction) => {
         const [row] = await transaction.executeStatement(
-          `INSERT INTO replaced_texts (item_id, project_id, replaced_at, text)
-           SELECT id, project_id, updated_at, text FROM items WHERE project_id = ? RETURNING item_id`,
+          `INSERT INTO recovery_entries
+             (entity_type, record_id, project_id, cause, origin, created_at, fields, text)
+           SELECT 'item', id, project_id, 'conflict', 'remote', updated_at, '{}', text || '!'
+           FROM items WHERE project_id = ? RETURNING record_id`,
           [id],
         );
         return String(row[0]);

@@ -20,6 +20,7 @@ import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
 import { type InitialItem, ItemDraft } from "./editor/ItemDraft";
 import { ItemCache } from "./items/ItemCache";
 import { ItemService } from "./items/ItemService";
+import { loadAppendOffset } from "./items/planPositions";
 import { OutputService } from "./output/OutputService";
 import { createPlanPolicy, type PlanPolicy } from "./plans/PlanPolicy";
 import { type LockState, ProjectCatalog } from "./projects/ProjectCatalog";
@@ -28,6 +29,7 @@ import { CorrectedClock } from "./records/CorrectedClock";
 import { createIdGenerator } from "./records/createIdGenerator";
 import { RecordRepository } from "./records/RecordRepository";
 import { RecordWriter } from "./records/RecordWriter";
+import { RecoveryService } from "./recovery/RecoveryService";
 import { type AppSettings, appSettingsSchema } from "./settings/appSettings";
 import { createPersistedStore } from "./settings/createPersistedStore";
 import { SecretStorage } from "./settings/SecretStorage";
@@ -71,6 +73,7 @@ export interface BaseServices {
   mediaDownloads: EventEmitter<string>;
   projects: ProjectService;
   items: ItemService;
+  recovery: RecoveryService;
   output: OutputService;
   createItemDraft(item: InitialItem): ItemDraft;
 }
@@ -91,10 +94,11 @@ export function createBaseServices(dependencies: BaseDependencies): Promise<Base
 }
 
 async function openBaseServices(dependencies: BaseDependencies): Promise<BaseServices> {
-  const [sqlDatabase, settingsStore, planPolicy] = await Promise.all([
+  const [sqlDatabase, settingsStore, planPolicy, appendOffset] = await Promise.all([
     dependencies.openSqlDatabase(),
     createPersistedStore(dependencies.settingsStorage, "settings", appSettingsSchema),
     createPlanPolicy(dependencies),
+    loadAppendOffset(dependencies.settingsStorage, dependencies.cryptography),
   ]);
   const database = new Database(sqlDatabase);
   const secretStorage = new SecretStorage(dependencies.secureStorage);
@@ -132,11 +136,12 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
     mediaDownloads: new EventEmitter<string>(),
   };
   const projects = new ProjectService(services);
-  const items = new ItemService(services);
+  const items = new ItemService({ ...services, appendOffset });
   return {
     ...services,
     projects,
     items,
+    recovery: new RecoveryService({ ...dependencies, ...services, items }),
     createItemDraft: (item) => new ItemDraft({ ...services, projects, items }, item),
     output: new OutputService({ ...dependencies, ...services }),
   };

@@ -102,7 +102,7 @@ export type Services = Pick<
   | "output"
   | "projects"
   | "providerKeys"
-  | "replacedTexts"
+  | "recovery"
   | "settingsStore"
   | "sync"
 > &

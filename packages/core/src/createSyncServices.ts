@@ -6,7 +6,7 @@ import { AuthGateway } from "./account/AuthGateway";
 import { LocalData } from "./account/LocalData";
 import { createLogger } from "./common/createLogger";
 import type { BaseContext } from "./createBaseServices";
-import { ReplacedTextService } from "./recovery/ReplacedTextService";
+
 import { SessionManager } from "./session/SessionManager";
 import { createPersistedStore } from "./settings/createPersistedStore";
 import { MediaGarbageCollector } from "./sync/media/MediaGarbageCollector";
@@ -20,7 +20,7 @@ import { syncMetadataSchema } from "./sync/syncMetadata";
 export interface SyncServices {
   account: AccountService;
   sync: SyncService;
-  replacedTexts: ReplacedTextService;
+
   /** Automatic sync and cleanup. No timer runs and no request is sent on its own before `start`. */
   syncTriggers: { start(): void; stop(): void };
 }
@@ -42,7 +42,7 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
   await garbageCollector.sweepMarkedFiles().catch(logCleanupError);
 
   const auth = new AuthGateway({ ...dependencies, authClient: new AuthClient(httpClient) });
-  const replacedTexts = new ReplacedTextService(dependencies);
+
   const sync = new SyncService({
     ...dependencies,
     requestSender: new SyncRequestSender({
@@ -56,7 +56,7 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
   });
   const runMaintenance = (): void => {
     garbageCollector.markUnreferencedFiles().catch(logCleanupError);
-    replacedTexts.deleteExpiredTexts().catch(logCleanupError);
+    context.recovery.deleteExpiredEntries().catch(logCleanupError);
   };
 
   let stopTriggers: (() => void) | undefined;
@@ -68,7 +68,7 @@ export async function createSyncServices(context: BaseContext): Promise<SyncServ
       localData: new LocalData({ ...dependencies, garbageCollector }),
     }),
     sync,
-    replacedTexts,
+
     syncTriggers: {
       start: () => {
         stopTriggers ??= startSyncTriggers({ ...dependencies, sync, runMaintenance });

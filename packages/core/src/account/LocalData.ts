@@ -1,12 +1,13 @@
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { StoreApi } from "zustand/vanilla";
-import type { Connection, Database } from "../database/Database";
+import type { Database } from "../database/Database";
 import * as schema from "../database/schema";
 import type { LockState } from "../projects/ProjectCatalog";
 import { UnlockRequiredError } from "../projects/UnlockRequiredError";
 import { findUnreferencedKeys, readRecordObjectKeys } from "../records/mediaReferences";
 import type { RecordRepository } from "../records/RecordRepository";
+import { countConflictEntries, hasHiddenEntries } from "../recovery/recoveryQueries";
 import type { SessionManager } from "../session/SessionManager";
 import type { DataOwner } from "../session/session";
 import { writePasscodeRecord } from "../settings/passcodeRecord";
@@ -48,18 +49,10 @@ interface LocalDataDependencies extends HiddenContentSources {
 export function hasHiddenContent({ database }: HiddenContentSources): Promise<boolean> {
   return database.runQuery(async (connection) => {
     const rows = await connection.executeStatement(
-      `SELECT 1 FROM projects
-     WHERE (is_hidden OR (deleted AND id IN (SELECT id FROM replaced_projects WHERE is_hidden)))
-       AND (NOT deleted OR id IN (SELECT project_id FROM replaced_texts))
-     LIMIT 1`,
+      "SELECT 1 FROM projects WHERE is_hidden AND NOT deleted LIMIT 1",
     );
-    return rows.length > 0;
+    return rows.length > 0 || hasHiddenEntries(connection);
   });
-}
-
-async function countConflictEntries(connection: Connection): Promise<number> {
-  const [row] = await connection.executeStatement("SELECT count(*) FROM replaced_texts");
-  return Number(row?.[0]);
 }
 
 /** Everything on the device that belongs to one account, or to none yet. */

@@ -96,11 +96,9 @@ export class ImageService {
     });
     return () =>
       database.runTransaction(async (transaction) => {
-        projectCatalog.assertProjectEditable(projectId);
+        projectCatalog.getProject(projectId);
         await this.assertBelowLimit(transaction, projectId);
-        await recordWriter.saveRecords(transaction, [
-          { entityType, id, operation: "restore", fields: {} },
-        ]);
+        await recordWriter.restoreRecords(transaction, [id]);
       });
   }
 

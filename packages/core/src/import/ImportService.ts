@@ -61,7 +61,7 @@ export class ImportService {
       let lastPosition: number | undefined;
       let savedItemCount = 0;
       for (const batch of splitIntoBatches(texts, ITEMS_PER_PROGRESS_STEP)) {
-        lastPosition = await items.appendItems(transaction, targetId, batch, lastPosition);
+        ({ lastPosition } = await items.appendItems(transaction, targetId, batch, lastPosition));
         savedItemCount += batch.length;
         onProgress?.(savedItemCount);
       }

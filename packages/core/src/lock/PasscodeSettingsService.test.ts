@@ -8,7 +8,7 @@ import {
   WRONG_PASSCODE,
 } from "@joinery/test/support/launchLockApp";
 import { describe, expect, it } from "vitest";
-import { replacedTextsTable } from "../database/schema";
+
 import { AuthorizationRequiredError } from "./PasscodeSettingsService";
 
 const NEW_PASSCODE = "1379";
@@ -95,14 +95,16 @@ it("does not accept the prompt of a device that has no screen lock", async () =>
   expect(await passcodeSettings.authorizeWithScreenLock()).toBeNull();
 });
 
-it("requires authorization while a deleted hidden project has replaced text", async () => {
-  const { lock, passcodeSettings, projects, database, projectId, itemIds } =
+it("requires authorization while a deleted hidden project can be restored", async () => {
+  const { lock, passcodeSettings, projects, recovery, lockStore, projectId } =
     await launchWithHiddenProject();
   await lock.unlockWithPasscode(PASSCODE);
   await projects.deleteProject(projectId);
   await passcodeSettings.removePasscode(PASSCODE);
-  expect(await passcodeSettings.isAuthorizationRequired()).toBe(false);
-  const row = { projectId, itemId: itemIds[0], text: "old", replacedAt: new Date().toISOString() };
-  await database.runTransaction(({ orm }) => orm.insert(replacedTextsTable).values(row));
   expect(await passcodeSettings.isAuthorizationRequired()).toBe(true);
+  lockStore.setState({ isUnlocked: true });
+  const [entry] = await recovery.listEntries({ cause: "deletion" });
+  await recovery.deleteEntries([entry.id]);
+  lockStore.setState({ isUnlocked: false });
+  expect(await passcodeSettings.isAuthorizationRequired()).toBe(false);
 });

@@ -11,6 +11,7 @@ export const ITEM_MENU_ACTIONS = [
   "moveToTop",
   "moveToBottom",
   "moveToProject",
+  "earlierVersions",
   "delete",
 ] as const;
 

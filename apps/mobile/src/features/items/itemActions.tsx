@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { ArrowLineDownIcon } from "phosphor-react-native/src/icons/ArrowLineDown";
 import { ArrowLineUpIcon } from "phosphor-react-native/src/icons/ArrowLineUp";
+import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
@@ -95,6 +96,12 @@ export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
           }
         />,
       ),
+  },
+  earlierVersions: {
+    label: "Earlier versions",
+    icon: ClockCounterClockwiseIcon,
+    perform: (_services, item) =>
+      router.navigate(`/projects/${item.projectId}/versions?itemId=${item.id}`),
   },
   delete: {
     label: "Delete",

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { ListBulletsIcon } from "phosphor-react-native/src/icons/ListBullets";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
@@ -21,6 +22,11 @@ export function SettingsScreen(): ReactNode {
         <SpeechSettingsRows />
       </CardSection>
       <CardSection title="App">
+        <CardRow
+          icon={TrashIcon}
+          title="Recently deleted"
+          onPress={() => router.navigate("/settings/deleted")}
+        />
         <LockSettingsRow />
         <CardRow
           icon={ListBulletsIcon}
