@@ -1,8 +1,9 @@
 import { createSyncServices } from "@joinery/core/createSyncServices";
-import type { RecoveryList } from "@joinery/core/recovery/recoveryQueries";
+import { readProjectItems } from "@joinery/core/items/itemQueries";
 import type { SyncRecord } from "@joinery/shared/records";
 import { ENTITY_TYPES } from "@joinery/shared/records";
 import { type createTestDevice, grantPremium, launchTestApp } from "../support/createTestDevice";
+import { CONFLICTS, readEntryTexts } from "../support/recoveryLists";
 import { createTransportAdapter, type Transport } from "./createTransportAdapter";
 
 /** Starts the base and sync services. Without `transport`, requests go to `device.apiUrl`. */
@@ -19,7 +20,7 @@ export async function launchSyncApp(
 export type SyncApp = Awaited<ReturnType<typeof launchSyncApp>>;
 
 /** Returns every record, tombstones included, in an order that is the same on all devices. */
-export function readAllRecords({ database, records }: SyncApp) {
+export function readAllRecords({ database, records }: Pick<SyncApp, "database" | "records">) {
   return database.runQuery(async (connection) => {
     const groups: SyncRecord[][] = [];
     for (const entityType of ENTITY_TYPES)
@@ -28,12 +29,12 @@ export function readAllRecords({ database, records }: SyncApp) {
   });
 }
 
-export async function readEntryTexts(app: Pick<SyncApp, "recovery">, list: RecoveryList) {
-  return (await app.recovery.listEntries(list)).map(({ excerpt }) => excerpt);
+export function readItems({ database }: SyncApp, projectId: string) {
+  return database.runQuery((connection) => readProjectItems(connection, projectId));
 }
 
 export function readReplacedTexts(app: SyncApp) {
-  return readEntryTexts(app, { cause: "conflict" });
+  return readEntryTexts(app, CONFLICTS);
 }
 
 /** Stores a file and creates its record, as the images feature does. */

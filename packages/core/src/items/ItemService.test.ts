@@ -1,8 +1,9 @@
 import { createOpenProject, launchTestApp } from "@joinery/test/support/createTestDevice";
 import { failCommits } from "@joinery/test/support/failCommits";
 import * as fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { readProjectItems } from "./itemQueries";
+import { createUpdate } from "./itemWrites";
 
 async function launchWithProject(texts: string[]) {
   const app = await launchTestApp();
@@ -17,10 +18,10 @@ describe("moveItem", () => {
     const { app, getItems } = await launchWithProject(["A", "B", "C"]);
     const [first, , third] = getItems();
     await app.items.moveItem(third, first.id);
-    expect(getItems().map(({ text, position }) => [text, position])).toEqual([
-      ["A", 1],
-      ["C", 1.5],
-      ["B", 2],
+    expect(getItems().map(({ text, position }) => [text, position - first.position])).toEqual([
+      ["A", 0],
+      ["C", 0.5],
+      ["B", 1],
     ]);
   });
 
@@ -28,7 +29,7 @@ describe("moveItem", () => {
     const { app, getItems } = await launchWithProject(["A", "B", "C"]);
     const moveLastAfterFirst = () => app.items.moveItem(getItems()[2], getItems()[0].id);
     for (let moveCount = 0; moveCount < 19; moveCount += 1) await moveLastAfterFirst();
-    expect(getItems()[1].position).toBe(1 + 2 ** -19);
+    expect(getItems()[1].position - getItems()[0].position).toBe(2 ** -19);
     await moveLastAfterFirst();
     expect(getItems().map(({ position }) => position)).toEqual([1, 2, 3]);
   });
@@ -91,11 +92,45 @@ it("undoes a deletion with the item's text, color and position", async () => {
   expect(await readStoredItems()).toEqual(expected);
 });
 
-it("moves an item to the end of another project, and back on undo", async () => {
+it("orders items with equal positions by id", async () => {
   const { app, getItems, getTexts } = await launchWithProject(["A", "B"]);
+  const [first, second] = getItems();
+  await app.items.moveItemToEnd(first);
+  await app.database.runTransaction((transaction) =>
+    app.recordWriter.saveRecords(transaction, [
+      createUpdate(first.id, { position: second.position }),
+    ]),
+  );
+  expect(getTexts()).toEqual(["A", "B"]);
+});
+
+it.each([
+  { input: "setSelection", expected: ["A0+ B0 C0+", "X0+"] },
+  { input: "setItemsSelected", argument: false, expected: ["A0 B0+ C0", "X0+"] },
+  { input: "setItemsColor", argument: 4, expected: ["A4+ B0+ C4+", "X0+"] },
+  { input: "deleteItems", expected: ["B0+", "X0+"] },
+  { input: "copyItemsToProject", expected: ["A0+ B0+ C0+", "X0+ A0+ C0+"] },
+  { input: "moveItemsToProject", expected: ["B0+", "X0+ A0+ C0+"] },
+] as const)("runs $input in one commit, with one Undo", async ({ input, argument, expected }) => {
+  const { app, ...source } = await launchWithProject(["A", "B", "C"]);
   const target = await createOpenProject(app, ["X"], "Target");
-  const undo = await app.items.moveItemToProject(getItems()[0], target.projectId);
-  expect([getTexts(), target.getTexts()]).toEqual([["B"], ["X", "A"]]);
+  const describeProjects = () =>
+    [source, target].map(({ getItems }) =>
+      getItems()
+        .map(({ text, color, selected }) => `${text}${color}${selected ? "+" : ""}`)
+        .join(" "),
+    );
+  const original = describeProjects();
+  const onCommit = vi.fn();
+  app.commits.subscribe(onCommit);
+  const [first, , third] = source.getItems();
+  const undo = await app.items[input](
+    source.projectId,
+    [third.id, first.id],
+    (argument ?? target.projectId) as never,
+  );
+  expect(describeProjects()).toEqual(expected);
+  expect(onCommit).toHaveBeenCalledOnce();
   await undo();
-  expect([getTexts(), target.getTexts()]).toEqual([["A", "B"], ["X"]]);
+  expect(describeProjects()).toEqual(original);
 });
