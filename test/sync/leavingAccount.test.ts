@@ -84,6 +84,7 @@ it("empties every table but the warehouse", async () => {
     await execute(`INSERT INTO ${name} VALUES (${columns})`);
   }
   expect(await readFilledTableNames()).toHaveLength(tableNames.length);
+  phone.lockStore.setState({ isUnlocked: true });
   await phone.account.signOut({ removeLocalData: true });
   expect(await readFilledTableNames()).toEqual(["warehouse_entries"]);
 });

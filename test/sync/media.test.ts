@@ -112,6 +112,8 @@ it("deletes only unreferenced files, at the next launch", async () => {
   await phone.projects.duplicateProject(projectId);
   await addImage(phone, projectId);
   await phone.projects.deleteProject(projectId);
+  const [entry] = await phone.recovery.listEntries({ cause: "deletion" });
+  await phone.recovery.deleteEntries([entry.id]);
   phone.syncTriggers.start();
   await advanceTime(MINUTE_MS);
   expect(await phone.fileStorage.listFiles()).toHaveLength(2);

@@ -122,7 +122,7 @@ describe("deleting", () => {
     expect(await app.readImageSources(projectId)).toEqual(createPhotoUris(3));
   });
 
-  it("keeps a file referenced until its last duplicate is deleted", async () => {
+  it("keeps a file referenced until its last duplicate is permanently deleted", async () => {
     const { app, projectId, firstImage } = await launchWithImages(1);
     const findGarbage = () =>
       app.database.runQuery((connection) =>
@@ -133,12 +133,15 @@ describe("deleting", () => {
     expect(await app.readImageSources(copyId)).toEqual(createPhotoUris(1));
     expect(await findGarbage()).toEqual([]);
     await app.projects.deleteProject(copyId);
+    expect(await findGarbage()).toEqual([]);
+    const entries = await app.recovery.listEntries({ cause: "deletion" });
+    await app.recovery.deleteEntries(entries.map(({ id }) => id));
     expect(await findGarbage()).toEqual([firstImage.objectKey]);
   });
 });
 
 describe("project access", () => {
-  it("lets a read-only project show its images and refuses every change", async () => {
+  it("lets a read-only project show and restore its images, and refuses other changes", async () => {
     const { app, projectId, firstImage } = await launchWithImages(2);
     const undo = await app.images.deleteImage(firstImage);
     grantPremium(app);
@@ -146,13 +149,14 @@ describe("project access", () => {
     for (const title of ["A", "B", "C"]) await app.projects.createProject(title);
     app.planPolicy.store.setState({ plan: "free" });
     for (const change of [
-      undo,
       () => app.images.addFromLibrary(projectId),
       () => app.images.addPhotos(projectId, createPhotoUris(1)),
       () => app.images.deleteImage(firstImage),
     ])
       await expect(change()).rejects.toMatchObject({ reason: "readOnlyProject" });
     expect(await app.images.readImages(projectId)).toHaveLength(1);
+    await undo();
+    expect(await app.images.readImages(projectId)).toHaveLength(2);
   });
 
   it.each([0, 2])("adds each photo once when the app locks after %i of them", async (input) => {
