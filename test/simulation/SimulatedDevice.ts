@@ -3,6 +3,7 @@ import { createTestDevice } from "../support/createTestDevice";
 import { NETWORK_FAILURE, type Transport } from "../sync/createTransportAdapter";
 import { launchSyncApp, type SyncApp } from "../sync/launchSyncApp";
 import type { RandomSource } from "./RandomSource";
+import { DeviceHistory } from "./UserHistory";
 
 interface SimulatedDeviceOptions {
   email: string;
@@ -14,6 +15,7 @@ interface SimulatedDeviceOptions {
 /** The real services on real SQLite, with a skewed clock and a process that can crash. */
 export class SimulatedDevice {
   app!: SyncApp;
+  readonly history = new DeviceHistory();
   clockSkewMs = 0;
   /** Undoes the last item deletion. It does not survive a relaunch. */
   undoDeletion?: () => Promise<void>;

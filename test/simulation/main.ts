@@ -9,6 +9,7 @@ const { values } = parseArgs({
     seeds: { type: "string", default: "1000" },
     "first-seed": { type: "string", default: "1" },
     server: { type: "string", default: "memory" },
+    legacy: { type: "boolean", default: false },
     trace: { type: "boolean", default: false },
   },
 });
@@ -20,7 +21,7 @@ if (
   !SERVER_NAMES.includes(values.server)
 ) {
   console.error(
-    `Usage: npm run test:simulation -- [--seeds <count>] [--first-seed <seed>] [--server <${SERVER_NAMES.join("|")}>] [--trace]`,
+    `Usage: npm run test:simulation -- [--seeds <count>] [--first-seed <seed>] [--server <${SERVER_NAMES.join("|")}>] [--legacy] [--trace]`,
   );
   process.exit(2);
 }
@@ -30,7 +31,7 @@ const environment = await createSimulationEnvironment(values.server, writeTrace)
 let passedCount = 0;
 try {
   while (passedCount < seedCount) {
-    await runSimulation(firstSeed + passedCount, environment);
+    await runSimulation(firstSeed + passedCount, environment, values.legacy);
     passedCount += 1;
     if (passedCount % PROGRESS_INTERVAL === 0 || passedCount === seedCount)
       console.log(`${passedCount} of ${seedCount} seeds passed`);
@@ -39,7 +40,7 @@ try {
 } catch (error) {
   console.error(error);
   console.error(
-    `Reproduce: npm run test:simulation -- --seeds 1 --first-seed ${firstSeed + passedCount} --server ${values.server} --trace`,
+    `Reproduce: npm run test:simulation -- --seeds 1 --first-seed ${firstSeed + passedCount} --server ${values.server}${values.legacy ? " --legacy" : ""} --trace`,
   );
   process.exitCode = 1;
 } finally {

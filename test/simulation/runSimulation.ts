@@ -4,14 +4,20 @@ import { UserError } from "@joinery/core/common/UserError";
 import type { RecordChangeEvent } from "@joinery/core/records/RecordRepository";
 import { deriveUuid } from "../sync/deriveUuid";
 import { readAllRecords } from "../sync/launchSyncApp";
-import { assertConvergence, assertNoFieldReverted, assertNoTextLost } from "./assertGuarantees";
+import {
+  assertConvergence,
+  assertNoFieldReverted,
+  assertRestorable,
+  indexRecords,
+} from "./assertGuarantees";
 import type { SimulationEnvironment } from "./createSimulationEnvironment";
+import { LegacyDevice, parseLegacyRecords } from "./LegacyDevice";
 import { RandomSource } from "./RandomSource";
 import { SimulatedDevice } from "./SimulatedDevice";
 import { SimulatedNetwork } from "./SimulatedNetwork";
 import { SimulatedServer } from "./SimulatedServer";
 import { UserHistory } from "./UserHistory";
-import { addItem, drawActionWeights, performUserAction } from "./userActions";
+import { drawActionWeights, performUserAction } from "./userActions";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_SKEWS_MS = [0, 0, 30_000, -30_000, DAY_MS, -DAY_MS];
@@ -23,6 +29,7 @@ class Simulation {
   private readonly server: SimulatedServer;
   private readonly network: SimulatedNetwork;
   private readonly devices: SimulatedDevice[];
+  private readonly legacyDevice?: LegacyDevice;
   private readonly history = new UserHistory();
   private readonly unexpectedErrors: unknown[] = [];
   private readonly actionWeights: ReturnType<typeof drawActionWeights>;
@@ -32,6 +39,7 @@ class Simulation {
   constructor(
     seed: number,
     private readonly environment: SimulationEnvironment,
+    hasLegacyDevice: boolean,
   ) {
     const random = new RandomSource(seed);
     const email = `seed-${seed}@example.com`;
@@ -45,6 +53,15 @@ class Simulation {
       { length: random.drawInteger(3, 5) },
       () => new SimulatedDevice({ email, random, transport: this.network.sendRequest, getTimeMs }),
     );
+    if (hasLegacyDevice) {
+      const options = {
+        random,
+        history: this.history,
+        transport: this.network.sendRequest,
+        getTimeMs,
+      };
+      this.legacyDevice = new LegacyDevice({ ...options, accountId: deriveUuid(email) });
+    }
   }
 
   async runScenario() {
@@ -57,6 +74,8 @@ class Simulation {
       userAction: random.drawInteger(10, 30),
       sync: random.drawInteger(5, 15),
       concurrentSync: random.drawInteger(0, 6),
+      legacyAction: this.legacyDevice ? 8 : 0,
+      legacySync: this.legacyDevice ? 5 : 0,
       network: 60,
       crash: random.drawInteger(0, 3),
       clockChange: random.drawInteger(0, 1),
@@ -72,17 +91,35 @@ class Simulation {
 
     await this.drainNetwork();
     this.server.restoreAfterPushProbability = 0;
-    // A repair of a version at the server's limit for future timestamps needs the time to advance.
-    environment.clock.timeMs += 1_000;
-    await this.syncWithoutFaults(4);
-    const records = await this.server.readRecords();
-    await assertConvergence(devices, records);
-    await assertNoTextLost(history, records);
-    assertNoFieldReverted(history, records, this.network.correctedRecordIds);
+    const records = await this.convergeDevices(4);
+    // A write of protocol version 1 counts as a change of every field.
+    if (!this.legacyDevice)
+      assertNoFieldReverted(history, records, this.network.correctedRecordIds);
+    for (const device of devices) await assertRestorable(device);
+    await this.convergeDevices(2);
   }
 
   closeDatabases() {
     for (const device of this.devices) device.closeDatabase();
+  }
+
+  private async convergeDevices(roundCount: number) {
+    // A repair of a version at the server's limit for future timestamps needs the time to advance.
+    this.environment.clock.timeMs += 1_000;
+    await this.syncWithoutFaults(roundCount);
+    const records = await this.server.readRecords();
+    await assertConvergence(this.devices, records);
+    if (this.legacyDevice) {
+      const expected = parseLegacyRecords(records);
+      assert.deepEqual(Object.fromEntries(this.legacyDevice.records), indexRecords(expected));
+      assert.equal(this.legacyDevice.queuedIds.size, 0);
+      for (const text of this.legacyDevice.unlistedTexts)
+        assert(
+          expected.some((record) => record.text === text),
+          `Lost content: "${text}"`,
+        );
+    }
+    return records;
   }
 
   private async createSharedProject() {
@@ -96,7 +133,7 @@ class Simulation {
     await this.drainNetwork();
     const projectId = await device.app.projects.createProject("Shared");
     for (let index = 0; index < 4; index += 1)
-      await addItem({ device, history, random }, projectId);
+      await device.app.items.addItems(projectId, [history.generateText()]);
     await this.syncWithoutFaults(1);
     await this.server.createBackup();
   }
@@ -104,17 +141,24 @@ class Simulation {
   private async runStep(stepName: string, faultProbability: number) {
     const { random, history, network } = this;
     const device = random.drawElement(this.devices) as SimulatedDevice;
-    this.environment.countEvent(stepName);
+    const { countEvent } = this.environment;
+    countEvent(stepName);
     if (stepName === "userAction") {
       const records = await device.inspectApp(readAllRecords);
       // The action starts at a random point in the handling of a response.
       await network.advanceMessage(faultProbability);
       for (let tickCount = random.drawInteger(0, 40); tickCount > 0; tickCount -= 1) await null;
-      this.startTask(performUserAction({ device, history, random }, records, this.actionWeights));
+      this.startTask(
+        performUserAction({ device, history, random, countEvent }, records, this.actionWeights),
+      );
     } else if (stepName === "sync") {
       this.startTask(device.syncNow());
     } else if (stepName === "concurrentSync") {
       for (const syncingDevice of this.devices) this.startTask(syncingDevice.syncNow());
+    } else if (stepName === "legacyAction") {
+      this.legacyDevice?.performUserAction();
+    } else if (stepName === "legacySync") {
+      this.startTask(this.legacyDevice?.syncNow());
     } else if (stepName === "network") {
       await network.advanceMessage(faultProbability);
     } else if (stepName === "crash") {
@@ -132,8 +176,8 @@ class Simulation {
     for (const device of this.devices) device.scheduleCrash(Number.POSITIVE_INFINITY);
     await this.drainNetwork();
     for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
-      for (const device of this.devices) {
-        this.startTask(device.syncNow());
+      for (const device of [...this.devices, this.legacyDevice]) {
+        this.startTask(device?.syncNow());
         await this.drainNetwork();
       }
     }
@@ -166,9 +210,9 @@ class Simulation {
 
   private observeCommit(device: SimulatedDevice, { records, origin }: RecordChangeEvent) {
     const { countEvent, writeTrace } = this.environment;
+    this.history.recordCommit(device.history, { records, origin });
     for (const record of records) {
       writeTrace?.(`device ${this.devices.indexOf(device)} ${origin} ${JSON.stringify(record)}`);
-      if (record.deleted) this.history.deletedRecordIds.add(record.id);
       if (origin === "remote") continue;
       if (device.app.sync.store.getState().status === "syncing") countEvent("writeDuringSync");
       const version = `${record.id}/${record.updatedAt}`;
@@ -178,16 +222,20 @@ class Simulation {
   }
 
   /** Does not wait, since a crash leaves `task` pending. A refusal shown to the user is expected. */
-  private startTask(task: Promise<unknown>) {
-    task.catch((error) => {
+  private startTask(task: Promise<unknown> | undefined) {
+    task?.catch((error) => {
       if (!(error instanceof UserError) || error.cause) this.unexpectedErrors.push(error);
     });
   }
 }
 
 /** Rejects with an error that names `seed` when a guarantee does not hold. */
-export async function runSimulation(seed: number, environment: SimulationEnvironment) {
-  const simulation = new Simulation(seed, environment);
+export async function runSimulation(
+  seed: number,
+  environment: SimulationEnvironment,
+  hasLegacyDevice = false,
+) {
+  const simulation = new Simulation(seed, environment, hasLegacyDevice);
   try {
     await simulation.runScenario();
   } catch (cause) {

@@ -15,18 +15,24 @@ const REQUIRED_EVENTS = [
   "equalTimestamps",
   "unknownCursor",
   "pushWithMorePages",
+  "renumber",
+  "restore deletion of project",
+  "restore edit of item",
+  "restore conflict of item",
 ];
 
 it.each([
-  { serverName: "memory", seedCount: 150 },
-  { serverName: "postgres", seedCount: 30 },
+  { serverName: "memory", seedCount: 100, hasLegacyDevice: false },
+  { serverName: "memory", seedCount: 40, hasLegacyDevice: true },
+  { serverName: "postgres", seedCount: 30, hasLegacyDevice: false },
 ])(
-  "converges and loses no text in $seedCount seeds against the $serverName server",
+  "holds the guarantees in $seedCount seeds on $serverName, hasLegacyDevice=$hasLegacyDevice",
   { timeout: 180_000 },
-  async ({ serverName, seedCount }) => {
+  async ({ serverName, seedCount, hasLegacyDevice }) => {
     const environment = await createSimulationEnvironment(serverName);
     onTestFinished(() => environment.backend.stop());
-    for (let seed = 1; seed <= seedCount; seed += 1) await runSimulation(seed, environment);
+    for (let seed = 1; seed <= seedCount; seed += 1)
+      await runSimulation(seed, environment, hasLegacyDevice);
     expect(Object.keys(environment.eventCounts)).toEqual(expect.arrayContaining(REQUIRED_EVENTS));
   },
 );

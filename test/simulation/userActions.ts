@@ -1,151 +1,233 @@
+import { createUpdate } from "@joinery/core/items/itemWrites";
 import type { RecordWrite } from "@joinery/core/records/applyWrite";
-import type { Item, Project, SyncRecord } from "@joinery/shared/records";
-import { isLiveItem } from "@joinery/shared/records";
+import type { RecoveryList } from "@joinery/core/recovery/recoveryQueries";
+import {
+  ENTITIES,
+  getProjectId,
+  type Item,
+  type Project,
+  type SyncRecord,
+} from "@joinery/shared/records";
+import { CONFLICTS, DELETIONS, getVersionList } from "../support/recoveryLists";
 import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import type { RandomSource } from "./RandomSource";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { getVersionKey, type UserHistory } from "./UserHistory";
+import type { UserHistory } from "./UserHistory";
 
 const DICTIONARY_ENTRY_ID = "00000000-0000-4000-8000-000000000001";
+/** What a deletion or a restore changes. */
+export const CONTENT_FIELDS = [
+  "deleted",
+  ...Object.values(ENTITIES).flatMap((entity) => entity.userTextFields),
+];
 
 interface ActionContext {
   device: SimulatedDevice;
   history: UserHistory;
   random: RandomSource;
+  countEvent(name: string): void;
 }
 
 /** The records on the user's screen. Sync can change the database before the action commits. */
 interface Selection {
   project: Project;
   item: Item;
-  visibleItems: Item[];
+  siblings: Item[];
 }
 
+interface Action {
+  weight: number;
+  /** The fields that it may change in existing records. */
+  fields: readonly string[];
+  isRestore?: boolean;
+  perform(context: ActionContext, selection: Selection): Promise<unknown>;
+}
+
+/** Returns the live records that have no deleted project. */
 export function selectVisibleRecords(records: readonly SyncRecord[]) {
-  const liveRecords = records.filter(({ deleted }) => !deleted);
-  const projects = liveRecords.filter((record) => record.entityType === "project");
-  const items = liveRecords
-    .filter((record) => record.entityType === "item")
-    .filter(({ projectId }) => projects.some(({ id }) => id === projectId));
-  return { projects, items };
+  const liveIds = new Set(records.filter(({ deleted }) => !deleted).map(({ id }) => id));
+  const all = records.filter(
+    (record) => !record.deleted && liveIds.has(getProjectId(record) ?? record.id),
+  );
+  const projects = all.filter((record) => record.entityType === "project");
+  return { all, projects, items: all.filter((record) => record.entityType === "item") };
 }
 
-export async function addItem({ device, history }: ActionContext, projectId: string) {
-  const text = history.generateText();
-  const { itemIds } = await device.app.items.addItems(projectId, [text]);
-  for (const itemId of itemIds) history.writes.push({ text, itemId, author: device });
+function saveWrite({ app }: SimulatedDevice, write: RecordWrite) {
+  return app.database.runTransaction((transaction) =>
+    app.recordWriter.saveRecords(transaction, [write]),
+  );
 }
 
-function recordDeletion(history: UserHistory, item: Item) {
-  history.discardedVersions.add(getVersionKey(item));
+function createRestoreAction(getList: (item: Item) => RecoveryList): Action {
+  return {
+    weight: 8,
+    fields: CONTENT_FIELDS,
+    isRestore: true,
+    async perform({ device: { app }, random, countEvent }, { item }) {
+      const entry = random.drawElement(await app.recovery.listEntries(getList(item)));
+      if (!entry) return;
+      await app.recovery.restoreEntry(entry.id);
+      countEvent(`restore ${entry.cause} of ${entry.entityType}`);
+    },
+  };
 }
 
-/** Records the items that `operation` creates from an existing text as writes of the device. */
-async function recordCopies({ device, history }: ActionContext, operation: Promise<unknown>) {
-  const copies: Item[] = [];
-  const unsubscribe = device.app.records.changes.subscribe(({ records, origin }) => {
-    if (origin === "local") copies.push(...records.filter(isLiveItem));
-  });
-  await operation.finally(unsubscribe);
-  for (const { id, text } of copies) history.writes.push({ text, itemId: id, author: device });
-  return copies;
-}
-
-const ACTIONS = {
-  addItem: (context, { project }) => addItem(context, project.id),
-  async editText({ device, history }, { item }) {
-    const text = history.generateText();
-    await device.app.items.updateItem(item, { text });
-    history.writes.push({ text, itemId: item.id, author: device });
-    history.discardedVersions.add(getVersionKey(item));
+const ACTIONS: Record<string, Action> = {
+  addItem: {
+    weight: 8,
+    fields: [],
+    perform: ({ device, history }, { project }) =>
+      device.app.items.addItems(project.id, [history.generateText()]),
   },
-  toggleItem: ({ device }, { item }) =>
-    device.app.items.setItemsSelected(item.projectId, [item.id], !item.selected),
-  recolorItem: ({ device, random }, { item }) =>
-    device.app.items.updateItem(item, { color: random.drawInteger(0, 7) }),
-  reorderItem: ({ device }, { item }) => device.app.items.moveItem(item, null),
-  async moveItemToProject(context, { item, project }) {
-    const move = context.device.app.items.moveItemToProject(item, project.id);
-    for (const { text } of await recordCopies(context, move))
-      recordDeletion(context.history, { ...item, text });
+  editText: {
+    weight: 30,
+    fields: ["text", "deleted"],
+    perform: ({ device, history }, { item }) =>
+      device.app.items.updateItem(item, { text: history.generateText() }),
   },
-  async deleteItem({ device, history }, { item }) {
-    device.undoDeletion = await device.app.items.deleteItem(item);
-    recordDeletion(history, item);
+  toggleItem: {
+    weight: 15,
+    fields: ["selected"],
+    perform: ({ device }, { item }) =>
+      device.app.items.setItemsSelected(item.projectId, [item.id], !item.selected),
   },
-  undoDeletion: async ({ device }) => device.undoDeletion?.(),
-  createProject: ({ device }) => device.app.projects.createProject("Project"),
-  renameProject: ({ device, history }, { project }) =>
-    device.app.projects.renameProject(project.id, history.generateText()),
-  async toggleProjectHidden({ device, history }, { project }) {
-    if (project.isHidden) history.unhiddenProjectIds.add(project.id);
-    await setProjectHidden(device.app, project.id, !project.isHidden);
-    history.hiddenProjectIds.add(project.id);
+  clearSelection: {
+    weight: 2,
+    fields: ["selected"],
+    perform: ({ device }, { project }) => device.app.items.setSelection(project.id, []),
   },
-  async deleteProject({ device, history }, { project, visibleItems }) {
-    await device.app.projects.deleteProject(project.id);
-    for (const item of visibleItems)
-      if (item.projectId === project.id) recordDeletion(history, item);
+  recolorItem: {
+    weight: 6,
+    fields: ["color"],
+    perform: ({ device, random }, { item }) =>
+      device.app.items.updateItem(item, { color: random.drawInteger(0, 7) }),
   },
-  addImage: ({ device, random }, { project }) =>
-    addImage(device.app, project.id, random.drawBytes(4)),
-  writeDictionaryEntry({ device: { app }, history, random }) {
-    const key = { entityType: "dictEntry", id: DICTIONARY_ENTRY_ID } as const;
-    const fields = { term: "term", reading: history.generateText(), caseSensitive: false };
-    const write: RecordWrite = random.drawBoolean(0.8)
-      ? { ...key, operation: "create", fields }
-      : { ...key, operation: "delete" };
-    return app.database.runTransaction((transaction) =>
-      app.recordWriter.saveRecords(transaction, [write]),
-    );
+  reorderItem: {
+    weight: 6,
+    fields: ["position"],
+    perform: ({ device, random }, { item, siblings }) =>
+      device.app.items.moveItem(item, random.drawElement(siblings)?.id ?? null),
   },
-  async restoreText(context) {
-    const { replacedTexts } = context.device.app;
-    const version = context.random.drawElement(await replacedTexts.listGroups())?.versions[0];
-    if (!version) return;
-    await recordCopies(context, replacedTexts.restoreText(version.id));
-    context.history.restoredTexts.add(version.text);
+  renumberProject: {
+    weight: 2,
+    fields: ["position"],
+    async perform({ device, countEvent }, { item, siblings: [first, second] }) {
+      if (!first || !second) return;
+      // A drag between equal positions renumbers.
+      await saveWrite(device, createUpdate(second.id, { position: first.position }));
+      await device.app.items.moveItem(item, first.id);
+      countEvent("renumber");
+    },
   },
-} satisfies Record<string, (context: ActionContext, selection: Selection) => Promise<unknown>>;
-
-const ACTION_WEIGHTS: Record<keyof typeof ACTIONS, number> = {
-  addItem: 8,
-  editText: 30,
-  toggleItem: 15,
-  recolorItem: 6,
-  reorderItem: 6,
-  moveItemToProject: 4,
-  deleteItem: 4,
-  undoDeletion: 6,
-  createProject: 2,
-  renameProject: 2,
-  toggleProjectHidden: 1,
-  deleteProject: 1,
-  addImage: 1,
-  writeDictionaryEntry: 3,
-  restoreText: 2,
+  moveItemToProject: {
+    weight: 6,
+    fields: ["projectId", "position"],
+    perform: ({ device }, { item, project }) =>
+      device.app.items.moveItemToProject(item, project.id),
+  },
+  deleteItems: {
+    weight: 4,
+    fields: CONTENT_FIELDS,
+    async perform({ device, random }, { item, siblings }) {
+      const itemIds = [item, ...siblings.slice(0, random.drawInteger(0, 1))].map(({ id }) => id);
+      device.undoDeletion = await device.app.items.deleteItems(item.projectId, itemIds);
+    },
+  },
+  undoDeletion: {
+    weight: 6,
+    fields: CONTENT_FIELDS,
+    isRestore: true,
+    perform: async ({ device }) => device.undoDeletion?.(),
+  },
+  createProject: {
+    weight: 3,
+    fields: [],
+    perform: ({ device }) => device.app.projects.createProject("Project"),
+  },
+  renameProject: {
+    weight: 2,
+    fields: ["title"],
+    perform: ({ device, history }, { project }) =>
+      device.app.projects.renameProject(project.id, history.generateText()),
+  },
+  setDelimiter: {
+    weight: 2,
+    fields: ["delimiter"],
+    perform: ({ device, history }, { project }) =>
+      device.app.projects.setDelimiter(project.id, history.generateText()),
+  },
+  toggleProjectHidden: {
+    weight: 1,
+    fields: ["isHidden"],
+    perform: ({ device }, { project }) =>
+      setProjectHidden(device.app, project.id, !project.isHidden),
+  },
+  deleteProject: {
+    weight: 2,
+    fields: CONTENT_FIELDS,
+    perform: ({ device }, { project }) => device.app.projects.deleteProject(project.id),
+  },
+  addImage: {
+    weight: 1,
+    fields: [],
+    perform: ({ device, random }, { project }) =>
+      addImage(device.app, project.id, random.drawBytes(4)),
+  },
+  saveSelection: {
+    weight: 1,
+    fields: [],
+    perform({ device }, { item: { id, projectId, updatedAt } }) {
+      const fields = { projectId, name: "Selection", itemIds: [id], createdAt: updatedAt };
+      return saveWrite(device, {
+        entityType: "savedSelection",
+        id: device.app.generateId(),
+        operation: "create",
+        fields,
+      });
+    },
+  },
+  writeDictionaryEntry: {
+    weight: 3,
+    fields: CONTENT_FIELDS,
+    perform({ device, history, random }) {
+      const key = { entityType: "dictEntry", id: DICTIONARY_ENTRY_ID } as const;
+      const fields = { term: "term", reading: history.generateText(), caseSensitive: false };
+      return saveWrite(
+        device,
+        random.drawBoolean(0.8)
+          ? { ...key, operation: "create", fields }
+          : { ...key, operation: "delete" },
+      );
+    },
+  },
+  restoreDeletion: createRestoreAction(() => DELETIONS),
+  restoreConflict: createRestoreAction(() => CONFLICTS),
+  restoreVersion: createRestoreAction(getVersionList),
 };
 
 /** Turns some actions off and makes others frequent, so that rare combinations occur in some seeds. */
-export function drawActionWeights(random: RandomSource) {
-  const entries = Object.entries(ACTION_WEIGHTS).map(([name, weight]) => [
+export function drawActionWeights(random: RandomSource): Record<string, number> {
+  const entries = Object.entries(ACTIONS).map(([name, { weight }]) => [
     name,
     name === "editText" ? weight : random.drawElement([0, weight, weight, 15]),
   ]);
-  return Object.fromEntries(entries) as typeof ACTION_WEIGHTS;
+  return Object.fromEntries(entries);
 }
 
 /** Performs one random action on `records`, the device's state when the user last saw it. */
 export async function performUserAction(
   context: ActionContext,
   records: readonly SyncRecord[],
-  weights: typeof ACTION_WEIGHTS,
+  weights: Record<string, number>,
 ) {
+  const { device, random } = context;
   const { projects, items } = selectVisibleRecords(records);
-  const project = context.random.drawElement(projects);
-  const item = context.random.drawElement(items);
-  if (!project) return ACTIONS.createProject(context);
-  if (!item) return addItem(context, project.id);
-  const actionName = context.random.drawWeightedKey(weights);
-  return ACTIONS[actionName](context, { project, item, visibleItems: items });
+  const project = random.drawElement(projects) as Project;
+  const item = random.drawElement(items) as Item;
+  const emptyScreenWeights = { restoreDeletion: 1, [project ? "addItem" : "createProject"]: 1 };
+  const action = ACTIONS[random.drawWeightedKey(item ? weights : emptyScreenWeights)];
+  device.history.action = action;
+  const siblings = items.filter((other) => other.projectId === item.projectId && other !== item);
+  return action.perform(context, { project, item, siblings });
 }

@@ -67,7 +67,12 @@ describe.each([
   {
     name: "a move and a later deletion in the old project",
     input: [MOVED, createVersion(20, DELETE)],
-    expected: { deleted: false, projectId: "target", text: "original" },
+    expected: {
+      deleted: false,
+      deletedUpdatedAt: MOVED.updatedAt,
+      projectId: "target",
+      text: "original",
+    },
   },
   {
     name: "a move and a stale write by an older app",
