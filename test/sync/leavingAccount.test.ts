@@ -89,7 +89,26 @@ it("empties every table but the warehouse", async () => {
   expect(await readFilledTableNames()).toEqual(["warehouse_entries"]);
 });
 
+it("deletes nothing in another account that the local projects are added to", async () => {
+  const { phone, tablet, projectId } = await createSyncedDevices();
+  await phone.projects.deleteProject(projectId);
+  for (const app of [tablet, phone]) {
+    await (await app.account.signIn(OTHER_EMAIL, CODE))?.addLocalData();
+    await syncInOrder(app, tablet);
+  }
+  for (const app of [tablet, phone]) expect(await readItemTexts(app)).toEqual(["original"]);
+});
+
 describe("hidden content", () => {
+  it("includes a deleted hidden project that can be restored", async () => {
+    const { app, projectId } = await createLockedDevice();
+    await app.lock.unlockWithPasscode(PASSCODE);
+    await app.projects.deleteProject(projectId);
+    await app.account.deleteAccount();
+    expect(await app.account.isUnlockRequiredToSignIn()).toBe(true);
+    await expect(app.account.signIn(OTHER_EMAIL, CODE)).rejects.toThrow(UnlockRequiredError);
+  });
+
   it.each([
     { name: "removing", input: (account) => account.signOut({ removeLocalData: true }) },
     { name: "deleting the account", input: (account) => account.deleteAccount() },

@@ -1,12 +1,12 @@
-import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Database } from "../database/Database";
 import * as schema from "../database/schema";
 import type { LockState } from "../projects/ProjectCatalog";
 import { UnlockRequiredError } from "../projects/UnlockRequiredError";
-import { findUnreferencedKeys, readRecordObjectKeys } from "../records/mediaReferences";
+import { readRecordObjectKeys } from "../records/mediaReferences";
 import type { RecordRepository } from "../records/RecordRepository";
+import { discardTombstones } from "../recovery/discardTombstones";
 import { countConflictEntries, hasHiddenEntries } from "../recovery/recoveryQueries";
 import type { SessionManager } from "../session/SessionManager";
 import type { DataOwner } from "../session/session";
@@ -38,7 +38,6 @@ export interface HiddenContentSources {
 interface LocalDataDependencies extends HiddenContentSources {
   records: RecordRepository;
   sessions: SessionManager;
-  fileStorage: FileStorage;
   secretStorage: SecretStorage;
   garbageCollector: MediaGarbageCollector;
   metadataStore: StoreApi<SyncMetadata>;
@@ -83,12 +82,16 @@ export class LocalData {
     });
   }
 
-  /** Keeps the data, and queues all of it for `nextOwner`. */
+  /** Keeps the data, and queues it for `nextOwner`. */
   async assignOwner(nextOwner: DataOwner | null): Promise<void> {
     const { database, sessions, metadataStore } = this.dependencies;
+    const owner = sessions.getOwner();
     await database.runTransaction(async (transaction) => {
       await sessions.changeOwner(transaction, nextOwner);
-      if (nextOwner) await resetSyncProgress(transaction);
+      if (!nextOwner) return;
+      await resetSyncProgress(transaction);
+      // Another address's account can hold live copies of the same records.
+      if (owner && owner.email !== nextOwner.email) await discardTombstones(transaction);
     });
     metadataStore.setState({ lastSyncAt: null });
   }
@@ -98,23 +101,14 @@ export class LocalData {
     const { database, records, sessions, garbageCollector, metadataStore } = this.dependencies;
     // First, so that an interruption cannot leave this passcode on the next owner's projects.
     await writePasscodeRecord(this.dependencies.secretStorage, null);
-    const objectKeys = await this.readObjectKeys();
-    await database.runTransaction(async (transaction) => {
+    const objectKeys = await database.runTransaction(async (transaction) => {
+      const recordObjectKeys = await readRecordObjectKeys(transaction);
       await records.deleteAllRecords(transaction);
       for (const table of REMOVED_TABLES) await transaction.orm.delete(table);
       await sessions.changeOwner(transaction, nextOwner);
+      return recordObjectKeys;
     });
     metadataStore.setState({ lastSyncAt: null });
     await garbageCollector.deleteUnreferencedFiles(objectKeys);
-  }
-
-  /** Omits a file that no row names, since it can belong to a warehouse write in progress. */
-  private async readObjectKeys(): Promise<string[]> {
-    const { database, fileStorage } = this.dependencies;
-    const fileKeys = new Set((await fileStorage.listFiles()).map(({ objectKey }) => objectKey));
-    return database.runQuery(async (connection) => {
-      for (const key of await findUnreferencedKeys(connection, [...fileKeys])) fileKeys.delete(key);
-      return [...fileKeys, ...(await readRecordObjectKeys(connection))];
-    });
   }
 }
