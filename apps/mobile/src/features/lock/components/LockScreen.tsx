@@ -15,8 +15,8 @@ import { CurrentPasscodeStep, UnlockStep } from "./UnlockSteps";
 const LOCK_ACTIONS = ["unlock", "continue", "set", "change", "remove", "enableBiometrics"] as const;
 
 const DESCRIPTIONS = {
-  unlock: "Hidden projects lock again after 60 seconds away from Joinery, or when it restarts.",
-  continue: "Unlock to continue. Hidden projects lock after 60 seconds away from Joinery.",
+  unlock: "Hidden projects lock again after 60 seconds away, or at a restart.",
+  continue: "Unlock to continue. Hidden projects lock after 60 seconds away.",
   set: "You can choose a new one next.",
   change: "You can choose a new one next.",
   remove: "Hidden projects stay hidden until you set a passcode again.",

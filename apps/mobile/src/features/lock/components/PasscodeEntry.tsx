@@ -125,7 +125,7 @@ export function PasscodeEntry({
         <Text
           role={errorMessage ? "alert" : undefined}
           tone={alertMessage ? "danger" : "secondary"}
-          className="min-h-[63px] text-center"
+          className="min-h-[42px] text-center"
         >
           {alertMessage ?? description}
         </Text>
