@@ -7,7 +7,7 @@ import { createTestDevice, launchTestApp } from "./createTestDevice";
 export const UNREADABLE_URI = "file:///unreadable.jpg";
 
 /** The bytes of an encoded image are its source URI. */
-async function encodeImage(uri: string) {
+export async function encodeImage(uri: string) {
   if (uri === UNREADABLE_URI) throw new Error(`Cannot decode image: uri=${uri}`);
   return { bytes: Buffer.from(uri), width: 4, height: 3, uri, extension: "jpg" as const };
 }
@@ -17,7 +17,7 @@ export async function launchCaptureApp(device = createTestDevice()) {
   const shares = new EventEmitter<IncomingShare>();
   const context = {
     ...(await launchTestApp(device)),
-    imageEncoder: { encodeImage: vi.fn(encodeImage), encodeJpeg: encodeImage },
+    imageEncoder: { encodeImage: vi.fn(encodeImage) },
     photoPicker: { pickPhotos: vi.fn(async (_maxCount: number): Promise<string[]> => []) },
     clipboardReader: {
       readText: vi.fn(async () => ""),

@@ -2,6 +2,7 @@ import { grantPremium } from "@joinery/test/support/createTestDevice";
 import { failCommits } from "@joinery/test/support/failCommits";
 import {
   createPhotoUris,
+  encodeImage,
   launchCaptureApp,
   UNREADABLE_URI,
 } from "@joinery/test/support/launchCaptureApp";
@@ -35,7 +36,7 @@ describe("adding", () => {
     app.imageEncoder.encodeImage.mockImplementationOnce(async (uri) => {
       await new Promise(setImmediate);
       startedCount = app.imageEncoder.encodeImage.mock.calls.length;
-      return app.imageEncoder.encodeJpeg(uri);
+      return encodeImage(uri);
     });
     await app.images.addPhotos(projectId, createPhotoUris(5));
     expect(startedCount).toBe(2);

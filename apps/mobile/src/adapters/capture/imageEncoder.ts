@@ -1,5 +1,5 @@
 import { fromBase64 } from "@exodus/bytes/base64.js";
-import type { EncodedImage, ImageEncoder } from "@joinery/platform/imageEncoder";
+import type { ImageEncoder, StorableImage } from "@joinery/platform/imageEncoder";
 import {
   ImageManipulator,
   type ImageManipulatorContext,
@@ -13,41 +13,18 @@ const ALPHA_SAMPLE_SIZE = { width: 96, height: 96 };
 /** Scaling can leave the edge of an opaque image slightly translucent. */
 const MIN_OPAQUE_ALPHA = 192;
 
-/** Runs `operation` on the decoded pixels, so no metadata of the source reaches its result. */
-async function runWithScaledImage<Result>(
-  sourceUri: string,
-  maxDimension: number,
-  operation: (image: ImageRef, context: ImageManipulatorContext) => Promise<Result>,
-): Promise<Result> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  let image: ImageRef | undefined;
-  try {
-    image = await context.renderAsync();
-    const scale = maxDimension / Math.max(image.width, image.height);
-    if (scale < 1) {
-      const fullSizeImage = image;
-      context.resize({
-        width: Math.max(1, Math.round(image.width * scale)),
-        height: Math.max(1, Math.round(image.height * scale)),
-      });
-      image = await context.renderAsync();
-      fullSizeImage.release();
-    }
-    return await operation(image, context);
-  } finally {
-    image?.release();
-    context.release();
-  }
-}
-
-async function saveImage(image: ImageRef, format: SaveFormat): Promise<EncodedImage> {
+async function saveImage(image: ImageRef, format: SaveFormat): Promise<StorableImage> {
   const { base64, ...file } = await image.saveAsync({
     format,
     compress: JPEG_QUALITY,
     base64: true,
   });
   if (!base64) throw new Error("saveAsync returned no base64 data");
-  return { ...file, bytes: fromBase64(base64) };
+  return {
+    ...file,
+    bytes: fromBase64(base64),
+    extension: format === SaveFormat.PNG ? "png" : "jpg",
+  };
 }
 
 /** Reads a thumbnail of the whole image, because the library exposes no pixels. */
@@ -57,13 +34,28 @@ async function hasTransparency(context: ImageManipulatorContext): Promise<boolea
   return readMinimumAlpha(bytes) < MIN_OPAQUE_ALPHA;
 }
 
+/** Encodes the decoded pixels, so no metadata of the source reaches the result. */
 export const imageEncoder: ImageEncoder = {
-  encodeJpeg: (sourceUri, maxDimension) =>
-    runWithScaledImage(sourceUri, maxDimension, (image) => saveImage(image, SaveFormat.JPEG)),
-  encodeImage: (sourceUri, maxDimension) =>
-    runWithScaledImage(sourceUri, maxDimension, async (image, context) =>
-      (await hasTransparency(context))
-        ? { ...(await saveImage(image, SaveFormat.PNG)), extension: "png" }
-        : { ...(await saveImage(image, SaveFormat.JPEG)), extension: "jpg" },
-    ),
+  async encodeImage(sourceUri, maxDimension): Promise<StorableImage> {
+    const context = ImageManipulator.manipulate(sourceUri);
+    let image: ImageRef | undefined;
+    try {
+      image = await context.renderAsync();
+      const scale = maxDimension / Math.max(image.width, image.height);
+      if (scale < 1) {
+        const fullSizeImage = image;
+        context.resize({
+          width: Math.max(1, Math.round(image.width * scale)),
+          height: Math.max(1, Math.round(image.height * scale)),
+        });
+        image = await context.renderAsync();
+        fullSizeImage.release();
+      }
+      const format = (await hasTransparency(context)) ? SaveFormat.PNG : SaveFormat.JPEG;
+      return await saveImage(image, format);
+    } finally {
+      image?.release();
+      context.release();
+    }
+  },
 };
