@@ -1,6 +1,34 @@
-import type { DocumentPicker, PickedDocument } from "@joinery/platform/documentPicker";
+import type { DocumentPicker, DocumentReader, PickedDocument } from "@joinery/platform/documentPicker";
+import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
+
+async function openDocument(uri: string): Promise<DocumentReader> {
+  // An Android provider may return a pipe, which cannot seek. The iOS picker has made a copy already.
+  const copy = uri.startsWith("content:") ? new File(Paths.cache, randomUUID()) : undefined;
+  function deleteCopy(): void {
+    if (copy?.exists) copy.delete();
+  }
+  try {
+    if (copy) await new File(uri).copy(copy);
+    const file = copy ?? new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      sizeBytes: file.size,
+      async readBytes(offset, byteCount): Promise<Uint8Array> {
+        handle.offset = offset;
+        return handle.readBytes(byteCount);
+      },
+      async close(): Promise<void> {
+        handle.close();
+        deleteCopy();
+      },
+    };
+  } catch (error) {
+    deleteCopy();
+    throw error;
+  }
+}
 
 export const documentPicker: DocumentPicker = {
   async pickDocument(): Promise<PickedDocument | null> {
@@ -12,4 +40,5 @@ export const documentPicker: DocumentPicker = {
     return { fileName: name, uri, sizeBytes: size ?? new File(uri).size };
   },
   readDocument: (uri) => new File(uri).bytes(),
+  openDocument,
 };

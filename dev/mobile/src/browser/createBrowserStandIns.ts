@@ -1,16 +1,13 @@
 import type { ServiceDependencies } from "@joinery/core/createServices";
 import { browserShareReceiver } from "../capture/browserShareReceiver";
 import { browserDeviceAuthentication } from "../lock/browserDeviceAuthentication";
+import { browserDocumentReader } from "./browserDocumentReader";
 import { browserFileStorage } from "./browserFileStorage";
 import { browserShareSheet } from "./browserShareSheet";
 import { createBrowserScheduler } from "./createBrowserScheduler";
 import { openBrowserDatabase } from "./openBrowserDatabase";
 
 const SECURE_KEY_PREFIX = "secure.";
-
-async function readObjectUrl(uri: string): Promise<Uint8Array> {
-  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
-}
 
 export function createBrowserStandIns({
   documentPicker,
@@ -28,8 +25,7 @@ export function createBrowserStandIns({
     fileStorage: browserFileStorage,
     shareSheet: browserShareSheet,
     shareReceiver: browserShareReceiver,
-    // The real picker works in a browser, but expo-file-system cannot read the URL that it returns.
-    documentPicker: { ...documentPicker, readDocument: readObjectUrl },
+    documentPicker: { ...documentPicker, ...browserDocumentReader },
     deviceAuthentication: browserDeviceAuthentication,
     // A browser restarts `performance.now()` at each page load, and a device only at boot.
     monotonicClock: { getUptimeMs: () => performance.timeOrigin + performance.now() },

@@ -1,6 +1,7 @@
-import { createOpenProject, launchTestApp } from "@joinery/test/support/createTestDevice";
+import { createOpenProject, grantPremium, launchTestApp } from "@joinery/test/support/createTestDevice";
 import { describe, expect, it, vi } from "vitest";
 import { PaywallError } from "../plans/PaywallError";
+import { UnlockRequiredError } from "../projects/UnlockRequiredError";
 import { ImportService } from "./ImportService";
 import { MAX_IMPORT_BYTES } from "./importLimits";
 
@@ -47,7 +48,7 @@ describe("ImportService", () => {
     const onProgress = vi.fn();
     await service.importItems({ fileName: "a.txt", texts: TEXTS, projectId, onProgress });
     expect(getTexts()).toEqual(["first", ...TEXTS]);
-    expect(onProgress.mock.calls).toEqual([[2_000], [4_000], [4_500]]);
+    expect(onProgress.mock.calls.flat()).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9].map((n) => n * 500));
   });
 
   it("leaves no project, item or queued change when the storage fills up midway", async () => {
@@ -60,6 +61,48 @@ describe("ImportService", () => {
     expect(app.projectCatalog.store.getState().entries).toEqual([]);
     for (const table of ["projects", "items", "sync_queue"])
       expect(await app.sqlDatabase.executeStatement(`SELECT * FROM ${table}`)).toEqual([]);
+  });
+
+  it("adds nothing when it is canceled midway", async () => {
+    const { app, service } = await launchImportApp();
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    const request = { fileName: "a.txt", texts: TEXTS, ...options };
+    await expect(service.importItems(request)).rejects.toThrow();
+    expect(await app.sqlDatabase.executeStatement("SELECT * FROM items")).toEqual([]);
+    expect(app.projectCatalog.store.getState().entries).toEqual([]);
+  });
+
+  it("undoes only the imported items, or the project that it created", async () => {
+    const { app, service } = await launchImportApp();
+    const { projectId, getTexts } = await createOpenProject(app, ["first"]);
+    const onImported = vi.fn();
+    await service.importItems({ fileName: "a.txt", texts: TEXTS, projectId, onImported });
+    await service.importItems({ fileName: "b.txt", texts: ["b"], onImported });
+    await app.items.addItems(projectId, ["last"]);
+    for (const [{ undo }] of onImported.mock.calls) await undo();
+    expect(getTexts()).toEqual(["first", "last"]);
+    expect([...app.projectCatalog.store.getState().entriesById.keys()]).toEqual([projectId]);
+  });
+
+  it("stores escaped texts whose output is the file's text", async () => {
+    const { app, service } = await launchImportApp();
+    const texts = ["date +%Y-%m-%d", 'printf("%d%%")'];
+    const projectId = await service.importItems({ fileName: "a.log", texts, isEscaped: true });
+    await app.output.copyOutput(projectId);
+    expect(app.copiedTexts).toEqual([texts.join("\n")]);
+  });
+
+  it("asks for an unlock when the app locked in the picker, and creates no project", async () => {
+    const { app, service } = await launchImportApp();
+    grantPremium(app);
+    const { projectId } = await createOpenProject(app);
+    await app.projects.setHidden(projectId, true);
+    const request = { fileName: "a.txt", texts: ["private"], projectId };
+    await expect(service.importItems(request)).rejects.toThrow(UnlockRequiredError);
+    expect(app.projectCatalog.store.getState().entries).toEqual([]);
+    app.lockStore.setState({ isUnlocked: true });
+    expect(await service.importItems(request)).toBe(projectId);
   });
 
   it("obeys the project limit, and still imports into an existing project", async () => {

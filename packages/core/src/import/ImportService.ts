@@ -1,24 +1,34 @@
 import type { DocumentPicker, PickedDocument } from "@joinery/platform/documentPicker";
 import { MAX_TITLE_LENGTH } from "@joinery/shared/limits";
-import { splitIntoBatches } from "../common/collections";
+import { TimeSlicer } from "@joinery/shared/TimeSlicer";
 import { truncateText } from "../common/strings";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
-import type { ItemService } from "../items/ItemService";
+import type { ItemService, UndoAction } from "../items/ItemService";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
+import { escapePlaceholders } from "../templates/placeholders";
 import { getImportFormat } from "./importFormats";
 import { assertImportSize } from "./importLimits";
 
-const ITEMS_PER_PROGRESS_STEP = 2_000;
+/** A batch is saved in one task, so both its item count and its text are bounded. */
+const MAX_BATCH_ITEM_COUNT = 500;
+const MAX_BATCH_TEXT_LENGTH = 100_000;
 const PARAGRAPH_DELIMITER = "\\n\\n";
 
 interface ImportServiceDependencies {
-  documentPicker: DocumentPicker;
+  documentPicker: Pick<DocumentPicker, "pickDocument" | "readDocument">;
   database: Database;
   projectCatalog: ProjectCatalog;
   projects: ProjectService;
   items: ItemService;
+}
+
+export interface ImportResult {
+  projectId: string;
+  firstItemId: string | undefined;
+  /** Deletes the imported items, and the project if the import created it. */
+  undo: UndoAction;
 }
 
 interface ImportRequest {
@@ -26,7 +36,29 @@ interface ImportRequest {
   texts: readonly string[];
   /** Without it, the items go into a new project named after the file. */
   projectId?: string;
+  /** Stores `texts` so that their output is exactly as given, with no placeholder filled in. */
+  isEscaped?: boolean;
+  /** Rolls the import back. */
+  signal?: AbortSignal;
   onProgress?(savedItemCount: number): void;
+  onImported?(result: ImportResult): void;
+}
+
+export function createUnreadableFileError(cause: unknown): UserError {
+  return new UserError(
+    "This file couldn't be opened. If it is stored in the cloud, download it first.",
+    { cause },
+  );
+}
+
+function getBatch(texts: readonly string[], start: number): string[] {
+  const batch = texts.slice(start, start + MAX_BATCH_ITEM_COUNT);
+  let textLength = 0;
+  const lastIndex = batch.findIndex(({ length }) => {
+    textLength += length;
+    return textLength >= MAX_BATCH_TEXT_LENGTH;
+  });
+  return lastIndex === -1 ? batch : batch.slice(0, lastIndex + 1);
 }
 
 /** It does not import `parseImportFile`, so that no parser or encoding table loads at launch. */
@@ -45,28 +77,44 @@ export class ImportService {
     try {
       return await this.dependencies.documentPicker.readDocument(uri);
     } catch (error) {
-      throw new UserError(
-        "This file couldn't be opened. If it is stored in the cloud, download it first.",
-        { cause: error },
-      );
+      throw createUnreadableFileError(error);
     }
   }
 
   /** Adds all of `texts` or none. Returns the id of their project. */
-  importItems({ fileName, texts, projectId, onProgress }: ImportRequest): Promise<string> {
-    const { database, projectCatalog, items } = this.dependencies;
-    return database.runTransaction(async (transaction) => {
-      if (projectId !== undefined) projectCatalog.assertProjectEditable(projectId);
-      const targetId = projectId ?? (await this.insertProject(transaction, fileName));
-      let lastPosition: number | undefined;
-      let savedItemCount = 0;
-      for (const batch of splitIntoBatches(texts, ITEMS_PER_PROGRESS_STEP)) {
-        ({ lastPosition } = await items.appendItems(transaction, targetId, batch, lastPosition));
-        savedItemCount += batch.length;
-        onProgress?.(savedItemCount);
-      }
-      return targetId;
+  async importItems(request: ImportRequest): Promise<string> {
+    const { database, projectCatalog, projects, items } = this.dependencies;
+    const isNewProject = request.projectId === undefined;
+    const { projectId, itemIds } = await database.runTransaction(async (transaction) => {
+      if (request.projectId !== undefined) projectCatalog.assertProjectEditable(request.projectId);
+      const id = request.projectId ?? (await this.insertProject(transaction, request.fileName));
+      return { projectId: id, itemIds: await this.appendItems(transaction, id, request) };
     });
+    async function undo(): Promise<void> {
+      await (isNewProject ? projects.deleteProject(projectId) : items.deleteItems(projectId, itemIds));
+    }
+    request.onImported?.({ projectId, firstItemId: itemIds[0], undo });
+    return projectId;
+  }
+
+  private async appendItems(
+    transaction: Transaction,
+    projectId: string,
+    { texts, isEscaped, signal, onProgress }: ImportRequest,
+  ): Promise<string[]> {
+    const slicer = new TimeSlicer(signal);
+    const itemIds: string[] = [];
+    let lastPosition: number | undefined;
+    while (itemIds.length < texts.length) {
+      const batch = getBatch(texts, itemIds.length);
+      const itemTexts = isEscaped ? batch.map(escapePlaceholders) : batch;
+      const result = await this.dependencies.items.appendItems(transaction, projectId, itemTexts, lastPosition);
+      itemIds.push(...result.itemIds);
+      lastPosition = result.lastPosition;
+      onProgress?.(itemIds.length);
+      await slicer.yieldIfDue();
+    }
+    return itemIds;
   }
 
   private insertProject(transaction: Transaction, fileName: string): Promise<string> {

@@ -1,32 +1,11 @@
-import { TimeSlicer } from "@joinery/shared/TimeSlicer";
+import { SlicedTask } from "../common/SlicedTask";
 import { MAX_IMPORT_ITEM_COUNT } from "./importLimits";
 
 /** The slowest parser takes about 20 ms for a chunk of this length on Hermes. */
 const CHUNK_LENGTH = 4_096;
 
-export interface TaskOptions {
-  /** Makes the task reject with an `AbortError`. */
-  signal?: AbortSignal;
-  /** `fraction` is between 0 and 1. */
-  onProgress?(fraction: number): void;
-}
-
-/** Feeds a parser its input in time slices, and reports the progress of each pass. */
-export class TextScanner {
-  private readonly slicer: TimeSlicer;
-  private fraction = 0;
-
-  constructor(private readonly options: TaskOptions = {}) {
-    this.slicer = new TimeSlicer(options.signal);
-  }
-
-  /** The reported progress never decreases, so a short second pass does not restart it. */
-  yieldIfDue(fraction = 0): Promise<void> {
-    this.fraction = Math.max(this.fraction, fraction);
-    if (this.slicer.isDue()) this.options.onProgress?.(this.fraction);
-    return this.slicer.yieldIfDue();
-  }
-
+/** Feeds a parser its input in time slices. */
+export class TextScanner extends SlicedTask {
   /** Calls `handleRange` with consecutive ranges of `text` that split no surrogate pair. */
   async scanRanges(text: string, handleRange: (start: number, end: number) => void): Promise<void> {
     for (let start = 0; start < text.length;) {
@@ -44,7 +23,7 @@ export class TextScanner {
   ): Promise<void> {
     for (const value of values) {
       handleValue(value);
-      if (this.slicer.isDue()) await this.yieldIfDue();
+      if (this.isDue()) await this.yieldIfDue();
     }
   }
 

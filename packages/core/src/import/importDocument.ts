@@ -16,6 +16,8 @@ export interface ImportDocument {
   columns?: ImportColumn[];
   /** The names of the `columns` that the form offers. */
   columnChoices?: string[];
+  /** True for a JSON or YAML file that does not parse. */
+  isMalformed?: boolean;
   /** Present for a table. The empty string means that rows are not split. */
   separator?: string;
   /** The numbers of the table rows in which a quote neither closes a cell nor is doubled. */

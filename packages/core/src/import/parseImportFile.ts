@@ -1,3 +1,4 @@
+import type { TaskOptions } from "../common/SlicedTask";
 import { decodeText, EncodingError } from "./decodeText";
 import { type ImportDocument, selectTexts, type TextSelection } from "./importDocument";
 import { getImportFormat } from "./importFormats";
@@ -7,7 +8,7 @@ import { parseHtml } from "./parseHtml";
 import { parseKeys } from "./parseKeys";
 import { parseMarkdown } from "./parseMarkdown";
 import { parseRtf } from "./rtf/parseRtf";
-import { type TaskOptions, TextScanner } from "./TextScanner";
+import { TextScanner } from "./TextScanner";
 import { parseTable } from "./table/parseTable";
 
 export interface ImportFile {

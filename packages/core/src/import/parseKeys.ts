@@ -87,12 +87,12 @@ export async function parseKeys(
   text: string,
   scanner: TextScanner,
   format: DataFormat,
-): Promise<Pick<ImportDocument, "columns" | "columnChoices">> {
+): Promise<Omit<ImportDocument, "texts">> {
   let data: unknown;
   try {
     data = parseData(text, format);
   } catch {
-    return {};
+    return { isMalformed: true };
   }
   const columns = Array.from(await groupScalars(data, scanner), ([name, texts]) => ({
     name,

@@ -1,118 +1,110 @@
 import { formatCount } from "@joinery/core/common/formatCount";
-import { getImportFormat } from "@joinery/core/import/importFormats";
-import { useMutation } from "@tanstack/react-query";
-import { useLocalSearchParams } from "expo-router";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { StackIcon } from "phosphor-react-native/src/icons/Stack";
-import { TableIcon } from "phosphor-react-native/src/icons/Table";
-import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
-import { BottomBar } from "@/components/BottomBar";
+import { getUserMessage } from "@joinery/core/common/UserError";
+import { EncodingError } from "@joinery/core/import/decodeText";
+import type { ImportResult } from "@joinery/core/import/ImportService";
+import { analyzeImportFile, type ImportPlan, planImport } from "@joinery/core/import/planImport";
+import { router, useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { Button } from "@/components/Button";
-import { CardSection } from "@/components/Card";
-import { CardRow, SwitchRow } from "@/components/CardRow";
-import { COLUMN_CLASSES } from "@/components/Screen";
-import { openSheet } from "@/components/sheet/sheetStore";
-import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import { Notice } from "@/components/Notice";
+import { TaskProgress } from "@/components/TaskProgress";
 import { useProject } from "@/hooks/useProjects";
+import { useTask } from "@/hooks/useTask";
 import { openFromList } from "@/lib/navigation";
-import { runAction } from "@/lib/runAction";
+import { runAction, showUndoToast } from "@/lib/runAction";
 import { scrollToItem } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
-import { showToast } from "@/lib/toastStore";
+import { useFileQuery } from "../hooks/useFileQuery";
+import { FileFormLayout, type FileProps, FileRefusal } from "./FileFormLayout";
+import { type ChoiceProps, ColumnPills, ImportOptionRows, openEncodingSheet } from "./ImportOptions";
 import { ImportPreview } from "./ImportPreview";
-import { ImportProgress } from "./ImportProgress";
 
-const NEW_PROJECT_LABEL = "New project";
-
-interface ImportFormProps {
-  fileName: string;
-  parsedTexts: readonly string[];
-  /** The rows above the form's own options. */
-  children: ReactNode;
+/** Asks for an unlock when the app has locked the destination, as it does during a long pick. */
+function useDestinationUnlock(projectId: string | undefined): void {
+  const { projectCatalog } = useServices();
+  const isVisible = useProject(projectId ?? "") !== undefined;
+  useEffect(() => {
+    if (projectId && !isVisible) void runAction(() => projectCatalog.getProject(projectId));
+  }, [projectCatalog, projectId, isVisible]);
 }
 
-/** The route's `projectId` parameter is the initial destination. */
-export function ImportForm({ fileName, parsedTexts, children }: ImportFormProps): ReactNode {
-  const { fileImport, itemCache } = useServices();
-  const parameters = useLocalSearchParams<{ projectId?: string }>();
-  const [destinationId, setDestinationId] = useState(parameters.projectId ?? "");
-  const [isFirstRowSkipped, setIsFirstRowSkipped] = useState(false);
-  const [savedItemCount, setSavedItemCount] = useState(0);
-  const destination = useProject(destinationId);
-  const texts = isFirstRowSkipped ? parsedTexts.slice(1) : parsedTexts;
-  const countLabel = formatCount(texts.length, "item");
-
-  const mutation = useMutation({
-    mutationFn: () =>
-      fileImport.importItems({
-        fileName,
-        texts,
-        projectId: destination?.id,
-        onProgress: setSavedItemCount,
-      }),
-    onSuccess: () => showToast({ message: `Imported ${countLabel}` }),
-    gcTime: 0,
+export function ImportForm({ file, onPickFile, ...choiceProps }: FileProps & ChoiceProps): ReactNode {
+  const { fileImport } = useServices();
+  const navigation = useNavigation();
+  const { task, runTask } = useTask();
+  const { fileName } = file;
+  const { choices } = choiceProps;
+  const { projectId, encoding, separator } = choices;
+  const query = useFileQuery(file, [encoding, separator], async (options) => {
+    const bytes = await fileImport.readFile(file);
+    return analyzeImportFile({ fileName, bytes, encoding, separator }, options);
   });
+  const plan = useMemo(() => query.data && planImport(query.data, choices), [query.data, choices]);
+  const countLabel = formatCount(plan?.texts.length ?? 0, "item");
+  useDestinationUnlock(projectId);
 
-  async function showImportedItems(projectId: string): Promise<void> {
-    openFromList(`/projects/${projectId}`);
-    if (!destination) return;
-    const firstItem = await itemCache.runWithItems(projectId, (items) => items.at(-texts.length));
-    if (firstItem) scrollToItem(firstItem.id);
-  }
-
-  async function importItems(): Promise<void> {
-    setSavedItemCount(0);
-    // Unlike the mutation's own callbacks, this one does not run after the user has left.
-    await mutation.mutateAsync(undefined, {
-      onSuccess: (projectId) => runAction(() => showImportedItems(projectId)),
+  function showImportedItems(result: ImportResult): void {
+    if (navigation.isFocused()) {
+      openFromList(`/projects/${result.projectId}`);
+      if (projectId && result.firstItemId) scrollToItem(result.firstItemId);
+    }
+    showUndoToast(`Imported ${countLabel}`, () => {
+      if (!projectId) router.dismissTo("/");
+      return result.undo();
     });
   }
 
-  function openDestinationSheet(): void {
-    openSheet(
-      <ProjectPickerSheet
-        title="Import into"
-        leadingOptions={[
-          { label: NEW_PROJECT_LABEL, icon: PlusIcon, onSelect: () => setDestinationId("") },
-        ]}
-        onSelect={({ id }) => setDestinationId(id)}
-      />,
+  async function importItems({ texts, fillsPlaceholders }: ImportPlan): Promise<void> {
+    await runTask(({ signal, onProgress }) =>
+      fileImport.importItems({
+        fileName,
+        texts,
+        projectId,
+        isEscaped: !fillsPlaceholders,
+        signal,
+        onProgress: (savedItemCount) => onProgress?.(savedItemCount / texts.length),
+        onImported: showImportedItems,
+      }),
     );
   }
 
-  if (mutation.isPending || mutation.isSuccess)
-    return <ImportProgress savedItemCount={savedItemCount} itemCount={texts.length} />;
+  function renderAction(): ReactNode {
+    if (task) return <TaskProgress label={`Importing ${countLabel}`} {...task} />;
+    if (!plan && !query.error) return <TaskProgress label="Reading the file" {...query.readingTask} />;
+    return (
+      <Button
+        label={plan?.texts.length ? `Import ${countLabel}` : "Import"}
+        isDisabled={!plan?.texts.length}
+        onPress={() => plan && runAction(() => importItems(plan))}
+      />
+    );
+  }
+
+  const isEncodingError = query.error instanceof EncodingError;
+  // The form stays when its chosen separator may be the cause.
+  if (query.error && (isEncodingError || separator === undefined)) {
+    // A wrong encoding can decode the file and then cause any other refusal.
+    const canChooseEncoding = isEncodingError || encoding !== undefined;
+    return (
+      <FileRefusal
+        file={file}
+        error={query.error}
+        onPickFile={onPickFile}
+        onChooseEncoding={canChooseEncoding ? () => openEncodingSheet(choiceProps) : undefined}
+      />
+    );
+  }
   return (
-    <>
-      <ScrollView contentContainerClassName={`${COLUMN_CLASSES} gap-4 pt-1 pb-4`}>
-        <CardSection>
-          {children}
-          <CardRow
-            icon={StackIcon}
-            title="Import into"
-            value={destination?.title ?? NEW_PROJECT_LABEL}
-            onPress={openDestinationSheet}
-          />
-          {["csv", "tsv"].includes(getImportFormat(fileName)) && (
-            <SwitchRow
-              icon={TableIcon}
-              title="Skip first row"
-              isOn={isFirstRowSkipped}
-              onChange={setIsFirstRowSkipped}
-            />
-          )}
-        </CardSection>
-        <ImportPreview texts={texts} />
-      </ScrollView>
-      <BottomBar label="Confirm import">
-        <Button
-          label={`Import ${countLabel}`}
-          isDisabled={texts.length === 0}
-          onPress={() => runAction(importItems)}
-        />
-      </BottomBar>
-    </>
+    <FileFormLayout
+      file={file}
+      onPickFile={onPickFile}
+      rows={<ImportOptionRows plan={plan} {...choiceProps} />}
+      action={renderAction()}
+      isSaving={task !== undefined}
+    >
+      {query.error && <Notice isError message={getUserMessage(query.error)} />}
+      {plan && <ColumnPills plan={plan} onChange={choiceProps.onChange} />}
+      {plan && <ImportPreview plan={plan} />}
+    </FileFormLayout>
   );
 }
