@@ -1,10 +1,13 @@
 import type { BackgroundScheduler } from "@joinery/platform/backgroundScheduler";
 
 import type { DocumentPicker } from "@joinery/platform/documentPicker";
+import type { StreamingFileSharer } from "@joinery/platform/fileSharer";
 import type { ImageEncoder } from "@joinery/platform/imageEncoder";
 import type { PhotoPicker } from "@joinery/platform/photoPicker";
 import type { ShareReceiver } from "@joinery/platform/shareReceiver";
 import type { StoreApi } from "zustand/vanilla";
+import { BackupService } from "./backup/BackupService";
+import { RestoreService } from "./backup/RestoreService";
 import { createLogger } from "./common/createLogger";
 import {
   createLockServices,
@@ -64,7 +67,11 @@ export type ServiceDependencies = BaseDependencies &
   PlanDependencies &
   LockDependencies &
   AiDependencies &
-  SpeechDependencies & { backgroundScheduler: BackgroundScheduler; documentPicker: DocumentPicker };
+  SpeechDependencies & {
+    backgroundScheduler: BackgroundScheduler;
+    documentPicker: DocumentPicker;
+    fileSharer: StreamingFileSharer;
+  };
 
 /** Every service and device capability. Only the entry points and tests receive this type. */
 export type ServiceGraph = BaseContext &
@@ -78,6 +85,8 @@ export type ServiceGraph = BaseContext &
   StandaloneServices;
 
 interface StandaloneServices {
+  backups: BackupService;
+  backupRestore: RestoreService;
   fileImport: ImportService;
   search: SearchService;
   previewSettingsStore: StoreApi<PreviewSettings>;
@@ -140,6 +149,8 @@ export async function createServices(dependencies: ServiceDependencies): Promise
   context.syncTriggers.start();
   return {
     ...context,
+    backups: new BackupService(context),
+    backupRestore: new RestoreService(context),
     fileImport: new ImportService(context),
     search: new SearchService(context),
     ...createCaptureServices(context),
