@@ -24,7 +24,9 @@ describe("backup", () => {
       change: fc.constantFrom("none", "edit", "move", "delete"),
     });
     // The signatures of zip records inside an image must not end its entry.
-    const image = fc.uint8Array().map((bytes) => Buffer.from([...bytes, ...Buffer.from("PK\x07\x08PK\x03\x04")]));
+    const image = fc
+      .uint8Array()
+      .map((bytes) => Buffer.from([...bytes, ...Buffer.from("PK\x07\x08PK\x03\x04")]));
     const project = fc.record({
       title: text,
       delimiter: text,
@@ -51,7 +53,10 @@ describe("backup", () => {
       }
       const bytes = await source.shareBackup();
       await target.restoreBackup(bytes);
-      expect(await target.restoreBackup(bytes)).toMatchObject({ restoredCount: 0, versionCount: 0 });
+      expect(await target.restoreBackup(bytes)).toMatchObject({
+        restoredCount: 0,
+        versionCount: 0,
+      });
       expect(await readContent(target)).toEqual(await readContent(source));
     });
     await fc.assert(property, { seed: 1951, numRuns: 30 });

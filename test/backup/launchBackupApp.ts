@@ -67,12 +67,19 @@ export async function readContent(app: TestApp) {
   );
   const files: Record<string, string> = {};
   for (const { objectKey } of await app.fileStorage.listFiles())
-    files[objectKey] = Buffer.from((await app.fileStorage.readFile(objectKey)) ?? []).toString("hex");
+    files[objectKey] = Buffer.from((await app.fileStorage.readFile(objectKey)) ?? []).toString(
+      "hex",
+    );
   return { records: records.flat(), files };
 }
 
 export function addSavedSelection(app: TestApp, projectId: string, itemIds: string[]) {
-  const fields = { projectId, itemIds, name: "Winter", createdAt: app.correctedClock.getTimestamp() };
+  const fields = {
+    projectId,
+    itemIds,
+    name: "Winter",
+    createdAt: app.correctedClock.getTimestamp(),
+  };
   return app.database.runTransaction((transaction) =>
     app.recordWriter.saveRecords(transaction, [
       { entityType: "savedSelection", id: app.generateId(), operation: "create", fields },

@@ -3,7 +3,13 @@ import { UserError } from "@joinery/core/common/UserError";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it, vi } from "vitest";
 import { createOpenProject, grantPremium } from "../support/createTestDevice";
-import { advanceTime, createSyncedDevices, EMAIL, readItemTexts, syncInOrder } from "../sync/createSyncFixture";
+import {
+  advanceTime,
+  createSyncedDevices,
+  EMAIL,
+  readItemTexts,
+  syncInOrder,
+} from "../sync/createSyncFixture";
 import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import { addBackupServices, launchBackupApp, readContent } from "./launchBackupApp";
 
@@ -54,7 +60,10 @@ describe("restore", () => {
       projects: [{ id: projectId, isHidden: true }],
     });
     expect((await app.restoreBackup(bytes)).restoredCount).toBe(5);
-    expect(app.projectCatalog.store.getState()).toMatchObject({ entries: [], hiddenProjectCount: 1 });
+    expect(app.projectCatalog.store.getState()).toMatchObject({
+      entries: [],
+      hiddenProjectCount: 1,
+    });
   });
 
   it("overwrites nothing newer at a later sign-in", async () => {
@@ -92,13 +101,33 @@ describe("restore", () => {
     ["an empty file", () => new Uint8Array(), "damaged"],
     ["a truncated file", (bytes) => bytes.subarray(0, -30), "damaged"],
     ["another zip file", () => zipSync({ "a.txt": strToU8("a") }), "isn't a Joinery backup"],
-    ["a newer format", (bytes) => replaceInRecords(bytes, '"version":1', '"version":2'), "Update Joinery"],
+    [
+      "a newer format",
+      (bytes) => replaceInRecords(bytes, '"version":1', '"version":2'),
+      "Update Joinery",
+    ],
     ["a missing last record", (bytes) => replaceInRecords(bytes, /.*\n$/, ""), "damaged"],
     ["an invalid field", (bytes) => replaceInRecords(bytes, '"color":0', '"color":9'), "damaged"],
-    ["an item without its project", (bytes) => replaceInRecords(bytes, /"projectId":"\w{8}/, '"projectId":"00000000'), "damaged"],
-    ["a path as an object key", (bytes) => replaceInRecords(bytes, '"objectKey":"', '"objectKey":"../'), "damaged"],
-    ["a missing image", (bytes) => replaceInRecords(bytes, '"objectKey":"', '"objectKey":"x'), "damaged"],
-    ["content past the limit", (bytes) => setDeclaredSize(bytes, MAX_BACKUP_BYTES), "more than 1 GB"],
+    [
+      "an item without its project",
+      (bytes) => replaceInRecords(bytes, /"projectId":"\w{8}/, '"projectId":"00000000'),
+      "damaged",
+    ],
+    [
+      "a path as an object key",
+      (bytes) => replaceInRecords(bytes, '"objectKey":"', '"objectKey":"../'),
+      "damaged",
+    ],
+    [
+      "a missing image",
+      (bytes) => replaceInRecords(bytes, '"objectKey":"', '"objectKey":"x'),
+      "damaged",
+    ],
+    [
+      "content past the limit",
+      (bytes) => setDeclaredSize(bytes, MAX_BACKUP_BYTES),
+      "more than 1 GB",
+    ],
     ["content past its stated size", (bytes) => setDeclaredSize(bytes, 10), "damaged"],
   ])("refuses %s and changes nothing", async (_name, changeFile, expected) => {
     const { bytes } = await createBackedUpProject();

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { chooseFile } from "./support/chooseFile";
 import { test } from "./support/fixtures";
+import { enterPasscode, hideProject, TEST_PASSCODE, triggerAutoLock, unlockProjects } from "./support/lockActions";
 
 test("a CSV file is previewed and imported into a new project without its first row", async ({
   app,
@@ -15,6 +16,45 @@ test("a CSV file is previewed and imported into a new project without its first 
   await expect(app.getHeading("Styles")).toBeVisible();
   await app.relaunch();
   await app.expectItems(["mist, a; b", "fog, c"]);
+});
+
+test("the destination and column survive a change of file and encoding, and Undo reverts the import", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.seedProject("Styles", ["first"]);
+  await chooseFile(app, "Import a file", "a.json", '[{"prompt":"%d a"},{"prompt":"b"}]');
+  await app.getRadio("prompt").click();
+  await expect(app.page.getByRole("switch", { name: "Fill in placeholders" })).not.toBeChecked();
+  await app.tap(/^Import into/);
+  await app.tap("Styles");
+  await chooseFile(app, /^File/, "b.csv", Buffer.from("name;prompt\nx;caf\xe9", "latin1"));
+  await app.tap("Choose encoding");
+  await app.getRadio("Western").click();
+  await expect(app.getButton(/^Separator/)).toContainText("Semicolon");
+  await app.tap("Import 1 item");
+  await app.expectItems(["first", "café"]);
+  await app.tap("Undo");
+  await app.expectItems(["first"]);
+});
+
+test("an auto-lock in the file picker asks for an unlock and keeps the hidden destination", async ({
+  app,
+}) => {
+  await app.page.clock.install();
+  await app.launch();
+  await hideProject(app, await app.seedProject("Diary"));
+  await unlockProjects(app);
+  await app.openProject("Diary");
+  const chooserPromise = app.page.waitForEvent("filechooser");
+  await app.tap("Import from a file");
+  const chooser = await chooserPromise;
+  await triggerAutoLock(app);
+  await chooser.setFiles({ name: "a.txt", mimeType: "", buffer: Buffer.from("private") });
+  await enterPasscode(app, TEST_PASSCODE);
+  await app.tap("Import 1 item");
+  await expect(app.getHeading("Diary")).toBeVisible();
+  await app.expectItems(["private"]);
 });
 
 test("a refusal names its cause, and a chosen encoding imports into the open project", async ({

@@ -3,7 +3,7 @@ import type { AppDriver } from "./AppDriver";
 /** Taps the button that opens the browser's file picker, and picks a file there. */
 export async function chooseFile(
   app: AppDriver,
-  buttonName: string,
+  buttonName: string | RegExp,
   fileName: string,
   content: string | Uint8Array,
 ) {

@@ -1,4 +1,8 @@
-import type { DocumentPicker, DocumentReader, PickedDocument } from "@joinery/platform/documentPicker";
+import type {
+  DocumentPicker,
+  DocumentReader,
+  PickedDocument,
+} from "@joinery/platform/documentPicker";
 import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode, Paths } from "expo-file-system";

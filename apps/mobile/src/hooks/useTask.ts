@@ -12,7 +12,9 @@ interface TaskRunner {
   /** Undefined while no task runs. */
   task: RunningTask | undefined;
   /** Resolves to undefined when the user cancels. The task outlives the component. */
-  runTask<Result>(operation: (options: TaskOptions) => Promise<Result>): Promise<Result | undefined>;
+  runTask<Result>(
+    operation: (options: TaskOptions) => Promise<Result>,
+  ): Promise<Result | undefined>;
 }
 
 /** Holds the state that `TaskProgress` shows. */

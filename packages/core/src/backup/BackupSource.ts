@@ -77,7 +77,9 @@ export class BackupSource {
     );
     const condition = `rowid ${IN_JSON_ARRAY} ${order}`;
     for (const rowIds of pages)
-      await handlePage(await this.records.findRecords(this.connection, entityType, condition, rowIds));
+      await handlePage(
+        await this.records.findRecords(this.connection, entityType, condition, rowIds),
+      );
   }
 
   private selectRows(entityType: BackupEntityType, projectIds: readonly string[]): RowSource {

@@ -40,7 +40,12 @@ export async function writeBackup(job: BackupJob): Promise<void> {
   const { source, fileStorage, file, task, createdAt } = job;
   const zip = new ZipWriter(file, task);
   const { counts } = await source.countRecords();
-  const header: BackupHeader = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, counts };
+  const header: BackupHeader = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt,
+    counts,
+  };
   const recordCount = Object.values(counts).reduce((sum, count) => sum + count);
   const totalUnitCount = recordCount + counts.item + counts.projectImage * IMAGE_WORK_UNITS;
   let finishedUnitCount = 0;

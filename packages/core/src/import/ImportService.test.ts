@@ -1,4 +1,8 @@
-import { createOpenProject, grantPremium, launchTestApp } from "@joinery/test/support/createTestDevice";
+import {
+  createOpenProject,
+  grantPremium,
+  launchTestApp,
+} from "@joinery/test/support/createTestDevice";
 import { describe, expect, it, vi } from "vitest";
 import { PaywallError } from "../plans/PaywallError";
 import { UnlockRequiredError } from "../projects/UnlockRequiredError";

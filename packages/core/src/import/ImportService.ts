@@ -91,7 +91,9 @@ export class ImportService {
       return { projectId: id, itemIds: await this.appendItems(transaction, id, request) };
     });
     async function undo(): Promise<void> {
-      await (isNewProject ? projects.deleteProject(projectId) : items.deleteItems(projectId, itemIds));
+      await (isNewProject
+        ? projects.deleteProject(projectId)
+        : items.deleteItems(projectId, itemIds));
     }
     request.onImported?.({ projectId, firstItemId: itemIds[0], undo });
     return projectId;
@@ -108,7 +110,12 @@ export class ImportService {
     while (itemIds.length < texts.length) {
       const batch = getBatch(texts, itemIds.length);
       const itemTexts = isEscaped ? batch.map(escapePlaceholders) : batch;
-      const result = await this.dependencies.items.appendItems(transaction, projectId, itemTexts, lastPosition);
+      const result = await this.dependencies.items.appendItems(
+        transaction,
+        projectId,
+        itemTexts,
+        lastPosition,
+      );
       itemIds.push(...result.itemIds);
       lastPosition = result.lastPosition;
       onProgress?.(itemIds.length);

@@ -43,10 +43,18 @@ export async function analyzeImportFile(
   await new TextScanner({ signal: options.signal }).scanValues(document.texts, (text) => {
     isPlaceholderFound ||= hasPlaceholders(text);
   });
-  return { ...document, format: getImportFormat(file.fileName), hasPlaceholders: isPlaceholderFound };
+  return {
+    ...document,
+    format: getImportFormat(file.fileName),
+    hasPlaceholders: isPlaceholderFound,
+  };
 }
 
-function getWarning({ format, isMalformed, strayQuoteRowNumbers = [] }: AnalyzedDocument): string | undefined {
+function getWarning({
+  format,
+  isMalformed,
+  strayQuoteRowNumbers = [],
+}: AnalyzedDocument): string | undefined {
   if (isMalformed)
     return `This file couldn't be read as ${format === "json" ? "JSON" : "YAML"}, so each line becomes an item.`;
   const [rowNumber] = strayQuoteRowNumbers;

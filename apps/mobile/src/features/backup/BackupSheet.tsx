@@ -27,9 +27,11 @@ function HiddenProjectsNotice({ projectId }: BackupSheetProps): ReactNode {
   const project = useProject(projectId ?? "");
   const hasHiddenProjects = useHasHiddenProjects();
   const isUnlocked = useIsUnlocked();
-  if (project?.isHidden) return <Notice message={`This project is hidden. ${UNPROTECTED_MESSAGE}`} />;
+  if (project?.isHidden)
+    return <Notice message={`This project is hidden. ${UNPROTECTED_MESSAGE}`} />;
   if (projectId || !hasHiddenProjects) return null;
-  if (isUnlocked) return <Notice message={`Hidden projects are included. ${UNPROTECTED_MESSAGE}`} />;
+  if (isUnlocked)
+    return <Notice message={`Hidden projects are included. ${UNPROTECTED_MESSAGE}`} />;
   const requestUnlock = (): void =>
     navigateWithContinuation("/lock", {}, () => openSheet(<BackupSheet />));
   return (
@@ -46,7 +48,14 @@ export function BackupSheet({ projectId }: BackupSheetProps): ReactNode {
   const { data: plan } = useLiveQuery({
     queryKey: ["backupPlan", projectId],
     queryFn: () => backups.planBackup(projectId),
-    tableNames: ["projects", "items", "project_images", "saved_selections", "dict_entries", "media_transfers"],
+    tableNames: [
+      "projects",
+      "items",
+      "project_images",
+      "saved_selections",
+      "dict_entries",
+      "media_transfers",
+    ],
   });
 
   async function shareBackup(): Promise<void> {
@@ -74,7 +83,11 @@ export function BackupSheet({ projectId }: BackupSheetProps): ReactNode {
         To restore it, import the file.
       </Text>
       {plan && (
-        <CardSection footer={projectId ? undefined : "Settings, keys and the clipboard warehouse are not included."}>
+        <CardSection
+          footer={
+            projectId ? undefined : "Settings, keys and the clipboard warehouse are not included."
+          }
+        >
           <RecordCountRows counts={plan.counts} />
         </CardSection>
       )}

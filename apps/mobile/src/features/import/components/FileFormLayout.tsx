@@ -56,7 +56,12 @@ interface FileRefusalProps extends FileProps {
 }
 
 /** Takes the place of the form for a file that gives nothing to import. */
-export function FileRefusal({ file, onPickFile, error, onChooseEncoding }: FileRefusalProps): ReactNode {
+export function FileRefusal({
+  file,
+  onPickFile,
+  error,
+  onChooseEncoding,
+}: FileRefusalProps): ReactNode {
   return (
     <ScrollView role="alert" contentContainerClassName="grow">
       <EmptyState

@@ -16,7 +16,12 @@ import { scrollToItem } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
 import { useFileQuery } from "../hooks/useFileQuery";
 import { FileFormLayout, type FileProps, FileRefusal } from "./FileFormLayout";
-import { type ChoiceProps, ColumnPills, ImportOptionRows, openEncodingSheet } from "./ImportOptions";
+import {
+  type ChoiceProps,
+  ColumnPills,
+  ImportOptionRows,
+  openEncodingSheet,
+} from "./ImportOptions";
 import { ImportPreview } from "./ImportPreview";
 
 /** Asks for an unlock when the app has locked the destination, as it does during a long pick. */
@@ -28,7 +33,11 @@ function useDestinationUnlock(projectId: string | undefined): void {
   }, [projectCatalog, projectId, isVisible]);
 }
 
-export function ImportForm({ file, onPickFile, ...choiceProps }: FileProps & ChoiceProps): ReactNode {
+export function ImportForm({
+  file,
+  onPickFile,
+  ...choiceProps
+}: FileProps & ChoiceProps): ReactNode {
   const { fileImport } = useServices();
   const navigation = useNavigation();
   const { task, runTask } = useTask();
@@ -70,7 +79,8 @@ export function ImportForm({ file, onPickFile, ...choiceProps }: FileProps & Cho
 
   function renderAction(): ReactNode {
     if (task) return <TaskProgress label={`Importing ${countLabel}`} {...task} />;
-    if (!plan && !query.error) return <TaskProgress label="Reading the file" {...query.readingTask} />;
+    if (!plan && !query.error)
+      return <TaskProgress label="Reading the file" {...query.readingTask} />;
     return (
       <Button
         label={plan?.texts.length ? `Import ${countLabel}` : "Import"}

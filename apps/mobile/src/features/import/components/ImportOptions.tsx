@@ -56,7 +56,10 @@ function DestinationRow({ choices: { projectId }, onChange }: ChoiceProps): Reac
   return <CardRow title="Import into" value={value} onPress={openDestinationSheet} />;
 }
 
-function SeparatorRow({ value, onChange }: { value: string } & Pick<ChoiceProps, "onChange">): ReactNode {
+function SeparatorRow({
+  value,
+  onChange,
+}: { value: string } & Pick<ChoiceProps, "onChange">): ReactNode {
   const options = SEPARATOR_OPTIONS.map(({ label, separator }) => ({
     label,
     isSelected: separator === value,
@@ -72,7 +75,10 @@ function SeparatorRow({ value, onChange }: { value: string } & Pick<ChoiceProps,
 }
 
 /** `plan` is undefined while the file is read, and when it is refused. */
-export function ImportOptionRows({ plan, ...props }: ChoiceProps & { plan?: ImportPlan }): ReactNode {
+export function ImportOptionRows({
+  plan,
+  ...props
+}: ChoiceProps & { plan?: ImportPlan }): ReactNode {
   const { choices, onChange } = props;
   const encodingOption = ENCODING_OPTIONS.find(({ encoding }) => encoding === choices.encoding);
   const separator = plan ? plan.document.separator : choices.separator;
@@ -82,13 +88,19 @@ export function ImportOptionRows({ plan, ...props }: ChoiceProps & { plan?: Impo
     <>
       <DestinationRow {...props} />
       {encodingOption && (
-        <CardRow title="Encoding" value={encodingOption.label} onPress={() => openEncodingSheet(props)} />
+        <CardRow
+          title="Encoding"
+          value={encodingOption.label}
+          onPress={() => openEncodingSheet(props)}
+        />
       )}
       {separator !== undefined && <SeparatorRow value={separator} onChange={onChange} />}
       {header && (
         <SwitchRow
           title={header.kind === "row" ? "Skip first row" : "Skip front matter"}
-          description={titleCount > 0 ? `And ${formatCount(titleCount, "title row")} above it` : undefined}
+          description={
+            titleCount > 0 ? `And ${formatCount(titleCount, "title row")} above it` : undefined
+          }
           isOn={choices.isHeaderSkipped ?? false}
           onChange={(isHeaderSkipped) => onChange({ isHeaderSkipped })}
         />
@@ -96,7 +108,11 @@ export function ImportOptionRows({ plan, ...props }: ChoiceProps & { plan?: Impo
       {plan?.document.hasPlaceholders && (
         <SwitchRow
           title="Fill in placeholders"
-          description={plan.fillsPlaceholders ? "Codes such as %D become their values" : "Every % is copied as typed"}
+          description={
+            plan.fillsPlaceholders
+              ? "Codes such as %D become their values"
+              : "Every % is copied as typed"
+          }
           isOn={plan.fillsPlaceholders}
           onChange={(fillsPlaceholders) => onChange({ fillsPlaceholders })}
         />
@@ -105,7 +121,10 @@ export function ImportOptionRows({ plan, ...props }: ChoiceProps & { plan?: Impo
   );
 }
 
-export function ColumnPills({ plan, onChange }: { plan: ImportPlan } & Pick<ChoiceProps, "onChange">): ReactNode {
+export function ColumnPills({
+  plan,
+  onChange,
+}: { plan: ImportPlan } & Pick<ChoiceProps, "onChange">): ReactNode {
   const { columnChoices = [], separator } = plan.document;
   if (columnChoices.length === 0) return null;
   const wholeLabel = separator === undefined ? "Every line" : "Whole row";

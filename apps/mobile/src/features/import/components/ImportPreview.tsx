@@ -1,4 +1,3 @@
-import { MAX_ROW_LINE_COUNT, MAX_ROW_TEXT_LENGTH } from "@/features/items/RowLayoutCache";
 import { formatCount } from "@joinery/core/common/formatCount";
 import { truncateText } from "@joinery/core/common/strings";
 import type { ImportPlan } from "@joinery/core/import/planImport";
@@ -8,6 +7,7 @@ import { CardSection } from "@/components/Card";
 import { Notice } from "@/components/Notice";
 import { PlaceholderText } from "@/components/PlaceholderText";
 import { Text } from "@/components/Text";
+import { MAX_ROW_LINE_COUNT, MAX_ROW_TEXT_LENGTH } from "@/features/items/RowLayoutCache";
 
 const PREVIEW_ITEM_COUNT = 20;
 const ROW_CLASSES = "border-border border-t px-3.5 py-3";
@@ -39,7 +39,11 @@ function ItemRows({ texts, fillsPlaceholders }: ImportPlan): ReactNode {
 }
 
 /** What is skipped, the number of items, and the first ones. */
-export const ImportPreview = memo(function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
+export const ImportPreview = memo(function ImportPreview({
+  plan,
+}: {
+  plan: ImportPlan;
+}): ReactNode {
   const { skippedTexts, warning, errorMessage } = plan;
   return (
     <>

@@ -41,7 +41,9 @@ export function ImportScreen(): ReactNode {
     if (file && isBackupFileName(file.fileName))
       return <RestoreForm file={file} onPickFile={pickFile} />;
     if (file)
-      return <ImportForm file={file} choices={choices} onChange={updateChoices} onPickFile={pickFile} />;
+      return (
+        <ImportForm file={file} choices={choices} onChange={updateChoices} onPickFile={pickFile} />
+      );
     return (
       <ScrollView contentContainerClassName="grow">
         <EmptyState

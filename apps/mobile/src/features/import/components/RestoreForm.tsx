@@ -22,7 +22,8 @@ function describeResult({ restoredCount, versionCount, readOnlyCount }: RestoreR
   if (restoredCount + versionCount === 0) return "Everything in this backup is already here";
   const notes = [
     versionCount > 0 && `${formatCount(versionCount, "differing text")} went to Earlier versions.`,
-    readOnlyCount > 0 && `${formatCount(readOnlyCount, "project is", "projects are")} read-only on the free plan.`,
+    readOnlyCount > 0 &&
+      `${formatCount(readOnlyCount, "project is", "projects are")} read-only on the free plan.`,
   ].filter(Boolean);
   return notes.length > 0 ? `Backup restored. ${notes.join(" ")}` : "Backup restored";
 }
@@ -41,7 +42,9 @@ function ProjectTitles({ projects }: BackupOverview): ReactNode {
       {visibleProjects.slice(0, LISTED_PROJECT_COUNT).map(({ id, title, isHidden }) => (
         <CardRow key={id} title={title} value={isHidden ? "Hidden" : undefined} />
       ))}
-      {lockedCount > 0 && <CardRow title={formatCount(lockedCount, "hidden project")} value="Locked" />}
+      {lockedCount > 0 && (
+        <CardRow title={formatCount(lockedCount, "hidden project")} value="Locked" />
+      )}
     </CardSection>
   );
 }
@@ -51,9 +54,11 @@ export function RestoreForm(fileProps: FileProps): ReactNode {
   const { backupRestore } = useServices();
   const navigation = useNavigation();
   const { task, runTask } = useTask();
-  const { data: overview, error, readingTask } = useFileQuery(file, [], (options) =>
-    backupRestore.readOverview(file, options),
-  );
+  const {
+    data: overview,
+    error,
+    readingTask,
+  } = useFileQuery(file, [], (options) => backupRestore.readOverview(file, options));
 
   async function restoreBackup(): Promise<void> {
     const result = await runTask((options) => backupRestore.restoreBackup(file, options));
@@ -72,7 +77,9 @@ export function RestoreForm(fileProps: FileProps): ReactNode {
   return (
     <FileFormLayout
       {...fileProps}
-      rows={overview && <CardRow title="Made on" value={format(overview.createdAt, "MMM d, yyyy")} />}
+      rows={
+        overview && <CardRow title="Made on" value={format(overview.createdAt, "MMM d, yyyy")} />
+      }
       action={renderAction()}
       isSaving={task !== undefined}
     >
