@@ -73,7 +73,6 @@ export class ZipReader {
     // fflate exports its CRC-32 only through this class.
     const checksum = new ZipPassThrough("");
     checksum.ondata = (): void => undefined;
-    checksum.push(new Uint8Array(0));
     for (let offset = start; offset < end; offset += stepBytes) {
       const input = await this.readBytes(offset, Math.min(stepBytes, end - offset));
       const output = inflateChunk?.(input) ?? input;
@@ -87,6 +86,7 @@ export class ZipReader {
       }
       this.readByteCount += input.length;
     }
+    checksum.push(new Uint8Array(0), true);
     if (checksum.size !== entry.sizeBytes || checksum.crc !== entry.crc)
       throw new DamagedBackupError();
   }

@@ -21,6 +21,7 @@ export async function parseRtf(
   ).trimStart();
   if (source !== "" && !source.startsWith("{\\rtf"))
     throw new UserError("This file isn't an RTF document. If it is plain text, rename it to .txt.");
+  await scanner.yieldIfDue();
   const extractor = new RtfTextExtractor({ isSourceDecoded, encoding });
   await tokenizeRtf(source, scanner, extractor);
   const text = removeUnstorableCharacters(extractor.getText());

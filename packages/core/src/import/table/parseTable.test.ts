@@ -94,11 +94,13 @@ describe("tables", () => {
     const property = fc.asyncProperty(
       fc.array(fc.tuple(cell, cell), { minLength: 1 }),
       fc.constantFrom(",", ";", "|", "\t"),
-      async (rows, separator) => {
+      // A space before the first quote selects csv-parse instead of the fast path.
+      fc.constantFrom("", " "),
+      async (rows, separator, padding) => {
         const input = [["name", "text"], ["first", "first"], ...rows]
           .map((cells) => cells.map((text) => `"${text.replaceAll('"', '""')}"`).join(separator))
           .join("\n");
-        const texts = await parseImportFile({ ...createFile(input), column: "text" });
+        const texts = await parseImportFile({ ...createFile(padding + input), column: "text" });
         expect(texts).toEqual(["first", ...rows.map(([, text]) => text.trim()).filter(Boolean)]);
       },
     );

@@ -1,4 +1,5 @@
 import { CsvError, parse } from "csv-parse/browser/esm";
+import { formatCount } from "../../common/formatCount";
 import { UserError } from "../../common/UserError";
 import type { TextScanner } from "../TextScanner";
 import { NO_SEPARATOR } from "./recognizeSeparator";
@@ -14,6 +15,8 @@ export interface TableRow {
 
 /** Decoded text never contains it, so it splits nothing. */
 const ABSENT_DELIMITER = "\0";
+/** The limit of spreadsheet programs. */
+const MAX_COLUMN_COUNT = 16_384;
 
 export function trimCells(cells: readonly string[]): string[] {
   const trimmedCells = cells.map((cell) => cell.trim());
@@ -58,30 +61,60 @@ function inspectQuotes(row: TableRow, delimiter: string): TableRow {
   return { ...row, cells, hasStrayQuote };
 }
 
-/** Calls `handleRow` for each non-blank row. Only an unclosed quote is refused. */
-export async function readRows(
+function createRow(rowNumber: number, cells: string[], source: string): TableRow {
+  if (cells.length <= MAX_COLUMN_COUNT) return { rowNumber, cells, source, hasStrayQuote: false };
+  throw new UserError(`Row ${rowNumber} has more than ${formatCount(MAX_COLUMN_COUNT, "column")}.`);
+}
+
+interface RowReader {
+  scanner: TextScanner;
+  delimiter: string;
+  handleRow(row: TableRow): void;
+}
+
+/**
+ * The fast path: reads up to the first row whose quotes break RFC 4180. csv-parse reads byte by
+ * byte, which takes over ten times as long on Hermes.
+ */
+async function readRegularRows(
   text: string,
-  scanner: TextScanner,
-  separator: string,
-  handleRow: (row: TableRow) => void,
+  { scanner, delimiter, handleRow }: RowReader,
+): Promise<{ rowCount: number; remainingText: string }> {
+  const cellEnd = `(${delimiter.replace(/[^\w\s]/g, "\\$&")})|\\n|$`;
+  const cellPattern = new RegExp(`(?:"([^"]*(?:""[^"]*)*)"|([^"\\n]*?))(?:${cellEnd})`, "y");
+  let offset = 0;
+  let rowCount = 0;
+
+  function readCells(): { cells: string[]; end: number } | undefined {
+    const lineBreakIndex = text.indexOf("\n", offset);
+    const line = text.slice(offset, lineBreakIndex === -1 ? undefined : lineBreakIndex);
+    if (!line.includes('"'))
+      return { cells: line.split(delimiter, MAX_COLUMN_COUNT + 1), end: offset + line.length + 1 };
+    const cells: string[] = [];
+    cellPattern.lastIndex = offset;
+    for (let match = cellPattern.exec(text); match; match = cellPattern.exec(text)) {
+      cells.push(match[1]?.replaceAll('""', '"') ?? match[2] ?? "");
+      if (!match[3] || cells.length > MAX_COLUMN_COUNT) return { cells, end: cellPattern.lastIndex };
+    }
+    return undefined;
+  }
+
+  while (offset < text.length) {
+    const row = readCells();
+    if (!row) break;
+    rowCount += 1;
+    handleRow(createRow(rowCount, row.cells, text.slice(offset, row.end)));
+    offset = row.end;
+    if (scanner.isDue()) await scanner.yieldIfDue(offset / text.length);
+  }
+  return { rowCount, remainingText: text.slice(offset) };
+}
+
+async function readIrregularRows(
+  text: string,
+  precedingRowCount: number,
+  { scanner, delimiter, handleRow }: RowReader,
 ): Promise<void> {
-  const delimiter = separator === NO_SEPARATOR ? ABSENT_DELIMITER : separator;
-
-  function addRow(rowNumber: number, cells: string[], source: string): void {
-    let row: TableRow = { rowNumber, cells, source, hasStrayQuote: false };
-    if (cells.some((cell) => cell.startsWith('"'))) row = inspectQuotes(row, delimiter);
-    row.cells = trimCells(row.cells);
-    if (row.cells.length > 0) handleRow(row);
-  }
-
-  // csv-parse reads byte by byte, which takes many times as long as `split` without a JIT compiler.
-  if (!text.includes('"')) {
-    let lineCount = 0;
-    return scanner.scanLines(text, (line) => {
-      lineCount += 1;
-      if (line) addRow(lineCount, line.split(delimiter), line);
-    });
-  }
   const parser = parse({
     delimiter,
     record_delimiter: "\n",
@@ -93,11 +126,12 @@ export async function readRows(
     on_record(output) {
       // The typings omit the shape that `raw` gives.
       const { record, raw } = output as unknown as { record: string[]; raw: string };
-      addRow(getRowCount(), record, raw.replace(/^\n+/, ""));
+      const row = createRow(getRowCount(), record, raw.replace(/^\n+/, ""));
+      handleRow(record.some((cell) => cell.startsWith('"')) ? inspectQuotes(row, delimiter) : row);
       return null;
     },
   });
-  const getRowCount = (): number => parser.info.records + parser.info.empty_lines;
+  const getRowCount = (): number => precedingRowCount + parser.info.records + parser.info.empty_lines;
   const completion = new Promise<Error | undefined>((resolve) => {
     parser.on("error", resolve).on("end", () => resolve(undefined));
   });
@@ -105,4 +139,23 @@ export async function readRows(
   parser.resume().end();
   const error = await completion;
   if (error) throw error instanceof CsvError ? createUnclosedQuoteError(getRowCount() + 1) : error;
+}
+
+/** Calls `handleRow` for each non-blank row. Stray quotes are kept, and an unclosed one is refused. */
+export async function readRows(
+  text: string,
+  scanner: TextScanner,
+  separator: string,
+  handleRow: (row: TableRow) => void,
+): Promise<void> {
+  const reader: RowReader = {
+    scanner,
+    delimiter: separator === NO_SEPARATOR ? ABSENT_DELIMITER : separator,
+    handleRow(row): void {
+      row.cells = trimCells(row.cells);
+      if (row.cells.length > 0) handleRow(row);
+    },
+  };
+  const { rowCount, remainingText } = await readRegularRows(text, reader);
+  if (remainingText) await readIrregularRows(remainingText, rowCount, reader);
 }
