@@ -102,7 +102,7 @@ describe("backup", () => {
 
   it("holds no secret, and hidden projects only while unlocked", async () => {
     const app = await launchBackupApp();
-    await app.providerKeys.saveKey("openai", "sk-secret");
+    await app.secureStorage.setItem("providerKey.openai", "sk-secret");
     const { projectId } = await createOpenProject(app, ["private text"], "private title");
     await addImage(app, projectId, Buffer.from("private image"));
     await setProjectHidden(app, projectId, true);

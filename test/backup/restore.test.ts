@@ -10,6 +10,7 @@ import {
   readItemTexts,
   syncInOrder,
 } from "../sync/createSyncFixture";
+import { getVersionList, readEntryTexts } from "../support/recoveryLists";
 import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import { addBackupServices, launchBackupApp, readContent } from "./launchBackupApp";
 
@@ -47,7 +48,7 @@ describe("restore", () => {
     expect(await app.restoreBackup(bytes)).toMatchObject({ restoredCount: 1, versionCount: 1 });
     await expect.poll(getTexts).toEqual(["newer", "b", "c", "added"]);
     expect(await app.restoreBackup(bytes)).toMatchObject({ restoredCount: 0, versionCount: 0 });
-    expect(await app.recovery.listVersions(edited)).toHaveLength(1);
+    expect(await readEntryTexts(app, getVersionList(edited))).toEqual(["a"]);
   });
 
   it("revives a project that was hidden and deleted as hidden", async () => {

@@ -32,9 +32,10 @@ test("workflow backup", async ({ app, secondApp }) => {
   await seedImages(app, projectId, 2);
   await hideProject(app, await app.seedProject("Diary", ["private"]));
   await app.page.evaluate(async (id) => {
-    const { dictionary, selections } = joinery.services;
+    const { dictionary, itemCache, selections } = joinery.services;
     await dictionary.saveEntry({ term: "GPU", reading: "graphics card", caseSensitive: false });
-    await selections.saveSelection(id, "Winter");
+    const itemIds = await itemCache.runWithItems(id, (rows) => rows.map((item) => item.id));
+ await selections.saveSelection(id, "Winter", itemIds);
   }, projectId);
 
   await app.tap("Back up");
