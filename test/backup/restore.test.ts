@@ -3,6 +3,7 @@ import { UserError } from "@joinery/core/common/UserError";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it, vi } from "vitest";
 import { createOpenProject, grantPremium } from "../support/createTestDevice";
+import { getVersionList, readEntryTexts } from "../support/recoveryLists";
 import {
   advanceTime,
   createSyncedDevices,
@@ -10,7 +11,6 @@ import {
   readItemTexts,
   syncInOrder,
 } from "../sync/createSyncFixture";
-import { getVersionList, readEntryTexts } from "../support/recoveryLists";
 import { addImage, setProjectHidden } from "../sync/launchSyncApp";
 import { addBackupServices, launchBackupApp, readContent } from "./launchBackupApp";
 

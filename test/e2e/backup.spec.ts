@@ -35,7 +35,7 @@ test("workflow backup", async ({ app, secondApp }) => {
     const { dictionary, itemCache, selections } = joinery.services;
     await dictionary.saveEntry({ term: "GPU", reading: "graphics card", caseSensitive: false });
     const itemIds = await itemCache.runWithItems(id, (rows) => rows.map((item) => item.id));
- await selections.saveSelection(id, "Winter", itemIds);
+    await selections.saveSelection(id, "Winter", itemIds);
   }, projectId);
 
   await app.tap("Back up");

@@ -1,7 +1,13 @@
 import { expect } from "@playwright/test";
 import { chooseFile } from "./support/chooseFile";
 import { test } from "./support/fixtures";
-import { enterPasscode, hideProject, TEST_PASSCODE, triggerAutoLock, unlockProjects } from "./support/lockActions";
+import {
+  enterPasscode,
+  hideProject,
+  TEST_PASSCODE,
+  triggerAutoLock,
+  unlockProjects,
+} from "./support/lockActions";
 
 test("a CSV file is previewed and imported into a new project without its first row", async ({
   app,

@@ -94,7 +94,8 @@ async function readRegularRows(
     cellPattern.lastIndex = offset;
     for (let match = cellPattern.exec(text); match; match = cellPattern.exec(text)) {
       cells.push(match[1]?.replaceAll('""', '"') ?? match[2] ?? "");
-      if (!match[3] || cells.length > MAX_COLUMN_COUNT) return { cells, end: cellPattern.lastIndex };
+      if (!match[3] || cells.length > MAX_COLUMN_COUNT)
+        return { cells, end: cellPattern.lastIndex };
     }
     return undefined;
   }
@@ -131,7 +132,8 @@ async function readIrregularRows(
       return null;
     },
   });
-  const getRowCount = (): number => precedingRowCount + parser.info.records + parser.info.empty_lines;
+  const getRowCount = (): number =>
+    precedingRowCount + parser.info.records + parser.info.empty_lines;
   const completion = new Promise<Error | undefined>((resolve) => {
     parser.on("error", resolve).on("end", () => resolve(undefined));
   });
