@@ -58,6 +58,7 @@ test("a code works after leaving the form and after an auto-lock", async ({
 
   for (const buttonName of [/^Account/, "Sign out", "Sign out and remove projects"])
     await app.tap(buttonName);
+  await expect(app.getText("Unlock to remove the projects")).toBeVisible();
   await enterPasscode(app, TEST_PASSCODE);
   await expect(app.getHeading("You're signed out")).toBeVisible();
   await app.tap("Back");

@@ -15,7 +15,7 @@ function handleActionError(error: unknown, repeatAction?: () => unknown): void {
   if (error instanceof PaywallError) {
     navigateWithContinuation("/paywall", { reason: error.reason }, continuation);
   } else if (isUnlockRequired && continuation) {
-    navigateWithContinuation("/lock", { action: "continue" }, continuation);
+    navigateWithContinuation("/lock", { action: "unlock", purpose: error.purpose }, continuation);
   } else {
     if (hasTechnicalCause(error)) logger.error("User action failed", error);
     showToast({ message: getUserMessage(error), isError: true });

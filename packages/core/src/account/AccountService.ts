@@ -2,6 +2,7 @@ import { ApiError } from "@joinery/api-client/ApiError";
 import type { StoreApi } from "zustand/vanilla";
 import { Mutex } from "../common/Mutex";
 import { UserError } from "../common/UserError";
+import type { UnlockPurpose } from "../projects/UnlockRequiredError";
 import type { AccountState, SessionManager } from "../session/SessionManager";
 import { type DataOwner, SESSION_ENDED_MESSAGE } from "../session/session";
 import type { SyncService } from "../sync/SyncService";
@@ -64,8 +65,8 @@ export class AccountService {
   }
 
   /** Lets a screen ask for the unlock before it asks for a confirmation. */
-  assertUnlocked(): Promise<void> {
-    return this.dependencies.localData.assertUnlocked();
+  assertCanDeleteAccount(): Promise<void> {
+    return this.dependencies.localData.assertUnlocked("deleteAccount");
   }
 
   requestSignInCode(email: string): Promise<void> {
@@ -78,7 +79,7 @@ export class AccountService {
     return this.mutex.runExclusive(async () => {
       const owner = sessions.getOwner();
       // Before `verifyCode`, so that the code is still valid after the unlock.
-      if (!owner) await localData.assertUnlocked();
+      if (!owner) await localData.assertUnlocked("signIn");
       const account = await auth.verifyCode(email, code);
       if (!owner) await localData.assignOwner(account);
       else if (owner.accountId !== account.accountId)
@@ -103,7 +104,7 @@ export class AccountService {
     if (acceptedSummary) await this.assertSummaryCurrent(acceptedSummary);
     if (signal?.aborted) throw new UserError("Nothing was removed.");
     await this.mutex.runExclusive(async () => {
-      if (removeLocalData) await localData.assertUnlocked();
+      if (removeLocalData) await localData.assertUnlocked("removeData");
       await this.endSession();
       if (removeLocalData) await localData.removeAll(null);
     });
@@ -122,7 +123,7 @@ export class AccountService {
         throw new UserError(
           "Your session has ended, so the account may already be deleted. Sign in to be sure.",
         );
-      await localData.assertUnlocked();
+      await this.assertCanDeleteAccount();
       if (signal?.aborted) throw new UserError("Your account wasn't deleted.");
       if (!isSyncComplete) {
         const { lastError, mediaError } = sync.store.getState();
@@ -172,11 +173,14 @@ export class AccountService {
   ): Promise<PendingAccountSwitch> {
     const { sessions, auth, localData } = this.dependencies;
     let outcome: "completed" | "canceled" | undefined;
-    const completeSwitch = (changeOwner: () => Promise<void>): Promise<void> =>
+    const completeSwitch = (
+      purpose: UnlockPurpose,
+      changeOwner: () => Promise<void>,
+    ): Promise<void> =>
       this.mutex.runExclusive(async () => {
         if (outcome === "canceled") throw new UserError(SESSION_ENDED_MESSAGE);
         if (outcome) return;
-        await localData.assertUnlocked();
+        await localData.assertUnlocked(purpose);
         await this.endSession();
         await changeOwner();
         await sessions.saveSession({ accountId: nextOwner.accountId, token });
@@ -186,8 +190,8 @@ export class AccountService {
       ...(await localData.readSummary(false)),
       ownerEmail: owner.email,
       nextEmail: nextOwner.email,
-      confirm: () => completeSwitch(() => localData.removeAll(nextOwner)),
-      addLocalData: () => completeSwitch(() => localData.assignOwner(nextOwner)),
+      confirm: () => completeSwitch("removeData", () => localData.removeAll(nextOwner)),
+      addLocalData: () => completeSwitch("signIn", () => localData.assignOwner(nextOwner)),
       cancel: () =>
         void this.mutex.runExclusive(async () => {
           if (outcome) return;

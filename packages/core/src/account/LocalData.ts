@@ -3,7 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Database } from "../database/Database";
 import * as schema from "../database/schema";
 import type { LockState } from "../projects/ProjectCatalog";
-import { UnlockRequiredError } from "../projects/UnlockRequiredError";
+import { type UnlockPurpose, UnlockRequiredError } from "../projects/UnlockRequiredError";
 import { readRecordObjectKeys } from "../records/mediaReferences";
 import type { RecordRepository } from "../records/RecordRepository";
 import { discardTombstones } from "../recovery/discardTombstones";
@@ -65,9 +65,9 @@ export class LocalData {
   }
 
   /** Call before `removeAll` or `assignOwner`. */
-  async assertUnlocked(): Promise<void> {
+  async assertUnlocked(purpose: UnlockPurpose): Promise<void> {
     if (await this.isUnlockRequired())
-      throw new UnlockRequiredError("Unlock your hidden projects first.");
+      throw new UnlockRequiredError("Unlock your hidden projects first.", purpose);
   }
 
   readSummary(hasJustSynced: boolean): Promise<RemovalSummary> {

@@ -1,9 +1,19 @@
 import { UserError } from "../common/UserError";
 
+export type UnlockPurpose = "project" | "signIn" | "removeData" | "deleteAccount";
+
 /** The action needs hidden content while the app is locked. The app responds with an unlock prompt. */
 export class UnlockRequiredError extends UserError {
   /** Continues the action after the unlock. Without it, the whole action runs again. */
   resumeAction?: () => Promise<unknown>;
+
+  /** The prompt names `purpose`, so that nobody approves another person's action unknowingly. */
+  constructor(
+    message: string,
+    readonly purpose: UnlockPurpose = "project",
+  ) {
+    super(message);
+  }
 }
 
 /**

@@ -20,7 +20,7 @@ export function AccountScreen(): ReactNode {
   const { email, needsSignIn } = useStore(account.store);
 
   async function openDeletionSheet(): Promise<void> {
-    await account.assertUnlocked();
+    await account.assertCanDeleteAccount();
     openSheet(<DeleteAccountSheet />);
   }
 

@@ -1,4 +1,5 @@
 import { getUserMessage } from "@joinery/core/common/UserError";
+import type { UnlockPurpose } from "@joinery/core/projects/UnlockRequiredError";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useId, useState } from "react";
@@ -12,11 +13,19 @@ import { showToast } from "@/lib/toastStore";
 import { PasscodeSetupSteps, type SetupState } from "./PasscodeSetupSteps";
 import { CurrentPasscodeStep, UnlockStep } from "./UnlockSteps";
 
-const LOCK_ACTIONS = ["unlock", "continue", "set", "change", "remove", "enableBiometrics"] as const;
+const LOCK_ACTIONS = ["unlock", "set", "change", "remove", "enableBiometrics"] as const;
+
+const DESCRIPTIONS_BY_PURPOSE = new Map<unknown, string>(
+  Object.entries({
+    project: "Unlock to continue. Hidden projects lock after 60 seconds away.",
+    signIn: "Unlock to sign in and upload this device's projects, hidden ones too.",
+    removeData: "Unlock to remove the projects from this device, hidden ones too.",
+    deleteAccount: "Your account has hidden projects. Unlock before you delete it.",
+  } satisfies Record<UnlockPurpose, string>),
+);
 
 const DESCRIPTIONS = {
   unlock: "Hidden projects lock again after 60 seconds away, or at a restart.",
-  continue: "Unlock to continue. Hidden projects lock after 60 seconds away.",
   set: "You can choose a new one next.",
   change: "You can choose a new one next.",
   remove: "Hidden projects stay hidden until you set a passcode again.",
@@ -33,11 +42,11 @@ function LockSteps({ action, initialSetupState }: LockStepsProps): ReactNode {
   const { lock, passcodeSettings } = useServices();
   const [setupState, setSetupState] = useState(initialSetupState);
   const continueAction = useContinuation("/lock");
-  const isUnlocking = action === "unlock" || action === "continue";
+  const purposeDescription = DESCRIPTIONS_BY_PURPOSE.get(useLocalSearchParams().purpose);
   const startReset = (): void => setSetupState({ needsVerification: true });
 
   async function finishSetup(passcode: string): Promise<void> {
-    if (isUnlocking) await lock.unlockWithPasscode(passcode);
+    if (action === "unlock") await lock.unlockWithPasscode(passcode);
     continueAction();
   }
 
@@ -56,10 +65,10 @@ function LockSteps({ action, initialSetupState }: LockStepsProps): ReactNode {
   }
 
   if (setupState) return <PasscodeSetupSteps initialState={setupState} onSaved={finishSetup} />;
-  if (isUnlocking)
+  if (action === "unlock")
     return (
       <UnlockStep
-        description={DESCRIPTIONS[action]}
+        description={purposeDescription ?? DESCRIPTIONS.unlock}
         onUnlock={continueAction}
         onResetRequest={startReset}
       />
@@ -77,7 +86,6 @@ const actionSchema = z.enum(LOCK_ACTIONS).catch("unlock");
 
 const TITLES = {
   unlock: "Hidden projects",
-  continue: "Hidden projects",
   set: "Set a passcode",
   change: "Change passcode",
   remove: "Remove passcode",
