@@ -5,6 +5,17 @@ import {
 } from "@joinery/test/support/launchPlanApp";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { getUserMessage } from "../common/UserError";
+import { computeAnnualSavingsPercent } from "./SubscriptionService";
+
+it.each([
+  { input: { monthly: 2_990_000, annual: 19_990_000 }, expected: 44 },
+  { input: { monthly: 1_000_000, annual: 10_800_000 }, expected: 10 },
+  { input: { monthly: 1_000_000, annual: 13_000_000 }, expected: 0 },
+  { input: { annual: 13_000_000 }, expected: 0 },
+])("returns $expected for $input", ({ input, expected }) => {
+  const offers = Object.entries(input).map(([plan, priceMicros]) => ({ plan, priceMicros }));
+  expect(computeAnnualSavingsPercent(offers)).toBe(expected);
+});
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -12,6 +12,15 @@ import { UserError } from "../common/UserError";
 import type { PlanPolicy } from "./PlanPolicy";
 import { addStoreTimeout } from "./StoreBilling";
 
+/** Compares the annual price with twelve monthly payments. Rounds down, and is 0 without a saving. */
+export function computeAnnualSavingsPercent(offers: readonly PlanOffer[]): number {
+  const annualPrice = offers.find(({ plan }) => plan === "annual")?.priceMicros;
+  const monthlyPrice = offers.find(({ plan }) => plan === "monthly")?.priceMicros;
+  if (!annualPrice || !monthlyPrice) return 0;
+  const twelveMonthPrice = 12 * monthlyPrice;
+  return Math.max(0, Math.floor((100 * (twelveMonthPrice - annualPrice)) / twelveMonthPrice));
+}
+
 /** How long a plan outlasts `expiresAt` without an answer. The longest store grace period is 28 days. */
 const MAX_UNCONFIRMED_RENEWAL_MS = 30 * 24 * 60 * 60_000;
 /** Timers do not follow changes of the device clock, so the expiry timer is restarted this often. */

@@ -1,4 +1,4 @@
-import { computeAnnualSavingsPercent } from "@joinery/core/plans/computeAnnualSavingsPercent";
+import { computeAnnualSavingsPercent } from "@joinery/core/plans/SubscriptionService";
 import type { PaidPlan, PlanOffer, StoreEntitlement } from "@joinery/platform/billing";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactNode } from "react";
