@@ -122,7 +122,9 @@ test.describe("a signed-in device", () => {
     await apiServer.database.pool.query("DELETE FROM accounts WHERE email = $1", [email]);
     await app.tap("Sign out");
     await expect(app.getText("This device may hold the only copy of “Replies”.")).toBeVisible();
-    for (const buttonName of ["Cancel", "Sign in"]) await app.tap(buttonName);
+    await app.tap("Back up");
+    await expect(app.getButton("Share zip file")).toBeVisible();
+    for (const buttonName of ["Close", "Sign in"]) await app.tap(buttonName);
     await signInByForm(app, apiServer, email);
     await expect(app.getText("no longer existed")).toBeVisible();
     for (const buttonName of ["Add and sign in", "Sign out"]) await app.tap(buttonName);

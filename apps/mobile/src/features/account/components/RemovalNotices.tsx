@@ -5,7 +5,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { Notice } from "@/components/Notice";
+import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
+import { BackupSheet } from "@/features/backup/BackupSheet";
 import { useIsUnlocked } from "@/hooks/useProjects";
 import { useServices } from "@/lib/services";
 
@@ -43,6 +45,7 @@ export function RemovalNotices({ summary }: { summary: RemovalSummary }): ReactN
         <Notice
           isError
           message={`This device may hold the only copy of ${projectNames}${unsyncedClause}.`}
+          action={{ label: "Back up", onPress: () => openSheet(<BackupSheet />) }}
         />
       )}
       {conflictCount > 0 && (
