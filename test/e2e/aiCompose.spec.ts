@@ -4,6 +4,7 @@ import { addExifSegment, drawPhoto, pickPhotos } from "./support/photos";
 import {
   addProviderKeys,
   test as providerTest,
+  saveKeyByForm,
   setProviderControls,
 } from "./support/providerFixtures";
 
@@ -44,7 +45,9 @@ providerTest(
   },
 );
 
-test("a generation can be canceled, and the prompt survives a relaunch", async ({ app }) => {
+test("a generation names its provider, can be canceled, and the prompt survives a relaunch", async ({
+  app,
+}) => {
   await app.launchWithProject([]);
   await addProviderKeys(app);
   await setProviderControls(app, { forcedFailure: "no_response" });
@@ -53,6 +56,10 @@ test("a generation can be canceled, and the prompt survives a relaunch", async (
   await expect(app.getButton("Generate")).toBeDisabled();
   await app.getField("Prompt").fill("fog");
   await app.tap("Generate");
+  await app.tap("Service: OpenAI");
+  await app.getRadio(/^Claude/).click();
+  await expect(app.getButton("Service: Claude")).toBeVisible();
+  await expect(app.getText(/OpenAI is writing|sent to OpenAI/)).toHaveCount(2);
   await app.tap("Cancel");
   await expect(app.getButton("Generate")).toBeEnabled();
   await expect(app.page.getByRole("alert")).toBeHidden();
@@ -63,12 +70,16 @@ test("a generation can be canceled, and the prompt survives a relaunch", async (
   await app.expectItems(["Notes on fog", "Ideas for fog", "A study of fog"]);
 });
 
-test("a title is chosen from three suggestions, after a retry", async ({ app }) => {
+test("a title is chosen from three suggestions, after a new key and a retry", async ({ app }) => {
   await app.launchWithProject(["lighthouses"]);
-  await addProviderKeys(app);
-  await setProviderControls(app, { forcedFailure: "provider_timeout" });
+  await setProviderControls(app, { forcedFailure: "provider_invalid_key" });
   await app.tap("AI");
   await app.tap(/^Suggest a title/);
+  await app.tap("Add key in Settings");
+  await saveKeyByForm(app, "wrong-key");
+  await app.tap("Open Settings");
+  await setProviderControls(app, { forcedFailure: "provider_timeout" });
+  await saveKeyByForm(app, "right-key");
   await expect(app.page.getByRole("alert")).toContainText("OpenAI took too long");
   await setProviderControls(app, { forcedFailure: null });
   await app.tap("Retry");

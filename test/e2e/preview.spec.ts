@@ -128,3 +128,21 @@ test("a long output renders only the blocks in view, and resizing keeps the top 
   await expect(topBlock).toHaveCSS("font-size", "32px");
   await expect(topBlock).toBeInViewport({ ratio: 0.5 });
 });
+
+test("a wide table keeps its words whole, and all its rows scroll sideways", async ({ app }) => {
+  const header = "| Name | Category | Price | Warehouse | Quantity | Status |\n|-|-|-|-|-|-|\n";
+  const row = "| Workbench | Furniture | $1,299.00 | MEMMINGEN | 12 | Available |\n";
+  await app.launchWithProject([header + row.repeat(12)]);
+  await app.tap("Preview");
+  await app.getRadio("Markdown").click();
+  const cells = getDocument(app).getByText(/^\S+$/);
+  await expect(cells).toHaveCount(78);
+  const lineCounts = await cells.evaluateAll((elements) =>
+    elements.map((element) => element.getClientRects().length),
+  );
+  expect(new Set(lineCounts)).toEqual(new Set([1]));
+  await expect(cells.last()).not.toBeInViewport();
+  await cells.first().hover();
+  await app.page.mouse.wheel(1_000, 0);
+  await expect(cells.last()).toBeInViewport({ ratio: 1 });
+});

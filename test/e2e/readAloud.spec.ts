@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { test } from "./support/fixtures";
 import { grantPremium } from "./support/grantPremium";
-import { hideProject, TEST_PASSCODE } from "./support/lockActions";
+import { hideProject, setPageVisibility, unlockProjects } from "./support/lockActions";
 import {
   advanceWord,
   getDocument,
@@ -121,6 +121,33 @@ test("the view follows the voice, and the player leads back to it from any scree
   await expect(getHighlight(app)).toBeInViewport();
 });
 
+test("the highlight stays in view in a tall paragraph of wide and narrow letters", async ({
+  app,
+}) => {
+  await launchPremiumProject(app, ["WARM MOON ".repeat(80) + "it is ill ".repeat(110)]);
+  await app.page.evaluate(() =>
+    joinery.services.previewSettingsStore.setState({ fontStep: 9, markdownMode: true }),
+  );
+  await app.tap("Preview");
+  await app.tap("Read aloud");
+  await expect(getHighlight(app)).toHaveText("WARM");
+  for (const [offset, word] of [
+    [405, "MOON"],
+    [790, "WARM"],
+    [1_206, "ill"],
+  ]) {
+    await app.page.evaluate((offset) => {
+      const { playback } = joinery.services;
+      return playback.startReading(playback.store.getState().previewDocument, {
+        blockIndex: 0,
+        offset,
+      });
+    }, offset);
+    await expect(getHighlight(app)).toHaveText(word);
+    await expect(getHighlight(app)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test("an item's menu reads that item, and the lock-screen controls drive the voice", async ({
   app,
 }) => {
@@ -146,19 +173,9 @@ test("an item's menu reads that item, and the lock-screen controls drive the voi
 });
 
 test("locking stops a hidden project, except with the screen off", async ({ app }) => {
-  const setVisibility = (value: string) =>
-    app.page.evaluate((value) => {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }, value);
-  const unlockApp = () =>
-    app.page.evaluate(
-      (passcode) => joinery.services.lock.unlockWithPasscode(passcode),
-      TEST_PASSCODE,
-    );
   await app.page.clock.install();
   await hideProject(app, await launchPremiumProject(app, ["Private. Notes."]));
-  await unlockApp();
+  await unlockProjects(app);
   await app.tap("Preview");
   await app.tap("Read aloud");
   await expectLockScreenTitle(app, "Read aloud");
@@ -166,17 +183,17 @@ test("locking stops a hidden project, except with the screen off", async ({ app 
   await expect(getPlayer(app)).toBeHidden();
   await expectLockScreenTitle(app, undefined);
 
-  await unlockApp();
+  await unlockProjects(app);
   await app.tap("Read aloud");
   await expect(getHighlight(app)).toHaveText("Private");
-  await setVisibility("hidden");
+  await setPageVisibility(app, "hidden");
   await app.page.clock.fastForward(61_000);
   await expect(getDocument(app)).toBeHidden();
   await advanceWord(app);
   await expectLastUtterance(app, "Notes.");
   await expectLockScreenTitle(app, "Read aloud");
   await expect(getPlayer(app)).not.toContainText("Test");
-  await setVisibility("visible");
+  await setPageVisibility(app, "visible");
   await expect(getPlayer(app)).toBeHidden();
 });
 

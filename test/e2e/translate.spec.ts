@@ -2,10 +2,11 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { TABLET_VIEWPORT } from "./support/browserOptions";
 import { test } from "./support/fixtures";
-import { hideProject, TEST_PASSCODE } from "./support/lockActions";
+import { hideProject, unlockProjects } from "./support/lockActions";
 import {
   addProviderKeys,
   test as providerTest,
+  saveKeyByForm,
   setProviderControls,
 } from "./support/providerFixtures";
 
@@ -94,10 +95,15 @@ test("a missing engine or key is explained on its card, and the output is only a
   await app.getCheckbox("DeepL").click();
   await app.tap("Add key in Settings");
   await expect(app.getHeading("DeepL key")).toBeVisible();
-  await app.getField("API key").fill("deepl-test-key");
-  await app.tap("Save key");
-  await app.tap("Agree and save");
-  await getCard(app, "DeepL").getByRole("button", { name: "Retry" }).click();
+  await saveKeyByForm(app, "wrong-key");
+  const retryButton = getCard(app, "DeepL").getByRole("button", { name: "Retry" });
+  await setProviderControls(app, { forcedFailure: "provider_invalid_key" });
+  await retryButton.click();
+  await app.tap("Open Settings");
+  await saveKeyByForm(app, "right-key");
+  await expect(getCard(app, "DeepL")).toHaveText("DeepLKey addedRetry");
+  await setProviderControls(app, { forcedFailure: null });
+  await retryButton.click();
   await app.tap("Use DeepL translation");
   await expect(app.page.getByRole("dialog").getByRole("button")).toHaveText([
     "Close",
@@ -108,17 +114,15 @@ test("a missing engine or key is explained on its card, and the output is only a
 });
 
 test("locking discards a hidden project's translations", async ({ app }) => {
-  const unlockApp = () =>
-    app.page.evaluate((code) => joinery.services.lock.unlockWithPasscode(code), TEST_PASSCODE);
   await hideProject(app, await app.launchWithProject(["Surprise party"]));
-  await unlockApp();
+  await unlockProjects(app);
   await setProviderControls(app, { latencyMs: 0 });
   await app.tap("Translate");
   await app.tap("Translate with On-device");
   await expect(getCard(app, "On-device")).toContainText("Surprise party");
   await app.page.evaluate(() => joinery.services.lock.lockNow());
   await expect(app.page.getByText("Surprise party")).toHaveCount(0);
-  await unlockApp();
+  await unlockProjects(app);
   await expect(app.getButton("Translate with On-device")).toBeVisible();
 });
 
@@ -148,7 +152,7 @@ providerTest(
     expect(await getCard(app, "DeepL").boundingBox()).toMatchObject({ y: googleBox?.y });
 
     providerMocks.setBehavior("deepl", {});
-    await app.tap("Retry");
+    await getCard(app, "DeepL").getByRole("button", { name: "Retry" }).click();
     await expect(getCard(app, "DeepL")).toContainText("deepl mock: Ticket %R");
     await app.getCheckbox("OpenAI").click();
     await app.getCheckbox("OpenAI").click();
@@ -157,14 +161,20 @@ providerTest(
     await chooseLanguage(app, "French");
     await expect(app.getText("mock: Ticket %R")).toHaveCount(4);
 
+    providerMocks.setBehavior("google", { answer: "Billet {0} {0}" });
+    await app.tap("Retry");
+    await expect(getCard(app, "Google")).toContainText("added an extra %R");
     await app.tap("Use Google translation");
     await expect(app.page.getByRole("dialog").getByRole("button")).toHaveText([
       "Close",
       "Add as new item",
     ]);
     await app.tap("Add as new item");
-    await app.expectItems(["Ticket %R", "Votre billet"]);
-    expect(providerMocks.requests.slice(5)).toMatchObject([{ provider: "deepl" }]);
+    await app.expectItems(["Ticket %R", "Billet %R %R"]);
+    expect(providerMocks.requests.slice(5)).toMatchObject([
+      { provider: "deepl" },
+      { provider: "google" },
+    ]);
   },
 );
 

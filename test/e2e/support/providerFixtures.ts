@@ -17,6 +17,13 @@ export function addProviderKeys(app: AppDriver) {
   }, PROVIDER_IDS);
 }
 
+/** Fills in and submits the open key form. */
+export async function saveKeyByForm(app: AppDriver, key: string) {
+  await app.page.getByRole("textbox", { name: "API key" }).fill(key);
+  await app.tap("Save key");
+  await app.tap("Agree and save");
+}
+
 /** Applies to the launched app until the next launch. */
 export function setProviderControls(app: AppDriver, controls: Partial<ProviderControls>) {
   return app.page.evaluate(
