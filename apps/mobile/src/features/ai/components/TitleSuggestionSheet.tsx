@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { MenuRow } from "@/components/sheet/MenuSheet";
 import { Sheet } from "@/components/sheet/Sheet";
+import { openSheet } from "@/components/sheet/sheetStore";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
