@@ -3,10 +3,10 @@ const { readdirSync } = require("node:fs");
 /** A directory imports only from those before it, so no cycle can form. */
 const DIRECTORY_ORDERS = {
   "packages/core/src": `common database settings templates records plans projects items images
-    dictionary search recovery selections history output editor warehouse import backup session sync
+    dictionary search recovery selections history drafts output editor warehouse import backup session sync
     account lock providers ai translate preview speech`,
   "apps/mobile/src": "adapters theme lib hooks components features app",
-  "apps/mobile/src/features": `plans backup sync account lock projects dictionary images output
+  "apps/mobile/src/features": `plans drafts backup sync account lock projects dictionary images output
     recovery editor history ai speech preview translate warehouse search items import home settings shell`,
 };
 

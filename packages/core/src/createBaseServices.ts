@@ -17,7 +17,7 @@ import { EventEmitter } from "./common/EventEmitter";
 import { UserError } from "./common/UserError";
 import { Database } from "./database/Database";
 import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
-import { type InitialItem, ItemDraft } from "./editor/ItemDraft";
+import { DraftService } from "./drafts/DraftService";
 import { ItemCache } from "./items/ItemCache";
 import { ItemService } from "./items/ItemService";
 import { loadAppendOffset } from "./items/planPositions";
@@ -75,7 +75,8 @@ export interface BaseServices {
   items: ItemService;
   recovery: RecoveryService;
   output: OutputService;
-  createItemDraft(item: InitialItem): ItemDraft;
+  drafts: DraftService;
+  createItemDraft: DraftService["createItemDraft"];
 }
 
 /** What a feature's composition function receives. Secrets go through `secretStorage`. */
@@ -137,12 +138,14 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
   };
   const projects = new ProjectService(services);
   const items = new ItemService({ ...services, appendOffset });
+  const drafts = new DraftService({ ...dependencies, ...services, projects, items });
   return {
     ...services,
     projects,
     items,
     recovery: new RecoveryService({ ...dependencies, ...services, items }),
-    createItemDraft: (item) => new ItemDraft({ ...services, projects, items }, item),
+    drafts,
+    createItemDraft: (item) => drafts.createItemDraft(item),
     output: new OutputService({ ...dependencies, ...services }),
   };
 }

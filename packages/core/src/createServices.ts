@@ -105,6 +105,7 @@ export type Services = Pick<
   | "appLifecycle"
   | "clock"
   | "createItemDraft"
+  | "drafts"
   | "items"
   | "localization"
   | "networkStatus"
@@ -145,6 +146,7 @@ export async function createServices(dependencies: ServiceDependencies): Promise
     createAiServices(context),
     createPersistedStore(context.settingsStorage, "preview", previewSettingsSchema),
     createSpeechServices(context),
+    context.drafts.loadDrafts(),
   ]);
   context.syncTriggers.start();
   return {
