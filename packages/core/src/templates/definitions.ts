@@ -51,10 +51,12 @@ function parseDate(name: string, format: string | undefined): DateExpression | u
 }
 
 /**
- * Parses the text between `%{` and `}`. Returns undefined for ordinary text, and `"invalid"` for a
- * date with an unknown format, which stays as typed together with any `%Y` inside it.
+ * Undefined for ordinary text. `"invalid"` is a date with an unknown format, which stays as typed
+ * together with any `%Y` inside it.
  */
-export function parseBracedToken(body: string): PlaceholderDefinition | "invalid" | undefined {
+type ParseResult = PlaceholderDefinition | "invalid" | undefined;
+
+function parseTokenBody(body: string): ParseResult {
   const colonIndex = body.indexOf(":");
   const name = (colonIndex === -1 ? body : body.slice(0, colonIndex)).trim();
   const argument = colonIndex === -1 ? undefined : body.slice(colonIndex + 1);
@@ -79,4 +81,19 @@ export function parseBracedToken(body: string): PlaceholderDefinition | "invalid
     name,
     choices: choices.length > 1 ? choices.map((choice) => choice.trim()) : choices,
   };
+}
+
+const MAX_CACHED_TOKEN_COUNT = 256;
+/** A project repeats a few tokens in many items. */
+const parseCache = new Map<string, ParseResult>();
+
+/** `token` has the form `%{…}`. */
+export function parseBracedToken(token: string): ParseResult {
+  let result = parseCache.get(token);
+  if (!result) {
+    if (parseCache.size >= MAX_CACHED_TOKEN_COUNT) parseCache.clear();
+    result = parseTokenBody(token.slice(2, -1));
+    parseCache.set(token, result);
+  }
+  return result;
 }

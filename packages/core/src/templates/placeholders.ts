@@ -51,7 +51,7 @@ class PercentScanner {
     const nextCharacter = text.charAt(index + 1);
     if (nextCharacter === "{") {
       const token = text.slice(index, index + measureMatch(BRACED_TOKEN_PATTERN, text, index));
-      const definition = token && parseBracedToken(token.slice(2, -1));
+      const definition = token && parseBracedToken(token);
       if (definition === "invalid") return token.length;
       return definition ? { index, token, definition } : 1;
     }
