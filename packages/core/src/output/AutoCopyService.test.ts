@@ -2,11 +2,11 @@ import { createOpenProject, grantPremium } from "@joinery/test/support/createTes
 import { launchPlanApp } from "@joinery/test/support/launchPlanApp";
 import { beforeEach, expect, it, vi } from "vitest";
 
-async function launchWithAutoCopy() {
+async function launchWithAutoCopy(texts = ["A", "B", "C"]) {
   const app = await launchPlanApp();
   grantPremium(app);
+  const { projectId, getItems } = await createOpenProject(app, texts);
   app.autoCopy.setEnabled(true);
-  const { projectId, getItems } = await createOpenProject(app, ["A", "B", "C"]);
   const readCopiedTexts = async () => {
     await vi.advanceTimersByTimeAsync(0);
     return app.copiedTexts;
@@ -37,10 +37,42 @@ it.each([
     expected: ["A,B,C"],
   },
   {
-    name: "a text edit",
+    name: "an addition",
+    input: ({ items, projectId }) => items.addItems(projectId, ["D"]),
+    expected: ["A\nB\nC\nD"],
+  },
+  {
+    name: "a deletion and its Undo",
+    input: async ({ items, getItems }) => (await items.deleteItem(getItems()[0]))(),
+    expected: ["B\nC", "A\nB\nC"],
+  },
+  {
+    name: "a duplication",
+    input: ({ items, getItems }) => items.duplicateItem(getItems()[0]),
+    expected: ["A\nA\nB\nC"],
+  },
+  {
+    name: "a move to another project",
+    input: async ({ items, projects, getItems }) =>
+      items.moveItemToProject(getItems()[0], await projects.createProject("Other")),
+    expected: ["B\nC"],
+  },
+  {
+    name: "an addition to a project that is not open",
+    input: async ({ items, projects }) =>
+      items.addItems(await projects.createProject("Other"), ["D"]),
+    expected: [],
+  },
+  {
+    name: "a color change, which the output does not show",
+    input: ({ items, getItems }) => items.updateItem(getItems()[0], { color: 2 }),
+    expected: [],
+  },
+  {
+    name: "a replaced text",
     input: ({ items, projectId, itemIds }) =>
       items.updateItem({ id: itemIds[0], projectId }, { text: "D" }),
-    expected: [],
+    expected: ["D\nB\nC"],
   },
   {
     name: "clearing the selection",
@@ -64,6 +96,52 @@ it("leaves the latest output on the clipboard after rapid changes", async () => 
     items.setItemsSelected(projectId, [itemIds[0]], true),
   ]);
   expect((await readCopiedTexts()).at(-1)).toBe("A\nC");
+});
+
+it("copies once when a changed editor closes, and not for an unchanged one", async () => {
+  const { createItemDraft, getItems, readCopiedTexts } = await launchWithAutoCopy();
+  await createItemDraft(getItems()[0]).open()();
+  const draft = createItemDraft(getItems()[0]);
+  const closeDraft = draft.open();
+  for (const text of ["D", "DE"]) {
+    draft.setText(text);
+    await draft.save();
+  }
+  expect(await readCopiedTexts()).toEqual([]);
+  await closeDraft();
+  expect(await readCopiedTexts()).toEqual(["DE\nB\nC"]);
+});
+
+it("draws new random values before copying, and keeps them on display", async () => {
+  const { items, output, projectId, itemIds, readCopiedTexts } = await launchWithAutoCopy([
+    "fog",
+    "--seed %R %U",
+  ]);
+  const listener = vi.fn();
+  output.copies.subscribe(listener);
+  const previousOutput = await output.getOutput(projectId);
+  await items.setItemsSelected(projectId, [itemIds[0]], false);
+  const [template] = await readCopiedTexts();
+  expect(await output.getOutput(projectId)).toBe(template);
+  expect(previousOutput).not.toContain(template);
+  expect(listener).toHaveBeenCalledWith({
+    projectId,
+    itemIds: [itemIds[1]],
+    template,
+    isAutomatic: true,
+  });
+});
+
+it.each(["%{Name:you}", "%{clipboard}"])("pauses while the output has %s", async (input) => {
+  const { items, projectId, itemIds, readCopiedTexts } = await launchWithAutoCopy([
+    "A",
+    "B",
+    input,
+  ]);
+  await items.setItemsSelected(projectId, [itemIds[0]], false);
+  expect(await readCopiedTexts()).toEqual([]);
+  await items.setItemsSelected(projectId, [itemIds[2]], false);
+  expect(await readCopiedTexts()).toEqual(["B"]);
 });
 
 it("is not triggered by a sync", async () => {

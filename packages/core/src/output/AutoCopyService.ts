@@ -1,9 +1,13 @@
+import { getProjectId, type SyncRecord } from "@joinery/shared/records";
 import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 import { EventEmitter } from "../common/EventEmitter";
+import type { DraftService } from "../drafts/DraftService";
 import type { ItemCache } from "../items/ItemCache";
 import type { PlanPolicy } from "../plans/PlanPolicy";
-import type { OutputService } from "./OutputService";
+import type { ProjectCatalog } from "../projects/ProjectCatalog";
+import type { RecordRepository } from "../records/RecordRepository";
+import type { OutputService, ProjectContent } from "./OutputService";
 
 export const autoCopySettingsSchema = z.object({ isEnabled: z.boolean().catch(false) });
 
@@ -14,24 +18,34 @@ interface AutoCopyResult {
 }
 
 interface AutoCopyDependencies {
-  arrangementChanges: EventEmitter<string>;
+  drafts: DraftService;
   itemCache: ItemCache;
   output: OutputService;
   planPolicy: PlanPolicy;
+  projectCatalog: ProjectCatalog;
+  records: RecordRepository;
 }
 
-/** Copies the output after the user changes a project's selection, order or delimiter. */
+/** Copies an open project's output after a local write changes it, once no draft is being edited. */
 export class AutoCopyService {
   readonly results = new EventEmitter<AutoCopyResult>();
+  /** Each loaded project as it was when it opened, or after the last local write. */
+  private readonly baselinesByProjectId = new Map<string, ProjectContent>();
+  private changedProjectId: string | undefined;
 
   constructor(
     readonly store: StoreApi<z.output<typeof autoCopySettingsSchema>>,
     private readonly dependencies: AutoCopyDependencies,
   ) {
-    dependencies.arrangementChanges.subscribe((projectId) => {
-      if (this.isActive())
-        this.copyOutput(projectId).catch((error) => this.results.emit({ projectId, error }));
+    const { itemCache, records, drafts } = dependencies;
+    itemCache.store.subscribe((itemsByProjectId, previous) => {
+      for (const [projectId, items] of Object.entries(itemsByProjectId))
+        if (!items !== !previous[projectId]) this.updateBaseline(projectId);
     });
+    records.changes.subscribe((event) => {
+      if (event.origin === "local") this.handleLocalWrite(event.records);
+    });
+    drafts.store.subscribe(() => this.copyChangedProject());
   }
 
   /** The setting outlasts an expired plan, and applies again after a renewal. */
@@ -44,13 +58,35 @@ export class AutoCopyService {
     this.store.setState({ isEnabled });
   }
 
-  /** An empty selection leaves the clipboard unchanged. */
-  private copyOutput(projectId: string): Promise<void> {
-    const { itemCache, output } = this.dependencies;
-    return itemCache.runWithItems(projectId, async (items) => {
-      if (!items.some(({ selected, text }) => selected && text !== "")) return;
-      await output.sendOutput(projectId, "clipboard");
-      this.results.emit({ projectId });
-    });
+  /** Of two open projects that a move changes, the one opened last is on screen. */
+  private handleLocalWrite(records: readonly SyncRecord[]): void {
+    const projectIds = new Set(records.map(getProjectId));
+    const openIds = this.dependencies.itemCache.getOpenProjectIds();
+    this.changedProjectId =
+      openIds.filter((id) => projectIds.has(id)).at(-1) ?? this.changedProjectId;
+    this.copyChangedProject();
+  }
+
+  private copyChangedProject(): void {
+    const { drafts, output } = this.dependencies;
+    const projectId = this.changedProjectId;
+    if (!projectId || drafts.store.getState().isEditing) return;
+    this.changedProjectId = undefined;
+    const baseline = this.baselinesByProjectId.get(projectId);
+    this.updateBaseline(projectId);
+    if (!baseline || !this.baselinesByProjectId.has(projectId) || !this.isActive()) return;
+    output.copyChangedOutput(projectId, baseline).then(
+      (isCopied) => isCopied && this.results.emit({ projectId }),
+      (error) => this.results.emit({ projectId, error }),
+    );
+  }
+
+  /** A closed, deleted or locked project has no baseline. */
+  private updateBaseline(projectId: string): void {
+    const { itemCache, projectCatalog } = this.dependencies;
+    const items = itemCache.store.getState()[projectId];
+    const project = projectCatalog.store.getState().entriesById.get(projectId)?.project;
+    if (items && project) this.baselinesByProjectId.set(projectId, { project, items });
+    else this.baselinesByProjectId.delete(projectId);
   }
 }

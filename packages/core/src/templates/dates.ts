@@ -8,7 +8,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { nextDay } from "date-fns/nextDay";
 
 const ADDERS_BY_UNIT = { d: addDays, b: addBusinessDays, w: addWeeks, m: addMonths, y: addYears };
-const WEEKDAY_NAMES = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
+export const WEEKDAY_NAMES = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"];
 const FORMAT_SYMBOLS = new Set(["yyyy", "yy", "MM", "M", "dd", "d", "HH", "mm", "ss"]);
 
 /** The body of a character class. It excludes `ª` and `º`, which follow a number. */
@@ -80,8 +80,8 @@ export function formatLocalizedDate(
 }
 
 function applyOffset(date: Date, offset: string): Date {
-  const weekday = WEEKDAY_NAMES.indexOf(offset);
-  if (weekday !== -1) return nextDay(date, weekday as Day);
+  const weekdayIndex = WEEKDAY_NAMES.indexOf(offset);
+  if (weekdayIndex !== -1) return nextDay(date, ((weekdayIndex + 1) % 7) as Day);
   return ADDERS_BY_UNIT[offset.slice(-1) as DateUnit](date, Number.parseInt(offset, 10));
 }
 
@@ -96,4 +96,16 @@ export function formatDateExpression(
   return format
     ? format.replace(LETTER_RUN_PATTERN, (symbol) => lightFormat(date, symbol))
     : formatLocalizedDate(date, "date", settings);
+}
+
+/** The Later date chip's token and its value at `now`. `step` is a weekday, or the unit of `count`. */
+export function createLaterDate(
+  count: string,
+  step: string,
+  now: Date,
+  settings: DateSettings,
+): { token: string; text: string } | undefined {
+  const offset = WEEKDAY_NAMES.includes(step) ? step : `+${count.trim().normalize("NFKC")}${step}`;
+  const text = isValidDateOffset(offset) && formatDateExpression({ offset }, now, settings);
+  return text ? { token: `%{date ${offset}}`, text } : undefined;
 }

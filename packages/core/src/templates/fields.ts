@@ -1,5 +1,6 @@
+import { z } from "zod";
 import type { Field } from "./definitions";
-import type { Placeholder } from "./placeholders";
+import { findPlaceholders, type Placeholder, type TextEdit } from "./placeholders";
 
 /** Keyed by `Field.key`. */
 export type FieldValues = ReadonlyMap<string, string>;
@@ -35,4 +36,57 @@ export function getFieldValue({ key, choices }: Field, values?: FieldValues): st
 /** Returns the fields that would stay as typed. */
 export function findEmptyFields(fields: readonly Field[], values?: FieldValues): Field[] {
   return fields.filter((field) => getFieldValue(field, values) === undefined);
+}
+
+/** Returns undefined when the tokenizer would read the token as anything but a field. */
+function formatFieldToken(body: string): string | undefined {
+  const token = `%{${body}}`;
+  const [placeholder] = findPlaceholders(token, 1);
+  return placeholder?.token === token && placeholder.definition.kind === "field"
+    ? token
+    : undefined;
+}
+
+/** A reserved name, such as `date` or `D`, becomes a field in the other letter case. */
+function createFieldToken(name: string, argument?: string): string | undefined {
+  const suffix = argument === undefined ? "" : `:${argument}`;
+  return (
+    formatFieldToken(name + suffix) ??
+    formatFieldToken(name.charAt(0).toUpperCase() + name.slice(1) + suffix) ??
+    formatFieldToken(name.toLowerCase() + suffix)
+  );
+}
+
+/** The form behind the Field chip. `choices` has one choice on each line, or a single default. */
+export const fieldFormSchema = z
+  .object({
+    name: z
+      .string()
+      .trim()
+      .min(1, "Enter a name, such as Customer.")
+      .refine(
+        (name) => !name.includes(":") && createFieldToken(name),
+        "Use a word of up to 60 letters, digits, spaces, _ or -.",
+      ),
+    choices: z.string().regex(/^[^{}|]*$/, "A default or choice can't contain {, } or |."),
+  })
+  .transform(({ name, choices }) => {
+    const argument = choices
+      .trim()
+      .split(/\s*[\r\n]\s*/)
+      .join("|");
+    return { token: createFieldToken(name, argument || undefined) ?? "" };
+  });
+
+const FOREIGN_FIELD_PATTERN = /\{\{([^{}\r\n]+)\}\}|\$\{([^{}\r\n]+)\}/g;
+
+/** Returns the edits that turn each `{{name}}` and `${Name:default}` into a field. */
+export function findForeignFields(text: string): TextEdit[] {
+  if (!text.includes("{")) return [];
+  return Array.from(text.matchAll(FOREIGN_FIELD_PATTERN)).flatMap((match) => {
+    const [name = "", ...argumentParts] = (match[1] ?? match[2] ?? "").split(":");
+    const argument = argumentParts.length > 0 ? argumentParts.join(":").trim() : undefined;
+    const token = createFieldToken(name.trim(), argument);
+    return token ? { start: match.index, end: match.index + match[0].length, text: token } : [];
+  });
 }

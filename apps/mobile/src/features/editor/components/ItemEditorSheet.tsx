@@ -1,76 +1,103 @@
-import type { ProjectItem } from "@joinery/core/items/projectItem";
-import type { Project } from "@joinery/shared/records";
+import { analyzeItemText } from "@joinery/core/editor/analyzeItemText";
+import type { ItemEditor, TextRange } from "@joinery/core/editor/ItemEditor";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { type ReactNode, useEffect, useRef, useState } from "react";
-import { type TextInput, View } from "react-native";
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { type TextInput, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { Button } from "@/components/Button";
 import { ColorSwatches } from "@/components/ColorSwatches";
-import { Notice } from "@/components/Notice";
 import { Pill } from "@/components/Pill";
 import { Sheet } from "@/components/sheet/Sheet";
-import { closeSheet } from "@/components/sheet/sheetStore";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
-import { runAction, showUndoToast } from "@/lib/runAction";
+import { DraftErrorNotice } from "@/features/drafts/components/DraftErrorNotice";
+import { useDraftSheet } from "@/features/drafts/hooks/useDraftSheet";
+import { useOutputContext } from "@/features/output/hooks/useLiveOutput";
+import { type ProjectProps, useProjectItems } from "@/hooks/useProjects";
 import { scrollToItem } from "@/lib/scrollTargetStore";
-import { useServices } from "@/lib/services";
-import { useCursorInsertion } from "../hooks/useCursorInsertion";
-import { DraftResult } from "./DraftResult";
 import { PlaceholderChips } from "./PlaceholderChips";
-import { SplitButtons } from "./SplitButtons";
+import { TextSuggestions } from "./TextSuggestions";
+import { TOKEN_FORMS, type TokenFormName } from "./TokenForms";
 
-interface ItemEditorSheetProps {
-  project: Project;
-  /** Omitted for a new item. */
-  item?: ProjectItem;
-  initialColor?: number;
+const MIN_INPUT_HEIGHT = 64;
+const INITIAL_INPUT_HEIGHT = 104;
+/** The margin above a sheet, its handle and title row, and the input's border. */
+const SHEET_FRAME_HEIGHT = 88;
+
+/** Returns the height that the sheet and the keyboard leave for the input. */
+function useMaxInputHeight(controlsHeight: number): number {
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const contentHeight = useWindowDimensions().height - top - Math.max(bottom, 16) - keyboardHeight;
+  return Math.max(MIN_INPUT_HEIGHT, contentHeight - SHEET_FRAME_HEIGHT - controlsHeight);
 }
 
 export function ItemEditorSheet({
   project,
-  item,
-  initialColor = 0,
-}: ItemEditorSheetProps): ReactNode {
-  const { createItemDraft } = useServices();
-  const [draft, setDraft] = useState(() =>
-    createItemDraft(item ?? { projectId: project.id, text: "", color: initialColor }),
-  );
-  const { itemId, text, color, inputError, saveError } = useStore(draft.store);
+  editor,
+}: ProjectProps & { editor: ItemEditor }): ReactNode {
+  const { draft, requestedSelection } = useStore(editor.store);
+  const { itemId, projectId, text, color, inputError } = useStore(draft.store);
+  const isNewItem = draft.isNewItem();
+  const finishEditing = useDraftSheet(draft, isNewItem ? "Item added" : "Item updated");
   const inputRef = useRef<TextInput>(null);
-  const { insertText, selectionProps } = useCursorInsertion(inputRef, text, (nextText) =>
-    draft.setText(nextText),
+  const [formName, setFormName] = useState<TokenFormName>();
+  const form = formName && TOKEN_FORMS[formName];
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const maxHeight = useMaxInputHeight(controlsHeight);
+
+  const context = useDeferredValue(useOutputContext(project, useProjectItems(project.id)));
+  const deferredText = useDeferredValue(text);
+  const analysis = useMemo(
+    () => analyzeItemText(context, { id: itemId ?? "", projectId, text: deferredText, color }),
+    [context, itemId, projectId, deferredText, color],
   );
 
+  // The selection is controlled for one render only: a controlled selection interrupts IME composition.
+  const [appliedSelection, setAppliedSelection] = useState<TextRange>();
   useEffect(() => {
-    if (itemId && !item) scrollToItem(itemId);
-  }, [itemId, item]);
-  // Navigation and locking close the sheet without `closeEditor`.
-  useEffect(() => () => void runAction(() => draft.discardIfBlank()), [draft]);
+    if (appliedSelection === requestedSelection) return;
+    if (appliedSelection) inputRef.current?.focus();
+    setAppliedSelection(requestedSelection);
+  }, [appliedSelection, requestedSelection]);
+  useEffect(() => {
+    if (itemId && isNewItem) scrollToItem(itemId);
+  }, [itemId, isNewItem]);
 
-  async function closeEditor(): Promise<void> {
-    if (!(await draft.save())) return;
-    closeSheet();
-    const undo = draft.createUndoAction();
-    if (undo) showUndoToast(item ? "Item updated" : "Item added", undo);
-  }
-
-  async function startNextItem(): Promise<void> {
+  const closeForm = useCallback((): void => {
     inputRef.current?.focus();
-    // The field is cleared before the commit, so that the next keystrokes reach the next item.
-    const nextDraft = createItemDraft({ projectId: project.id, text: "", color });
-    setDraft(nextDraft);
-    if (await draft.save()) return;
-    const nextText = nextDraft.store.getState().text;
-    if (nextText !== "") draft.setText(`${text}\n${nextText}`);
-    setDraft(draft);
+    setFormName(undefined);
+  }, []);
+  const insertToken = useCallback(
+    (token: string): void => {
+      editor.insertToken(token);
+      closeForm();
+    },
+    [editor, closeForm],
+  );
+
+  function startNextItem(): void {
+    inputRef.current?.focus();
+    void editor.startNextItem();
   }
 
+  const headerProps = form
+    ? { title: form.title, closeLabel: "Cancel", onCloseRequest: closeForm }
+    : {
+        title: isNewItem ? "New item" : "Edit item",
+        actions: isNewItem && <Pill icon={PlusIcon} label="Add another" onPress={startNextItem} />,
+        onCloseRequest: finishEditing,
+      };
   return (
-    <Sheet
-      title={item ? "Edit item" : "New item"}
-      actions={!item && <Pill icon={PlusIcon} label="Add another" onPress={startNextItem} />}
-      onCloseRequest={closeEditor}
-    >
+    <Sheet {...headerProps}>
       <TextField
         ref={inputRef}
         label="Item text"
@@ -79,30 +106,30 @@ export function ItemEditorSheet({
         autoFocus
         multiline
         {...VERBATIM_INPUT_PROPS}
-        {...selectionProps}
+        selection={appliedSelection === requestedSelection ? undefined : requestedSelection}
+        onSelectionChange={({ nativeEvent }) => editor.setSelection(nativeEvent.selection)}
         value={text}
-        onChangeText={(nextText) => draft.setText(nextText)}
+        onChangeText={(nextText) => editor.changeText(nextText)}
         error={inputError}
-        style={{ height: 118 }}
+        style={{ minHeight: Math.min(INITIAL_INPUT_HEIGHT, maxHeight), maxHeight }}
       />
-      {saveError ? (
-        <View>
-          <Notice
-            isError
-            message={saveError}
-            action={{ label: "Retry", onPress: () => draft.save() }}
-          />
-          <Button variant="text" isSmall label="Close without saving" onPress={closeSheet} />
-        </View>
-      ) : null}
-      <DraftResult project={project} itemId={itemId} text={text} color={color} />
-      <View className="-mt-1 gap-0.5">
-        <SplitButtons draft={draft} text={text} />
-        <PlaceholderChips onInsert={insertText} />
-        <ColorSwatches
-          selectedColors={[color]}
-          onPress={(nextColor) => draft.setColor(nextColor)}
-        />
+      <View
+        onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        className="-mt-3 gap-3 pt-3"
+      >
+        <DraftErrorNotice draft={draft} />
+        {form ? (
+          <form.Form context={context} onInsert={insertToken} />
+        ) : (
+          <View className="-mt-1.5">
+            <TextSuggestions editor={editor} analysis={analysis} />
+            <PlaceholderChips onInsert={insertToken} onFormRequest={setFormName} />
+            <ColorSwatches
+              selectedColors={[color]}
+              onPress={(nextColor) => draft.setColor(nextColor)}
+            />
+          </View>
+        )}
       </View>
     </Sheet>
   );

@@ -5,13 +5,15 @@ import {
 } from "@joinery/core/projects/delimiters";
 import { MAX_DELIMITER_LENGTH } from "@joinery/shared/limits";
 import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
 import { Sheet } from "@/components/sheet/Sheet";
-import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
+import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
+import { DraftErrorNotice } from "@/features/drafts/components/DraftErrorNotice";
+import { useDraftSheet } from "@/features/drafts/hooks/useDraftSheet";
 import type { ProjectProps } from "@/hooks/useProjects";
-import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 
 function formatExample(delimiter: string): string {
@@ -21,16 +23,16 @@ function formatExample(delimiter: string): string {
 }
 
 function CustomDelimiterSheet({ project }: ProjectProps): ReactNode {
-  const { projects } = useServices();
-  const [delimiter, setDelimiter] = useState(project.delimiter);
-
-  function saveDelimiter(nextDelimiter: string): void {
-    setDelimiter(nextDelimiter);
-    void runAction(() => projects.setDelimiter(project.id, nextDelimiter));
-  }
+  const { drafts } = useServices();
+  const [draft] = useState(() => drafts.createProjectDraft(project, "delimiter"));
+  const delimiter = useStore(draft.store, (state) => state.text);
+  const finishEditing = useDraftSheet(draft, "Delimiter changed");
 
   return (
-    <Sheet title="Custom delimiter">
+    <Sheet
+      title="Custom delimiter"
+      onCloseRequest={delimiter === project.delimiter ? undefined : finishEditing}
+    >
       <TextField
         label="Text between items"
         hint={"Type \\n for a new line and \\t for a tab."}
@@ -40,12 +42,13 @@ function CustomDelimiterSheet({ project }: ProjectProps): ReactNode {
         maxLength={MAX_DELIMITER_LENGTH}
         returnKeyType="done"
         value={delimiter}
-        onChangeText={saveDelimiter}
-        onSubmitEditing={closeSheet}
+        onChangeText={(text) => draft.setText(text)}
+        onSubmitEditing={finishEditing}
       />
       <Text variant="mono" numberOfLines={3}>
         {formatExample(delimiter)}
       </Text>
+      <DraftErrorNotice draft={draft} />
     </Sheet>
   );
 }

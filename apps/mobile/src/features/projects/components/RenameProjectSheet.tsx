@@ -1,31 +1,24 @@
 import { DEFAULT_PROJECT_TITLE } from "@joinery/core/projects/ProjectService";
 import { MAX_TITLE_LENGTH } from "@joinery/shared/limits";
 import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
 import { Sheet } from "@/components/sheet/Sheet";
-import { closeSheet } from "@/components/sheet/sheetStore";
 import { TextField } from "@/components/TextField";
+import { DraftErrorNotice } from "@/features/drafts/components/DraftErrorNotice";
+import { useDraftSheet } from "@/features/drafts/hooks/useDraftSheet";
 import type { ProjectProps } from "@/hooks/useProjects";
-import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 
 export function RenameProjectSheet({ project }: ProjectProps): ReactNode {
-  const { projects } = useServices();
-  const [title, setTitle] = useState(project.title);
-
-  function saveTitle(nextTitle: string): void {
-    setTitle(nextTitle);
-    void runAction(() => projects.renameProject(project.id, nextTitle));
-  }
-
-  function closeWithUndo(): void {
-    closeSheet();
-    showUndoToast("Project renamed", () => projects.renameProject(project.id, project.title));
-  }
+  const { drafts } = useServices();
+  const [draft] = useState(() => drafts.createProjectDraft(project, "title"));
+  const title = useStore(draft.store, (state) => state.text);
+  const finishEditing = useDraftSheet(draft, "Project renamed");
 
   return (
     <Sheet
       title="Rename project"
-      onCloseRequest={title === project.title ? undefined : closeWithUndo}
+      onCloseRequest={title === project.title ? undefined : finishEditing}
     >
       <TextField
         label="Title"
@@ -35,9 +28,10 @@ export function RenameProjectSheet({ project }: ProjectProps): ReactNode {
         maxLength={MAX_TITLE_LENGTH}
         returnKeyType="done"
         value={title}
-        onChangeText={saveTitle}
-        onSubmitEditing={title === project.title ? closeSheet : closeWithUndo}
+        onChangeText={(text) => draft.setText(text)}
+        onSubmitEditing={finishEditing}
       />
+      <DraftErrorNotice draft={draft} />
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
 import { createOpenProject, launchTestApp } from "@joinery/test/support/createTestDevice";
 import { failCommits } from "@joinery/test/support/failCommits";
 import { expect, it } from "vitest";
-import { ItemDraft } from "./ItemDraft";
 
 /** Opens a draft of the project's first item, or of a new item when `texts` is empty. */
 async function openDraft(texts: string[] = []) {
   const app = await launchTestApp();
   const project = await createOpenProject(app, texts);
   const newItem = { projectId: project.projectId, text: "", color: 0 };
-  return { app, draft: new ItemDraft(app, project.getItems()[0] ?? newItem), ...project };
+  return { app, draft: app.createItemDraft(project.getItems()[0] ?? newItem), ...project };
 }
 
 it("stores rapid keystrokes as one new item", async () => {
@@ -64,4 +63,23 @@ it("splits once on a double tap, and undoes the split with its delimiter", async
   await undo?.();
   expect(getTexts()).toEqual(["fog, dusk"]);
   expect(app.projectCatalog.getProject(projectId).delimiter).toBe("\\n");
+});
+
+it.each([
+  { input: "傑作、少女", mode: "commas" },
+  { input: "fog, sea\nBREAK\nfox", mode: "commas" },
+  { input: "fog,\n\tsea", mode: "commas" },
+  { input: "Hello,\n\nThanks", mode: "lines" },
+] as const)("copies $input unchanged after a split by $mode", async ({ input, mode }) => {
+  const { app, draft, projectId, getItems } = await openDraft();
+  draft.setText(input);
+  await draft.splitItem(mode);
+  expect(getItems()).toHaveLength(2);
+  expect(await app.output.getOutput(projectId)).toBe(input);
+});
+
+it("keeps the delimiter of a project that has other items", async () => {
+  const { app, draft, projectId } = await openDraft(["a,b", "c"]);
+  await draft.splitItem("commas");
+  expect(await app.output.getOutput(projectId)).toBe("a\nb\nc");
 });
