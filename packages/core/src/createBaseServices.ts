@@ -67,8 +67,7 @@ export interface BaseServices {
   planPolicy: PlanPolicy;
   projectCatalog: ProjectCatalog;
   itemCache: ItemCache;
-  /** Emits a project's id after the user changed its selection, order or delimiter. */
-  arrangementChanges: EventEmitter<string>;
+
   /** Emits an object key after sync stored its file. */
   mediaDownloads: EventEmitter<string>;
   projects: ProjectService;
@@ -133,7 +132,7 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
     planPolicy,
     projectCatalog,
     itemCache: new ItemCache(database, records),
-    arrangementChanges: new EventEmitter<string>(),
+
     mediaDownloads: new EventEmitter<string>(),
   };
   const projects = new ProjectService(services);

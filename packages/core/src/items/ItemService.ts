@@ -1,4 +1,3 @@
-import type { EventEmitter } from "../common/EventEmitter";
 import type { Database, Transaction } from "../database/Database";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { RecordWriter, SavedRecord, SaveOptions } from "../records/RecordWriter";
@@ -35,7 +34,7 @@ interface ItemServiceDependencies {
   recordWriter: RecordWriter;
   itemCache: ItemCache;
   projectCatalog: ProjectCatalog;
-  arrangementChanges: EventEmitter<string>;
+
   appendOffset: number;
   generateId(): string;
 }
@@ -267,8 +266,7 @@ export class ItemService {
     writes: readonly ItemWrite[],
   ): Promise<UndoAction> {
     const savedRecords = await this.commitWrites(projectId, writes);
-    if (savedRecords.length > 0 && fieldName !== "color")
-      this.dependencies.arrangementChanges.emit(projectId);
+
     return this.createUndoAction(projectId, savedRecords, [fieldName]);
   }
 

@@ -1,7 +1,7 @@
 import { MAX_DELIMITER_LENGTH, MAX_TITLE_LENGTH } from "@joinery/shared/limits";
 import { PROJECT_CHILD_TYPES, type Project } from "@joinery/shared/records";
 import { not } from "drizzle-orm";
-import type { EventEmitter } from "../common/EventEmitter";
+
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 import { projectsTable } from "../database/schema";
@@ -26,7 +26,7 @@ interface ProjectServiceDependencies {
   projectCatalog: ProjectCatalog;
   planPolicy: PlanPolicy;
   correctedClock: CorrectedClock;
-  arrangementChanges: EventEmitter<string>;
+
   generateId(): string;
 }
 
@@ -85,8 +85,7 @@ export class ProjectService {
     if (delimiter.length > MAX_DELIMITER_LENGTH) {
       throw new UserError(`A delimiter holds up to ${MAX_DELIMITER_LENGTH} characters.`);
     }
-    const isChanged = await this.updateProject(projectId, { delimiter });
-    if (isChanged) this.dependencies.arrangementChanges.emit(projectId);
+    await this.updateProject(projectId, { delimiter });
   }
 
   /** A view preference, so read-only projects accept it too. */
@@ -153,15 +152,14 @@ export class ProjectService {
     );
   }
 
-  /** Shows `fields` before the commit. Resolves to false when the project already has them. */
-  private async updateProject(id: string, fields: ProjectFields): Promise<boolean> {
+  /** Shows `fields` before the commit. */
+  private async updateProject(id: string, fields: ProjectFields): Promise<void> {
     const { database, recordWriter, projectCatalog } = this.dependencies;
     projectCatalog.getProject(id);
     const write = { entityType: "project", id, operation: "update", fields } as const;
     const settleUpdate = projectCatalog.applyPendingUpdate(id, fields);
-    const savedRecords = await database
+    await database
       .runTransaction((transaction) => recordWriter.saveRecords(transaction, [write]))
       .finally(settleUpdate);
-    return savedRecords.length > 0;
   }
 }
