@@ -5,6 +5,7 @@ import {
   launchTestApp,
 } from "@joinery/test/support/createTestDevice";
 import { failCommits } from "@joinery/test/support/failCommits";
+import { DELETIONS, restoreNewestEntry } from "@joinery/test/support/recoveryLists";
 import { describe, expect, it, vi } from "vitest";
 
 /** Opens a draft in a fourth project, which only a plan keeps editable, and commits "half". */
@@ -79,10 +80,10 @@ describe.each(["item", "title", "delimiter"] as const)("a draft of kind %s", (ki
 
   it("outlives its project, and is saved when that is restored", async () => {
     const { app, projectId, finishTyping, getStoredText } = await startTyping(kind);
-    const undoDeletion = await app.projects.deleteProject(projectId);
+    await app.projects.deleteProject(projectId);
     await finishTyping();
     expect(await readDraftTexts(app)).toEqual(["half and rest"]);
-    await undoDeletion();
+    await restoreNewestEntry(app, DELETIONS);
     await expect.poll(() => readDraftTexts(app)).toEqual([]);
     expect(getStoredText()).toBe("half and rest");
   });

@@ -1,5 +1,6 @@
 import { createOpenProject, launchTestApp } from "@joinery/test/support/createTestDevice";
 import { failCommits } from "@joinery/test/support/failCommits";
+import { DELETIONS, getVersionList, readEntryTexts } from "@joinery/test/support/recoveryLists";
 import { expect, it } from "vitest";
 
 /** Opens a draft of the project's first item, or of a new item when `texts` is empty. */
@@ -18,12 +19,28 @@ it("stores rapid keystrokes as one new item", async () => {
 });
 
 it("discards a new item that was typed and then cleared", async () => {
-  const { draft, getTexts } = await openDraft();
+  const { app, draft, getTexts } = await openDraft();
   draft.setText("a");
   await draft.save();
   draft.setText(" ");
   await draft.discardIfBlank();
   expect(getTexts()).toEqual([]);
+  expect(await readEntryTexts(app, DELETIONS)).toEqual([]);
+});
+
+it("keeps one earlier version for each editing session", async () => {
+  const { app, getItems } = await openDraft(["first"]);
+  for (const keystrokeTexts of [
+    ["s", "se", "second"],
+    ["t", "third"],
+  ]) {
+    const draft = app.createItemDraft(getItems()[0]);
+    for (const text of keystrokeTexts) {
+      draft.setText(text);
+      await draft.save();
+    }
+  }
+  expect(await readEntryTexts(app, getVersionList(getItems()[0]))).toEqual(["second", "first"]);
 });
 
 it("keeps the typed text after a failed write, and stores it on retry", async () => {

@@ -61,9 +61,13 @@ export class AutoCopyService {
   /** Of two open projects that a move changes, the one opened last is on screen. */
   private handleLocalWrite(records: readonly SyncRecord[]): void {
     const projectIds = new Set(records.map(getProjectId));
-    const openIds = this.dependencies.itemCache.getOpenProjectIds();
-    this.changedProjectId =
-      openIds.filter((id) => projectIds.has(id)).at(-1) ?? this.changedProjectId;
+    const recordIds = new Set(records.map(({ id }) => id));
+    // A moved item's record names only the project that it entered.
+    const isAffected = (projectId: string): boolean | undefined =>
+      projectIds.has(projectId) ||
+      this.baselinesByProjectId.get(projectId)?.items.some(({ id }) => recordIds.has(id));
+    const affectedIds = this.dependencies.itemCache.getOpenProjectIds().filter(isAffected);
+    this.changedProjectId = affectedIds.at(-1) ?? this.changedProjectId;
     this.copyChangedProject();
   }
 
