@@ -16,7 +16,7 @@ import { TranslateIcon } from "phosphor-react-native/src/icons/Translate";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { IconComponent } from "@/components/Icon";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { ItemEditorSheet } from "@/features/editor/components/ItemEditorSheet";
+import { openItem } from "@/features/editor/openItem";
 import { copySource, sendSource } from "@/features/output/outputActions";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
 import { readItemAloud } from "@/features/speech/readItemAloud";
@@ -35,12 +35,7 @@ export const ITEM_ACTIONS: Record<ItemMenuAction, ItemAction> = {
   edit: {
     label: "Edit",
     icon: PencilSimpleIcon,
-    perform: ({ projectCatalog }, item) => {
-      projectCatalog.assertProjectEditable(item.projectId);
-      openSheet(
-        <ItemEditorSheet project={projectCatalog.getProject(item.projectId)} item={item} />,
-      );
-    },
+    perform: openItem,
   },
   copy: {
     label: "Copy",

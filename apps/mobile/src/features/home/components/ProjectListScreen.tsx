@@ -13,6 +13,7 @@ import { Pressable } from "@/components/Pressable";
 import { Screen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
+import { UnsavedDraftsNotice } from "@/features/drafts/components/UnsavedDraftsNotice";
 import { HiddenProjectsButton } from "@/features/lock/components/LockControls";
 import { openFromList } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
@@ -64,6 +65,7 @@ export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean })
           Search all projects
         </Text>
       </Pressable>
+      <UnsavedDraftsNotice className="mx-4 mb-3" />
       <HiddenProjectsButton />
       <ProjectList isVisible={isVisible} />
       <View

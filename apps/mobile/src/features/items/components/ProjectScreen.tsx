@@ -11,7 +11,8 @@ import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { AiMenuButton } from "@/features/ai/components/AiMenuButton";
-import { ItemEditorSheet } from "@/features/editor/components/ItemEditorSheet";
+import { UnsavedDraftsNotice } from "@/features/drafts/components/UnsavedDraftsNotice";
+import { openNewItem } from "@/features/editor/openItem";
 import { OutputBar } from "@/features/output/components/OutputBar";
 import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
 import { ProjectMenuSheet } from "@/features/projects/components/ProjectMenuSheet";
@@ -24,7 +25,7 @@ import { ItemList } from "./ItemList";
 import { ItemToolbar } from "./ItemToolbar";
 
 export function ProjectScreen({ project }: ProjectProps): ReactNode {
-  const { projectCatalog } = useServices();
+  const services = useServices();
   const isTablet = useIsTablet();
   const isSearchResult = useLocalSearchParams().itemId !== undefined;
   const items = useProjectItems(project.id);
@@ -38,11 +39,8 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
   );
 
   function startNewItem(): void {
-    void runAction(() => {
-      projectCatalog.assertProjectEditable(project.id);
-      // A new item takes a filtered color, so that the filter does not hide it.
-      openSheet(<ItemEditorSheet project={project} initialColor={filterColors[0]} />);
-    });
+    // A new item takes a filtered color, so that the filter does not hide it.
+    void runAction(() => openNewItem(services, project.id, filterColors[0]));
   }
 
   return (
@@ -62,6 +60,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
     >
       <View className={`${COLUMN_CLASSES} flex-1 gap-2 pb-3`}>
         <ReadOnlyNotice project={project} />
+        <UnsavedDraftsNotice projectId={project.id} />
         <ItemToolbar
           project={project}
           items={items ?? []}
