@@ -1,5 +1,5 @@
 import { DictionaryService } from "@joinery/core/dictionary/DictionaryService";
-import { ItemDraft } from "@joinery/core/editor/ItemDraft";
+
 import { describe, expect, it } from "vitest";
 import { getVersionList, readEntryTexts } from "../support/recoveryLists";
 import {
@@ -177,7 +177,7 @@ it("repairs an edit that reached the server between this device's pull and push"
 
 it("leaves the text in an open editor alone when a change arrives", async () => {
   const { phone, tablet, item } = await createSyncedDevices();
-  const draft = new ItemDraft(phone, { ...item, text: "original", color: 0 });
+  const draft = phone.createItemDraft({ ...item, text: "original", color: 0 });
   draft.setText("typing");
   await advanceTime(1000);
   await tablet.items.updateItem(item, { text: "remote" });
