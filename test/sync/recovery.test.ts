@@ -94,6 +94,16 @@ describe("Recently deleted", () => {
     expect(await readEntryTexts(phone, DELETIONS)).toEqual([]);
   });
 
+  it("restores a whole action that includes a conflict", async () => {
+    const { phone, tablet, projectId, itemIds } = await createSyncedDevices(["a", "b"]);
+    await tablet.items.updateItem({ id: itemIds[1], projectId }, { text: "unsynced" });
+    await advanceTime(1000);
+    await phone.items.deleteItems(projectId, itemIds);
+    await syncInOrder(phone, tablet);
+    await restoreNewestEntry(tablet, DELETIONS);
+    expect(await readItemTexts(tablet)).toEqual(["a", "unsynced"]);
+  });
+
   it("turns an entry into a version when its item returns with other text", async () => {
     const { phone, tablet, item } = await createSyncedDevices();
     await phone.items.deleteItem(item);

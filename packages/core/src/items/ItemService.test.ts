@@ -74,11 +74,11 @@ it("shows a write before its commit, and reverts it when the commit fails", asyn
   expect(getItems()[0].selected).toBe(true);
 });
 
-it("adds nothing when one text is over the length limit", async () => {
+it.each([1, 600])("adds none of %i texts when the next is over the length limit", async (count) => {
   const { app, projectId, readStoredItems } = await launchWithProject([]);
-  await expect(app.items.addItems(projectId, ["A", "x".repeat(100_001)])).rejects.toThrow(
-    "An item holds up to 100,000 characters",
-  );
+  await expect(
+    app.items.addItems(projectId, [...Array(count).fill("A"), "x".repeat(100_001)]),
+  ).rejects.toThrow("An item holds up to 100,000 characters");
   expect(await readStoredItems()).toEqual([]);
 });
 

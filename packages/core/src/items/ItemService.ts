@@ -9,6 +9,7 @@ import {
   createRenumberWrites,
   createUndoWrites,
   createUpdate,
+  generateWriteBatches,
   type ItemFields,
   type ItemWrite,
   type NewItem,
@@ -51,32 +52,20 @@ export class ItemService {
     const { itemCache, appendOffset, generateId } = this.dependencies;
     return itemCache.runWithItems(projectId, async (items) => {
       const anchorIndex = items.findIndex(({ id }) => id === afterItemId);
-      const replacements =
-        replacedItemId && anchorIndex !== -1
-          ? [createUpdate(replacedItemId, { text: texts[0] })]
-          : [];
-      const newTexts = texts.slice(replacements.length);
-      const plan = planPositions(
-        items,
-        anchorIndex + 1 || items.length,
-        newTexts.length,
-        appendOffset,
-      );
-      const writes = replacements.concat(
-        newTexts.map((text, offset) =>
-          createInsert(generateId(), projectId, plan.getPosition(offset), {
-            text,
-            color,
-            selected,
-          }),
-        ),
-      );
-      const savedRecords = await this.commitWrites(
-        projectId,
-        createRenumberWrites(plan).concat(writes),
-      );
-      const undo = this.createUndoAction(projectId, savedRecords, ["text"]);
-      return { itemIds: writes.map(({ id }) => id), undo };
+      const replacedIds = replacedItemId && anchorIndex !== -1 ? [replacedItemId] : [];
+      const insertCount = Math.max(texts.length - replacedIds.length, 0);
+      const plan = planPositions(items, anchorIndex + 1 || items.length, insertCount, appendOffset);
+      const itemIds: string[] = [];
+      const batches = generateWriteBatches(texts, (text) => {
+        const offset = itemIds.length - replacedIds.length;
+        const id = replacedIds[itemIds.length] ?? generateId();
+        itemIds.push(id);
+        if (offset < 0) return createUpdate(id, { text });
+        return createInsert(id, projectId, plan.getPosition(offset), { text, color, selected });
+      });
+      const writes = createRenumberWrites(plan).concat(batches.next().value ?? []);
+      const savedRecords = await this.commitWrites(projectId, writes, { laterBatches: batches });
+      return { itemIds, undo: this.createUndoAction(projectId, savedRecords, ["text"]) };
     });
   }
 
@@ -270,19 +259,25 @@ export class ItemService {
     return this.createUndoAction(projectId, savedRecords, [fieldName]);
   }
 
-  /** Shows `writes` in the open project at once, and reverts them if the commit fails. */
+  /**
+   * Shows `writes` in the open project at once, and reverts them if the commit fails.
+   * `laterBatches` join the transaction, and show after its commit.
+   */
   private async commitWrites(
     projectId: string,
     writes: readonly ItemWrite[],
-    options?: SaveOptions,
+    { laterBatches = [], ...options }: SaveOptions & { laterBatches?: Iterable<ItemWrite[]> } = {},
   ): Promise<SavedRecord<"item">[]> {
     const { database, recordWriter, itemCache, projectCatalog } = this.dependencies;
     projectCatalog.assertProjectEditable(projectId);
     const settleWrites = itemCache.applyPendingWrites(projectId, writes);
     try {
-      return await database.runTransaction((transaction) =>
-        recordWriter.saveRecords(transaction, writes, options),
-      );
+      return await database.runTransaction(async (transaction) => {
+        const savedRecords = await recordWriter.saveRecords(transaction, writes, options);
+        for (const batch of laterBatches)
+          savedRecords.push(...(await recordWriter.saveRecords(transaction, batch)));
+        return savedRecords;
+      });
     } finally {
       settleWrites();
     }

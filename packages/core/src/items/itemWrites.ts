@@ -1,4 +1,6 @@
+import { splitIntoBatches } from "../common/collections";
 import type { RecordFields, RecordWrite } from "../records/applyWrite";
+import { RECORDS_PER_BATCH } from "../records/RecordRepository";
 import type { SavedRecord } from "../records/RecordWriter";
 import type { PositionPlan } from "./planPositions";
 import { assertItemTextLength } from "./projectItem";
@@ -30,6 +32,14 @@ export function createDelete(id: string): ItemWrite {
 
 export function createRenumberWrites(plan: PositionPlan): ItemWrite[] {
   return plan.renumberedItems.map(({ id, position }) => createUpdate(id, { position }));
+}
+
+/** Creates each batch on demand, so that no single task creates the writes of a long split. */
+export function* generateWriteBatches(
+  texts: readonly string[],
+  createWrite: (text: string) => ItemWrite,
+): Generator<ItemWrite[], undefined> {
+  for (const batch of splitIntoBatches(texts, RECORDS_PER_BATCH)) yield batch.map(createWrite);
 }
 
 /** Returns the writes that delete the created `savedRecords` and revert `fieldNames` of the others. */

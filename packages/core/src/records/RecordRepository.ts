@@ -19,6 +19,8 @@ export interface RecordChangeEvent {
   origin: "local" | "remote";
 }
 
+type PendingEvent = RecordChangeEvent & { records: SyncRecord[] };
+
 const ROWS_PER_STATEMENT = 100;
 /** Bounds the work between two SQL statements, each of which ends the JavaScript task. */
 export const RECORDS_PER_BATCH = 500;
@@ -34,6 +36,7 @@ const ROW_MAPPERS = Object.fromEntries(
 export class RecordRepository {
   /** Emits after each commit that wrote records. */
   readonly changes = new EventEmitter<RecordChangeEvent>();
+  private readonly pendingEvents = new WeakMap<Transaction, PendingEvent>();
 
   /** `condition` is a constant SQL expression whose `?` markers take `parameters`. */
   async findRecords<Type extends EntityType>(
@@ -144,9 +147,18 @@ export class RecordRepository {
     this.emitAfterCommit(transaction, { records, origin: "remote" });
   }
 
-  emitAfterCommit(transaction: Transaction, event: RecordChangeEvent): void {
-    for (const record of event.records) addProjectId(transaction, record);
-    if (event.records.length > 0) transaction.runAfterCommit(() => this.changes.emit(event));
+  /** Joins the events of one transaction, because subscribers do linear work for each event. */
+  emitAfterCommit(transaction: Transaction, { records, origin }: RecordChangeEvent): void {
+    if (records.length === 0) return;
+    const pendingEvent = this.pendingEvents.get(transaction);
+    const event: PendingEvent =
+      pendingEvent?.origin === origin ? pendingEvent : { records: [], origin };
+    if (event !== pendingEvent) transaction.runAfterCommit(() => this.changes.emit(event));
+    this.pendingEvents.set(transaction, event);
+    for (const record of records) {
+      addProjectId(transaction, record);
+      event.records.push(record);
+    }
   }
 }
 

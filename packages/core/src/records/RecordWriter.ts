@@ -5,6 +5,7 @@ import {
   type RecordOf,
   type SyncRecord,
 } from "@joinery/shared/records";
+import { removeUnstorableCharacters } from "@joinery/shared/storableText";
 import { splitIntoBatches } from "../common/collections";
 import type { Transaction } from "../database/Database";
 import { applyWrite, getNextTimestamp, type RecordWrite } from "./applyWrite";
@@ -59,10 +60,11 @@ export class RecordWriter {
   async saveRecords<Write extends RecordWrite>(
     transaction: Transaction,
     writes: readonly Write[],
-    { sessionText, selectReportedRecords = (records) => records }: SaveOptions = {},
+    options: SaveOptions = {},
   ): Promise<SavedRecord<Write["entityType"]>[]> {
     const { records } = this;
     const timestamp = this.correctedClock.getTimestamp();
+    const sessionText = options.sessionText && removeUnstorableCharacters(options.sessionText);
     const storedRecords = new Map<EntityType, Map<string, SyncRecord>>();
     for (const [entityType, group] of groupByEntityType(writes))
       storedRecords.set(entityType, await records.findRecordMap(transaction, entityType, group));
@@ -96,7 +98,8 @@ export class RecordWriter {
       { transaction, records, origin: "local", timestamp, actionId },
       savedRecords,
     );
-    const reportedRecords = selectReportedRecords(savedRecords.map(({ current }) => current));
+    const changedRecords = savedRecords.map(({ current }) => current);
+    const reportedRecords = options.selectReportedRecords?.(changedRecords) ?? changedRecords;
     records.emitAfterCommit(transaction, { records: reportedRecords, origin: "local" });
     return savedRecords as SavedRecord<Write["entityType"]>[];
   }

@@ -1,4 +1,4 @@
-import { type Item, isLiveItem, type SyncRecord } from "@joinery/shared/records";
+import { getProjectId, type Item, isLiveItem, type SyncRecord } from "@joinery/shared/records";
 import { extractEntryContent, type NewEntry } from "./recoveryEntries";
 
 export const MAX_VERSION_COUNT = 20;
@@ -40,6 +40,7 @@ export function canAffectEntries({
 }: RecordChange): boolean {
   if (!previous || current.entityType === "audioCache") return false;
   if (previous.deleted !== current.deleted || hasOtherText(remote, current)) return true;
+  if (getProjectId(previous) !== getProjectId(current)) return true;
   return hasOtherText(previous, current) && previous.text !== sessionText;
 }
 

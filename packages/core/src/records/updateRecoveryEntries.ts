@@ -16,6 +16,11 @@ import {
 } from "./recoveryEntries";
 import { readReplacedTimestamps } from "./syncQueue";
 
+/** The inner query hides the entry's own `id`, so that `id` is the record's. */
+const HAS_ACTION_CONDITION = `EXISTS (
+  SELECT 1 FROM (SELECT record_id FROM recovery_entries WHERE action_id IS NOT NULL) WHERE record_id = id
+)`;
+
 interface WriteContext extends Pick<ChangeContext, "origin" | "timestamp"> {
   transaction: Transaction;
   records: RecordRepository;
@@ -103,8 +108,7 @@ async function updateChildren(context: WriteContext, project: SyncRecord): Promi
     const ids = await records.findRecordIds(
       transaction,
       entityType,
-      `${LIVE_CHILD_CONDITION}
-       AND (id IN (SELECT record_id FROM recovery_entries WHERE action_id IS NOT NULL)) != ?`,
+      `${LIVE_CHILD_CONDITION} AND ${HAS_ACTION_CONDITION} != ?`,
       [project.id, Number(project.deleted)],
     );
     for (const batch of splitIntoBatches(ids, RECORDS_PER_BATCH)) {

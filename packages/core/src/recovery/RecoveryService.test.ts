@@ -24,7 +24,7 @@ describe("Earlier versions", () => {
   it("keeps one for an editing session, even if typing passes through its text", async () => {
     const { app, item, readStoredTexts } = await launchWithProject(["abc"]);
     let sessionText: string | undefined;
-    for (const text of ["abcd", "abc", "ab", "abx"]) {
+    for (const text of ["abcd", "abc", "ab\0", "abx"]) {
       await app.items.updateItem(item, { text }, { sessionText });
       sessionText = text;
       expect(await readStoredTexts()).toEqual(["abc"]);

@@ -9,7 +9,7 @@ import type { LockState, ProjectCatalog } from "../projects/ProjectCatalog";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecoveryEntry } from "../records/recoveryEntries";
 import {
-  deleteRowEntries,
+  deleteRows,
   type EntryContent,
   type EntrySummary,
   findEntry,
@@ -110,12 +110,9 @@ export class RecoveryService {
 
   /** Deletes rows for good. Emptying a list passes the rows shown, so that none goes unseen. */
   deleteEntries(entryIds: readonly number[]): Promise<void> {
-    return this.dependencies.database.runTransaction(async (transaction) => {
-      for (const entryId of entryIds) {
-        const entry = await this.findAccessibleEntry(transaction, entryId);
-        if (entry) await deleteRowEntries(transaction, entry, this.getAccess());
-      }
-    });
+    return this.dependencies.database.runTransaction((transaction) =>
+      deleteRows(transaction, entryIds, this.getAccess()),
+    );
   }
 
   countUnviewedConflicts(): Promise<number> {

@@ -1,5 +1,18 @@
 import type { EntityType } from "@joinery/shared/records";
-import { and, count, desc, eq, gte, inArray, isNull, not, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 import { groupByKey } from "../common/collections";
 import type { Connection, Transaction } from "../database/Database";
 import {
@@ -7,7 +20,7 @@ import {
   itemsTable,
   projectImagesTable,
 } from "../database/schema";
-import { deleteEntriesByIds, type RecoveryEntry } from "../records/recoveryEntries";
+import type { RecoveryEntry } from "../records/recoveryEntries";
 
 const EXCERPT_LENGTH = 300;
 
@@ -87,10 +100,11 @@ export async function readSummaries(
   const { cause } = list;
   const rowKey = cause === "deletion" ? entries.actionId : entries.id;
   // With `max`, SQLite takes the other columns from the same entry.
+  const rowId = sql<number>`max(CASE WHEN cause = ${cause} THEN id END)`.as("row_id");
   const groups = await orm
     .select({
       rowKey: sql`${rowKey}`,
-      id: sql<number>`max(id)`,
+      id: rowId,
       entityType: entries.entityType,
       origin: entries.origin,
       createdAt: entries.createdAt,
@@ -102,7 +116,7 @@ export async function readSummaries(
     .from(entries)
     .where(and(matchListEntries(list), access))
     .groupBy(rowKey, entries.entityType)
-    .orderBy(desc(sql`max(id)`));
+    .orderBy(desc(rowId));
   return [...groupByKey(groups, (group) => group.rowKey).values()].flatMap((rowGroups) => {
     const mainGroup =
       rowGroups.find(({ entityType }) => entityType === "project") ??
@@ -153,19 +167,26 @@ export function readContents(
 }
 
 /** A deleted item's earlier versions go with it. A conflict has its own row, so it stays. */
-export async function deleteRowEntries(
-  transaction: Transaction,
-  entry: RecoveryEntry,
+export async function deleteRows(
+  { orm }: Transaction,
+  entryIds: readonly number[],
   access: SQL | undefined,
 ): Promise<void> {
-  if (entry.actionId === null) return deleteEntriesByIds(transaction, [entry.id]);
-  const { orm } = transaction;
-  const isInRow = and(matchRowEntries(entry), eq(entries.cause, entry.cause), access);
-  const recordIds = orm.select({ id: entries.recordId }).from(entries).where(isInRow);
+  const isNamed = sql`id IN (SELECT value FROM json_each(${JSON.stringify(entryIds)}))`;
+  const isDeletion = eq(entries.cause, "deletion");
+  const actionIds = orm
+    .select({ id: entries.actionId })
+    .from(entries)
+    .where(and(isNamed, isDeletion));
+  const isInRows = and(or(isNamed, and(isDeletion, inArray(entries.actionId, actionIds))), access);
+  const deletedRecordIds = orm
+    .select({ id: entries.recordId })
+    .from(entries)
+    .where(and(isInRows, isNotNull(entries.actionId)));
   await orm
     .delete(entries)
-    .where(and(inArray(entries.recordId, recordIds), eq(entries.cause, "edit")));
-  await orm.delete(entries).where(isInRow);
+    .where(and(inArray(entries.recordId, deletedRecordIds), eq(entries.cause, "edit")));
+  await orm.delete(entries).where(isInRows);
 }
 
 export function matchUnviewedConflicts(access: SQL | undefined): SQL | undefined {
