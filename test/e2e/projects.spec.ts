@@ -43,7 +43,9 @@ test("a link to a missing project shows a not-found screen", async ({ app }) => 
   await expect(app.getHeading("Create your first project")).toBeVisible();
 });
 
-test("a tablet shows the list beside the open project", async ({ app }) => {
+test("a tablet shows the list and output beside the items, and a phone in landscape does not", async ({
+  app,
+}) => {
   await app.page.setViewportSize(TABLET_VIEWPORT);
   await app.launchWithProject(["A"], { title: "First" });
   await app.seedProject("Second", ["B"]);
@@ -51,6 +53,23 @@ test("a tablet shows the list beside the open project", async ({ app }) => {
   await app.addItems(["C"]);
   await app.expectItems(["B", "C"]);
   await expect(app.getProjectRow("Second")).toContainText("2 items");
+  expect((await app.getOutputBar().boundingBox())?.height).toBe(TABLET_VIEWPORT.height);
+  await app.addItems(["D", "E"]);
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.getProjectRow("Second")).toBeHidden();
+  for (const text of "BCDE") await expect(app.getCheckbox(text)).toBeInViewport({ ratio: 0.9 });
+});
+
+test("a toast stays clear of the output bar and out of the Paywall", async ({ app }) => {
+  await app.launchWithProject(["A"]);
+  await app.tap("Clear selection");
+  const toastBottom = await app.page
+    .getByRole("status")
+    .evaluate((element) => element.getBoundingClientRect().bottom);
+  expect((await app.getOutputBar().boundingBox())?.y).toBeGreaterThan(toastBottom);
+  await app.tap("Color filter");
+  await expect(app.getHeading("Joinery Premium")).toBeVisible();
+  expect(await app.getButton("Undo").count()).toBe(0);
 });
 
 test("the theme follows the system until the user chooses one", async ({ app }) => {

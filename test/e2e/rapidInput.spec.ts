@@ -53,6 +53,21 @@ test("a double tap opens a screen once and imports once", async ({ app }) => {
   await expect(app.getHeading("Provider keys")).toBeVisible();
 });
 
+test("a double tap copies and pastes once, while a checkbox takes both taps", async ({ app }) => {
+  await app.launchWithProject(["A", "B"]);
+  await app.getCheckbox("A").dblclick();
+  await app.getButton("Copy output").dblclick();
+  await app.expectClipboard("A\nB");
+  await app.tap("Back");
+  await app.tap("Clipboard warehouse");
+  await app.getButton("Paste from clipboard").dblclick({ delay: 60 });
+  await expect(app.getButton("Paste from clipboard")).toBeEnabled();
+  await expect(app.getButton(/^View /)).toHaveCount(1);
+  expect(await app.page.evaluate(() => joinery.services.planPolicy.getRemainingCopyCount())).toBe(
+    9,
+  );
+});
+
 test("Copy during the drop animation uses the new order", async ({ app }) => {
   await app.launchWithProject(["A", "B", "C"], { delimiter: "," });
   await app.getButton("Copy output").evaluate((element: HTMLElement) => {

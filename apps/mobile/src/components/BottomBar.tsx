@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { COLUMN_CLASSES } from "./Screen";
 import { useToastInset } from "./ToastHost";
 
@@ -12,6 +13,7 @@ interface BottomBarProps {
 /** A raised panel at the bottom edge, for the screen's primary action. */
 export function BottomBar({ label, children }: BottomBarProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { isShort } = useWindowLayout();
   const handleLayout = useToastInset("bottom");
   return (
     <View
@@ -20,11 +22,11 @@ export function BottomBar({ label, children }: BottomBarProps): ReactNode {
       onLayout={handleLayout}
       className="rounded-t-[20px] border-border border-x border-t bg-card"
       style={{
-        paddingBottom: Math.max(insets.bottom, 16),
+        paddingBottom: Math.max(insets.bottom, isShort ? 8 : 16),
         boxShadow: "0 -4px 16px rgba(0, 0, 0, 0.06)",
       }}
     >
-      <View className={`${COLUMN_CLASSES} pt-3`}>{children}</View>
+      <View className={`${COLUMN_CLASSES} ${isShort ? "pt-2" : "pt-3"}`}>{children}</View>
     </View>
   );
 }

@@ -67,6 +67,24 @@ export function CardRow({ value, trailing, onPress, ...labelProps }: CardRowProp
   );
 }
 
+interface ActionRowProps {
+  icon: IconComponent;
+  label: string;
+  onPress(): void;
+}
+
+/** The last row of a card, which adds to it. */
+export function ActionRow({ icon, label, onPress }: ActionRowProps): ReactNode {
+  return (
+    <Pressable role="button" onPress={onPress} className={`${ROW_CLASSES} active:bg-gray-4`}>
+      <Icon icon={icon} size={22} tone="primary" />
+      <Text variant="bodyMedium" tone="primary" numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 interface SwitchRowProps extends RowLabelProps {
   isOn: boolean;
   onChange(isOn: boolean): void;

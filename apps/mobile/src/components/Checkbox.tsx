@@ -1,8 +1,11 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import type { ReactNode } from "react";
+import type { ReactNode, SyntheticEvent } from "react";
 import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Pressable } from "./Pressable";
+
+/** A browser would move the focus out of a field, which closes the keyboard. */
+const KEEP_FOCUS_PROPS = { onMouseDown: (event: SyntheticEvent): void => event.preventDefault() };
 
 interface CheckboxProps {
   label: string;
@@ -22,6 +25,7 @@ export function Checkbox({
 }: CheckboxProps): ReactNode {
   return (
     <Pressable
+      {...KEEP_FOCUS_PROPS}
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}

@@ -1,5 +1,6 @@
 import { COLOR_NAMES } from "@joinery/core/items/projectItem";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ColorDot } from "./ColorDot";
@@ -29,10 +30,12 @@ export function ColorSwatches({
           className="h-11 flex-1 items-center justify-center active:opacity-60"
         >
           <ColorDot color={color} size={32}>
-            {selectedColors.includes(color) && (
+            {selectedColors.includes(color) ? (
               <View className="rounded-full bg-card p-[3px]">
                 <Icon icon={CheckIcon} size={13} weight="bold" />
               </View>
+            ) : (
+              color === 0 && <Icon icon={ProhibitIcon} size={18} tone="secondary" />
             )}
           </ColorDot>
         </Pressable>

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
 import { Pressable } from "./Pressable";
-import type { Tone } from "./Text";
+import { Text, type Tone } from "./Text";
 
 const VARIANT_CLASSES = {
   plain: "h-11 w-11",
@@ -15,6 +16,8 @@ interface IconButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: Tone;
+  /** Shown on the icon when positive. */
+  badgeCount?: number;
   isDisabled?: boolean;
   /** Acts on every tap, for a stepper. */
   isRepeatable?: boolean;
@@ -26,6 +29,7 @@ export function IconButton({
   onPress,
   variant = "plain",
   tone,
+  badgeCount = 0,
   isDisabled,
   isRepeatable,
 }: IconButtonProps): ReactNode {
@@ -33,12 +37,25 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityValue={badgeCount > 0 ? { text: String(badgeCount) } : undefined}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
       className={`items-center justify-center rounded-full active:opacity-50 ${VARIANT_CLASSES[variant]} ${isDisabled ? "opacity-30" : ""}`}
     >
       <Icon icon={icon} size={22} tone={variant === "filled" ? "on-primary" : tone} />
+      {badgeCount > 0 && (
+        <View className="absolute top-1 right-0.5 min-w-4 rounded-full bg-primary px-1">
+          <Text
+            variant="badge"
+            tone="on-primary"
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
+            {badgeCount}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }

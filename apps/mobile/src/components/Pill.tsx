@@ -9,8 +9,12 @@ interface PillProps {
   label: string;
   accessibleName?: string;
   onPress(): void;
+  /** Read by a screen reader after the name. */
+  hint?: string;
   /** A checkbox or radio reports `isActive` as its checked state. */
   role?: "button" | "checkbox" | "radio";
+  /** Makes a button report `isActive` as its pressed state. */
+  isToggle?: boolean;
   isActive?: boolean;
   icon?: IconComponent;
   leading?: ReactNode;
@@ -23,19 +27,23 @@ export function Pill({
   label,
   accessibleName = label,
   onPress,
+  hint,
   role = "button",
+  isToggle,
   isActive = false,
   icon,
   leading,
   hasMenu,
 }: PillProps): ReactNode {
   const tone = isActive ? "primary" : "foreground";
-  const activeClasses = `bg-accent-3 ${role === "button" ? "border-accent-3" : "border-primary"}`;
+  const activeClasses = `bg-accent-3 ${role === "button" && !isToggle ? "border-accent-3" : "border-primary"}`;
   return (
     <Pressable
       role={role}
       aria-label={accessibleName}
+      accessibilityHint={hint}
       aria-checked={role === "button" ? undefined : isActive}
+      {...(isToggle && { "aria-pressed": isActive, accessibilityState: { selected: isActive } })}
       onPress={onPress}
       className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
     >

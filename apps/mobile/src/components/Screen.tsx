@@ -13,6 +13,8 @@ export const COLUMN_CLASSES = "w-full max-w-column self-center px-4";
 
 interface ScreenProps {
   title: string;
+  /** Shown in place of the title. */
+  titleControl?: ReactNode;
   /** Controls at the end of the header. */
   actions?: ReactNode;
   hasBackButton?: boolean;
@@ -26,6 +28,7 @@ interface ScreenProps {
 /** The header and a body that fills the rest. The body keeps clear of the bottom inset itself. */
 export function Screen({
   title,
+  titleControl,
   actions,
   hasBackButton = true,
   parentHref,
@@ -43,14 +46,16 @@ export function Screen({
           {hasBackButton && (
             <IconButton icon={CaretLeftIcon} label="Back" onPress={() => goBack(parentHref)} />
           )}
-          <Text
-            role="heading"
-            variant={hasLargeTitle ? "largeTitle" : "title"}
-            numberOfLines={1}
-            className="flex-1 text-left"
-          >
-            {title}
-          </Text>
+          {titleControl || (
+            <Text
+              role="heading"
+              variant={hasLargeTitle ? "largeTitle" : "title"}
+              numberOfLines={1}
+              className="flex-1 text-left"
+            >
+              {title}
+            </Text>
+          )}
           {actions}
         </View>
       )}

@@ -9,6 +9,7 @@ const VARIANT_CLASSES = {
   button: "font-semibold text-[15px] leading-[21px]",
   caption: "font-sans text-[13px] leading-[18px]",
   captionMedium: "font-medium text-[13px] leading-[18px]",
+  badge: "font-semibold text-[11px] leading-[16px]",
   mono: "font-mono text-[13px] leading-[19px]",
 };
 

@@ -63,17 +63,14 @@ export function useToastInset(edge: keyof ToastInsets): (event: LayoutChangeEven
     setInsets({ [edge]: edge === "bottom" ? layout.height : layout.width });
 }
 
-function ScreenToastHost({ bottom, right = 0 }: ToastInsets): ReactNode {
+function ScreenToastHost({ bottom = 0, right = 0 }: ToastInsets): ReactNode {
   const safeAreaInsets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const isSheetOpen = useSheetStore((state) => state.isOpen);
   if (!useIsFocused() || isSheetOpen) return null;
-  const actionHeight = bottom ?? Math.max(safeAreaInsets.bottom, 16) + FLOATING_BUTTON_HEIGHT;
-  return (
-    <ToastHost
-      position={{ right, bottom: Math.max(actionHeight, keyboardHeight) + TOAST_MARGIN }}
-    />
-  );
+  const floatingButtonTop = Math.max(safeAreaInsets.bottom, 16) + FLOATING_BUTTON_HEIGHT;
+  const coveredHeight = keyboardHeight + bottom || floatingButtonTop;
+  return <ToastHost position={{ right, bottom: coveredHeight + TOAST_MARGIN }} />;
 }
 
 /** Wraps each screen of the stack, and shows toasts clear of its panels and the keyboard. */

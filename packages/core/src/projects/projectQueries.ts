@@ -1,12 +1,13 @@
 import { and, count, desc, eq, type SQL, sql } from "drizzle-orm";
 import type { Connection } from "../database/Database";
-import { itemsTable } from "../database/schema";
+import { itemsTable, projectImagesTable } from "../database/schema";
 
 const EXCERPT_ITEM_COUNT = 8;
 const EXCERPT_LENGTH = 120;
 
 export interface ProjectSummary {
   itemCount: number;
+  imageCount: number;
   /** The label colors in use, ascending. */
   colors: number[];
   /** The first items on one line, selected ones first. */
@@ -45,6 +46,10 @@ export async function readProjectSummary(
     .limit(EXCERPT_ITEM_COUNT);
   return {
     itemCount: colorGroups.reduce((total, group) => total + group.itemCount, 0),
+    imageCount: await orm.$count(
+      projectImagesTable,
+      and(eq(projectImagesTable.projectId, projectId), eq(projectImagesTable.deleted, false)),
+    ),
     colors: colorGroups.map(({ color }) => color).filter((color) => color !== 0),
     excerpt: firstItems
       .map(({ text }) => text)

@@ -1,20 +1,28 @@
+import { useMutation } from "@tanstack/react-query";
 import { useGlobalSearchParams } from "expo-router";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GetPremiumButton } from "@/features/plans/components/GetPremiumButton";
 import { SyncStatusLine } from "@/features/sync/components/SyncStatusLine";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useHasHiddenProjects } from "@/hooks/useProjects";
 import { useIsTablet } from "@/hooks/useWindowLayout";
+import { openFromList } from "@/lib/navigation";
+import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ProjectRow } from "./ProjectRow";
 
 function EmptyProjectList(): ReactNode {
   const hasHiddenProjects = useHasHiddenProjects();
+  const example = useMutation({
+    mutationFn: useServices().createExampleProject,
+    onSuccess: (projectId) => openFromList(`/projects/${projectId}`),
+  });
   return hasHiddenProjects ? (
     <EmptyState
       icon={StackIcon}
@@ -26,7 +34,14 @@ function EmptyProjectList(): ReactNode {
       icon={StackIcon}
       title="Create your first project"
       description="Keep prompts and templates as items, tick the ones you need, and copy them as one text."
-    />
+    >
+      <Button
+        variant="text"
+        label="Try an example"
+        isBusy={example.isPending}
+        onPress={() => runAction(example.mutateAsync)}
+      />
+    </EmptyState>
   );
 }
 

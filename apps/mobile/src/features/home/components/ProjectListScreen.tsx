@@ -1,8 +1,8 @@
+import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,7 +38,7 @@ export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean })
       actions={
         <>
           <IconButton
-            icon={TrayIcon}
+            icon={ClipboardTextIcon}
             label="Clipboard warehouse"
             onPress={() => openFromList("/warehouse")}
           />

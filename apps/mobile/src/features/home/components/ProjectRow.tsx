@@ -1,5 +1,6 @@
 import { formatCount } from "@joinery/core/common/formatCount";
 import type { ProjectEntry } from "@joinery/core/projects/ProjectCatalog";
+import type { ProjectSummary } from "@joinery/core/projects/projectQueries";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
@@ -14,6 +15,11 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
 import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
+
+function describeContent({ itemCount, imageCount, excerpt }: ProjectSummary): string {
+  if (itemCount > 0) return excerpt;
+  return imageCount > 0 ? formatCount(imageCount, "image") : "Nothing here yet";
+}
 
 interface ProjectRowProps {
   entry: ProjectEntry;
@@ -40,7 +46,7 @@ export const ProjectRow = memo(function ProjectRow({
   const { data: summary } = useLiveQuery({
     queryKey: ["projectSummary", project.id],
     queryFn: () => projects.readSummary(project.id),
-    tableNames: ["items"],
+    tableNames: ["items", "project_images"],
     projectId: project.id,
     enabled: isVisible,
   });
@@ -68,7 +74,7 @@ export const ProjectRow = memo(function ProjectRow({
             numberOfLines={1}
             className="min-h-[18px] text-left"
           >
-            {summary?.itemCount === 0 ? "Nothing here yet" : summary?.excerpt}
+            {summary && describeContent(summary)}
           </Text>
           <View className="mt-1 flex-row items-center gap-1">
             {summary?.colors.map((color) => (

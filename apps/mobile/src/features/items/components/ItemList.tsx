@@ -1,13 +1,11 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
+import type { ItemView } from "@joinery/core/selections/ItemView";
 import { useLocalSearchParams } from "expo-router";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
 import { PixelRatio } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { runAction } from "@/lib/runAction";
 import { clearScrollTarget, scrollToItem } from "@/lib/scrollTargetStore";
@@ -30,41 +28,56 @@ const CONTAINER_STYLE = { flexShrink: 1 };
 
 const getItemId = (item: ProjectItem): string => item.id;
 
-interface ItemListProps {
-  /** The rows that pass the color filter. */
-  items: readonly ProjectItem[];
-  onAddItem(): void;
+function describeEmptyView({ filter }: ItemView): string {
+  if (filter.terms.length > 0) return "No item has this text.";
+  if (filter.colors.length > 0) return "No items have these colors. Change the filter to see more.";
+  return "Nothing is ticked yet.";
 }
 
-/** The draggable rows. The route's `itemId` parameter names a row to scroll to and mark. */
-export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
+export interface ItemViewProps {
+  items: readonly ProjectItem[];
+  view: ItemView;
+  /** The rows of `view`. */
+  visibleItems: readonly ProjectItem[];
+}
+
+/**
+ * The draggable rows, with `children` below them. The route's `itemId` parameter names a row to
+ * scroll to and mark.
+ */
+export function ItemList({
+  view,
+  visibleItems,
+  children,
+}: ItemViewProps & { children: ReactNode }): ReactNode {
   const services = useServices();
   const { itemId: markedItemId } = useLocalSearchParams<{ itemId?: string }>();
   const [layoutCache] = useState(() => new RowLayoutCache());
   const listRef = useRef<FlatList<ProjectItem>>(null);
   // Callbacks read the rows from a ref, so that `renderItem` and the unchanged rows stay memoized.
-  const itemsRef = useRef(items);
-  itemsRef.current = items;
+  const visibleItemsRef = useRef(visibleItems);
+  visibleItemsRef.current = visibleItems;
 
-  const keepTargetInView = useScrollTarget(listRef, itemsRef, layoutCache);
+  const keepTargetInView = useScrollTarget(listRef, visibleItemsRef, layoutCache);
   useEffect(() => {
     if (markedItemId) scrollToItem(markedItemId);
   }, [markedItemId]);
 
   const moveRow = useCallback(
     (item: ProjectItem | undefined, targetIndex: number) => {
-      if (!item || targetIndex < 0 || targetIndex >= itemsRef.current.length) return;
-      const previousItem = itemsRef.current.filter(({ id }) => id !== item.id)[targetIndex - 1];
-      void runAction(() => services.items.moveItem(item, previousItem?.id ?? null));
+      const neighbor = visibleItemsRef.current[targetIndex];
+      if (item && neighbor) void runAction(() => services.selections.dropItem(item, neighbor.id));
     },
     [services],
   );
-  const dragProps = useRowDrag(items, layoutCache, moveRow);
+  const dragProps = useRowDrag(visibleItems, layoutCache, moveRow);
 
+  const { terms } = view.filter;
   const renderItem = useCallback(
     ({ item, drag, isActive, getIndex }: RenderItemParams<ProjectItem>) => (
       <ItemRow
         item={item}
+        terms={terms}
         isDragging={isActive}
         isMarked={item.id === markedItemId}
         onDragStart={drag}
@@ -75,7 +88,7 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
         }}
       />
     ),
-    [markedItemId, moveRow, layoutCache, keepTargetInView],
+    [terms, markedItemId, moveRow, layoutCache, keepTargetInView],
   );
 
   return (
@@ -86,11 +99,14 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
       }
     >
       <DraggableFlatList
+        // A new filter starts at its first row, and renders only the first screen synchronously.
+        key={JSON.stringify(view.filter)}
         ref={listRef}
         {...dragProps}
         keyExtractor={getItemId}
         renderItem={renderItem}
         getItemLayout={layoutCache.getItemLayout}
+        keyboardShouldPersistTaps="always"
         initialNumToRender={12}
         activationDistance={5}
         dragHitSlop={HANDLE_HIT_SLOP}
@@ -100,20 +116,11 @@ export function ItemList({ items, onAddItem }: ItemListProps): ReactNode {
         onScrollBeginDrag={clearScrollTarget}
         ListEmptyComponent={
           <Text tone="secondary" className="p-3.5">
-            No items have these colors. Change the filter to see more.
+            {describeEmptyView(view)}
           </Text>
         }
       />
-      <Pressable
-        role="button"
-        onPress={onAddItem}
-        className="-mt-px min-h-12 flex-row items-center gap-2.5 border-border border-t bg-card px-3.5 active:bg-gray-4"
-      >
-        <Icon icon={PlusIcon} size={22} tone="primary" />
-        <Text variant="bodyMedium" tone="primary">
-          Add item
-        </Text>
-      </Pressable>
+      <View className="-mt-px bg-card">{children}</View>
     </Card>
   );
 }

@@ -20,8 +20,8 @@ export function ItemMenuSheet({ item, title }: { item: ProjectItem; title: strin
   // Sync may change the item while the menu is open.
   const currentItem = useProjectItems(item.projectId)?.find(({ id }) => id === item.id) ?? item;
   const options = menuActions.map((actionId): MenuOption => {
-    const { perform, ...option } = ITEM_ACTIONS[actionId];
-    return { ...option, onSelect: () => perform(services, currentItem) };
+    const { applyToItem, ...option } = ITEM_ACTIONS[actionId];
+    return { ...option, onSelect: () => applyToItem(services, currentItem) };
   });
   return <MenuSheet title={title} options={options.length > 0 ? options : [CUSTOMIZE_OPTION]} />;
 }

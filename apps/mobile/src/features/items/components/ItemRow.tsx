@@ -9,6 +9,8 @@ import { Icon } from "@/components/Icon";
 import { PlaceholderText } from "@/components/PlaceholderText";
 import { Pressable } from "@/components/Pressable";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { Text, type TextProps } from "@/components/Text";
+import { SearchSnippet } from "@/features/search/components/SearchSnippet";
 import { reportActionError, runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { ITEM_ACTIONS } from "../itemActions";
@@ -23,6 +25,8 @@ const ACCESSIBILITY_ACTIONS = [
 
 interface ItemRowProps {
   item: ProjectItem;
+  /** The terms in Find, which the row highlights. */
+  terms: readonly string[];
   isDragging: boolean;
   /** The row that a search result opened. */
   isMarked: boolean;
@@ -33,6 +37,7 @@ interface ItemRowProps {
 
 export function ItemRow({
   item,
+  terms,
   isDragging,
   isMarked,
   onDragStart,
@@ -42,6 +47,11 @@ export function ItemRow({
   const services = useServices();
   const isEmpty = item.text.trim() === "";
   const text = isEmpty ? "Empty item" : truncateText(item.text, MAX_ROW_TEXT_LENGTH);
+  const textProps: TextProps = {
+    tone: item.selected && !isEmpty ? "foreground" : "secondary",
+    numberOfLines: MAX_ROW_LINE_COUNT,
+    className: "select-none",
+  };
 
   function openMenu(): void {
     openSheet(<ItemMenuSheet item={item} title={text} />);
@@ -86,17 +96,18 @@ export function ItemRow({
         aria-label={`Edit ${text}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => runAction(() => ITEM_ACTIONS.edit.perform(services, item))}
+        onPress={() => runAction(() => ITEM_ACTIONS.edit.applyToItem(services, item))}
         onLongPress={openMenu}
         delayLongPress={350}
         className="flex-1 justify-center py-[13px] active:opacity-60"
       >
-        <PlaceholderText
-          text={text}
-          tone={item.selected && !isEmpty ? "foreground" : "secondary"}
-          numberOfLines={MAX_ROW_LINE_COUNT}
-          className="select-none"
-        />
+        {terms.length > 0 ? (
+          <Text {...textProps}>
+            <SearchSnippet text={item.text} terms={terms} />
+          </Text>
+        ) : (
+          <PlaceholderText text={text} {...textProps} />
+        )}
       </Pressable>
       <Pressable
         role="button"

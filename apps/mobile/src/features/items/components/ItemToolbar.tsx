@@ -1,77 +1,117 @@
 import { formatCount } from "@joinery/core/common/formatCount";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { findDelimiterPreset } from "@joinery/core/projects/delimiters";
-import type { Project } from "@joinery/shared/records";
+import type { ItemView } from "@joinery/core/selections/ItemView";
+import { CrownIcon } from "phosphor-react-native/src/icons/Crown";
 import { FunnelIcon } from "phosphor-react-native/src/icons/Funnel";
-import { LinkIcon } from "phosphor-react-native/src/icons/Link";
-import { type ReactNode, useEffect } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { ColorSwatches } from "@/components/ColorSwatches";
 import { Pill } from "@/components/Pill";
-import { openSheet } from "@/components/sheet/sheetStore";
+import { Sheet } from "@/components/sheet/Sheet";
+import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
+import { Text } from "@/components/Text";
 import { DelimiterSheet } from "@/features/output/components/DelimiterSheet";
 import { useIsPremium } from "@/features/plans/hooks/usePlan";
-import { runAction } from "@/lib/runAction";
+import type { ProjectProps } from "@/hooks/useProjects";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
+import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { ColorFilterSheet } from "./ColorFilterSheet";
+import type { ItemViewProps } from "./ItemList";
 
-const MIN_WIDTH_FOR_ICONS = 380;
+const MIN_WIDTH_FOR_LONG_LABELS = 380;
 
-interface ItemToolbarProps {
-  project: Project;
-  items: readonly ProjectItem[];
-  visibleItems: readonly ProjectItem[];
-  filterColors: readonly number[];
-  onFilterChange(colors: readonly number[]): void;
+interface ColorFilterSheetProps {
+  initialColors: readonly number[];
+  onChange(colors: readonly number[]): void;
+}
+
+function ColorFilterSheet({ initialColors, onChange }: ColorFilterSheetProps): ReactNode {
+  const [colors, setColors] = useState(initialColors);
+
+  function toggleColor(color: number): void {
+    const nextColors = colors.includes(color)
+      ? colors.filter((other) => other !== color)
+      : [...colors, color];
+    setColors(nextColors);
+    onChange(nextColors);
+  }
+
+  function clearFilter(): void {
+    onChange([]);
+    closeSheet();
+  }
+
+  return (
+    <Sheet
+      title="Filter by color"
+      actions={
+        colors.length > 0 && <Button variant="text" label="Show all" onPress={clearFilter} />
+      }
+    >
+      <ColorSwatches isMultiple selectedColors={colors} onPress={toggleColor} />
+      <Text variant="caption" tone="secondary">
+        The filter changes what you see. Ticked items stay in the output.
+      </Text>
+    </Sheet>
+  );
+}
+
+interface ItemToolbarProps extends ProjectProps, ItemViewProps {
+  onViewChange(view: ItemView): void;
 }
 
 export function ItemToolbar({
   project,
   items,
   visibleItems,
-  filterColors,
-  onFilterChange,
+  view,
+  onViewChange,
 }: ItemToolbarProps): ReactNode {
-  const services = useServices();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
-  const delimiterLabel = findDelimiterPreset(project.delimiter)?.label ?? "Custom";
-  const isFiltered = filterColors.length > 0;
-  const filterLabel = isFiltered ? formatCount(filterColors.length, "color") : "Color";
+  const { planPolicy, projectCatalog, selections } = useServices();
+  const hasLongLabels = useWindowLayout().paneWidth >= MIN_WIDTH_FOR_LONG_LABELS;
   const isPremium = useIsPremium();
+  const delimiterLabel = findDelimiterPreset(project.delimiter)?.label ?? "Custom";
+  const { colors } = view.filter;
+  const isFiltered = colors.length > 0;
+  const filterLabel = isFiltered ? formatCount(colors.length, "color") : "Color";
 
-  useEffect(() => {
-    if (isFiltered && !isPremium) onFilterChange([]);
-  }, [isFiltered, isPremium, onFilterChange]);
-
-  function setSelected(targetItems: readonly ProjectItem[], selected: boolean): void {
-    const itemIds = targetItems.filter((item) => item.selected !== selected).map(({ id }) => id);
-    void runAction(() => services.items.setItemsSelected(project.id, itemIds, selected));
+  async function setSelected(rows: readonly ProjectItem[], selected: boolean): Promise<void> {
+    const { itemCount, undo } = await selections.setRowsSelected(project.id, rows, selected);
+    if (itemCount > 0)
+      showUndoToast(`${formatCount(itemCount, "item")} ${selected ? "ticked" : "unticked"}`, undo);
   }
 
   function openDelimiterPicker(): void {
-    services.projectCatalog.assertProjectEditable(project.id);
+    projectCatalog.assertProjectEditable(project.id);
     openSheet(<DelimiterSheet project={project} />);
   }
 
   function openColorFilter(): void {
-    services.planPolicy.assertPremium("colorFilter");
-    openSheet(<ColorFilterSheet initialColors={filterColors} onChange={onFilterChange} />);
+    planPolicy.assertPremium("colorFilter");
+    openSheet(
+      <ColorFilterSheet
+        initialColors={colors}
+        onChange={(nextColors) => onViewChange(view.applyColors(nextColors))}
+      />,
+    );
   }
 
   return (
     <View className="-mr-2 flex-row items-center gap-2">
       <Pill
-        icon={hasIcons ? LinkIcon : undefined}
-        label={delimiterLabel}
+        label={hasLongLabels ? `Join: ${delimiterLabel}` : delimiterLabel}
         accessibleName={`Delimiter: ${delimiterLabel}`}
-        hasMenu={hasIcons}
+        hasMenu
         onPress={() => runAction(openDelimiterPicker)}
       />
       <View className="grow flex-row">
         <Pill
-          icon={hasIcons ? FunnelIcon : undefined}
+          icon={isPremium ? FunnelIcon : CrownIcon}
           label={filterLabel}
           accessibleName={isFiltered ? `Color filter: ${filterLabel}` : "Color filter"}
+          hint={isPremium ? undefined : "Premium feature"}
           isActive={isFiltered}
           onPress={() => runAction(openColorFilter)}
         />
@@ -81,14 +121,14 @@ export function ItemToolbar({
           isSmall
           label="All"
           accessibleName="Select all"
-          onPress={() => setSelected(visibleItems, true)}
+          onPress={() => runAction(() => setSelected(visibleItems, true))}
         />
         <Button
           variant="text"
           isSmall
           label="Clear"
           accessibleName="Clear selection"
-          onPress={() => setSelected(items, false)}
+          onPress={() => runAction(() => setSelected(items, false))}
         />
       </View>
     </View>

@@ -1,95 +1,195 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { MAX_QUERY_LENGTH } from "@joinery/core/search/SearchService";
+import { countSelectedItems, ItemView } from "@joinery/core/selections/ItemView";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Spinner } from "@/components/Spinner";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import { AiMenuButton } from "@/features/ai/components/AiMenuButton";
 import { UnsavedDraftsNotice } from "@/features/drafts/components/UnsavedDraftsNotice";
 import { openNewItem } from "@/features/editor/openItem";
-import { OutputBar } from "@/features/output/components/OutputBar";
 import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
+import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { ProjectMenuSheet } from "@/features/projects/components/ProjectMenuSheet";
-import type { ProjectProps } from "@/hooks/useProjects";
-import { useProjectItems } from "@/hooks/useProjects";
-import { useIsTablet } from "@/hooks/useWindowLayout";
+import { useBackButton } from "@/hooks/useBackButton";
+import { type ProjectProps, useProjectItems } from "@/hooks/useProjects";
+import { useWindowLayout } from "@/hooks/useWindowLayout";
 import { runAction } from "@/lib/runAction";
+import { clearScrollTarget, scrollToItem, useScrollTargetStore } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
+import { createSelectedItemsOption } from "../bulkActions";
 import { ItemList } from "./ItemList";
+import { ItemListFooter } from "./ItemListFooter";
 import { ItemToolbar } from "./ItemToolbar";
+import { OutputBar, OutputPane } from "./OutputPanel";
+
+function FindField({ onQueryChange }: { onQueryChange(query: string | null): void }): ReactNode {
+  useBackButton(useIsFocused(), () => onQueryChange(null));
+  return (
+    <>
+      <View className="flex-1 pr-1.5">
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          label="Find in this project"
+          placeholder="Find in this project"
+          isLabelHidden
+          icon={MagnifyingGlassIcon}
+          autoFocus
+          selectTextOnFocus
+          disableFullscreenUI
+          maxLength={MAX_QUERY_LENGTH}
+          returnKeyType="search"
+          onChangeText={onQueryChange}
+        />
+      </View>
+      <Button variant="text" label="Done" onPress={() => onQueryChange(null)} />
+    </>
+  );
+}
+
+function EmptyProject({ project, onAddItem }: ProjectProps & { onAddItem(): void }): ReactNode {
+  return (
+    <ScrollView contentContainerClassName="grow">
+      <EmptyState
+        icon={ListChecksIcon}
+        title="Add your first item"
+        description="Type one piece of text, or paste a whole prompt and split it into items."
+      >
+        <Button icon={PlusIcon} label="Add item" onPress={onAddItem} />
+        <Button
+          variant="text"
+          label="Import from a file"
+          onPress={() =>
+            router.navigate({ pathname: "/import", params: { projectId: project.id } })
+          }
+        />
+      </EmptyState>
+    </ScrollView>
+  );
+}
 
 export function ProjectScreen({ project }: ProjectProps): ReactNode {
   const services = useServices();
-  const isTablet = useIsTablet();
+  const { isTablet, isShort, isPaneWide } = useWindowLayout();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, 16);
   const isSearchResult = useLocalSearchParams().itemId !== undefined;
   const items = useProjectItems(project.id);
-  const [filterColors, setFilterColors] = useState<readonly number[]>([]);
+
+  /** Null while Find is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const [chosenView, setChosenView] = useState(() => new ItemView());
+  const view = chosenView.applyPlan(useIsPremium());
+  if (view !== chosenView) setChosenView(view);
+  const scrollTargetId = useScrollTargetStore((state) => state.target?.itemId);
   const visibleItems = useMemo(
-    () =>
-      (filterColors.length === 0
-        ? items
-        : items?.filter(({ color }) => filterColors.includes(color))) ?? [],
-    [items, filterColors],
+    () => view.filterItems(items ?? [], scrollTargetId),
+    [view, items, scrollTargetId],
   );
+  const isFinding = query !== null;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isTyping = isFinding && keyboardHeight > 0;
+
+  function showView(nextView: ItemView, nextQuery: string | null = null): void {
+    clearScrollTarget();
+    setChosenView(nextView);
+    setQuery(nextQuery);
+  }
+
+  function changeQuery(nextQuery: string | null): void {
+    showView(view.applyQuery(nextQuery ?? ""), nextQuery);
+  }
+
+  function toggleSelectedOnly(): void {
+    showView(view.toggleSelectedOnly());
+  }
 
   function startNewItem(): void {
     // A new item takes a filtered color, so that the filter does not hide it.
-    void runAction(() => openNewItem(services, project.id, filterColors[0]));
+    void runAction(() => openNewItem(services, project.id, view.filter.colors[0]));
   }
 
+  async function addItem(text: string): Promise<void> {
+    const { itemIds } = await services.items.addItems(project.id, [text]);
+    itemIds.forEach(scrollToItem);
+  }
+
+  function openMenu(): void {
+    const option = createSelectedItemsOption(services, project.id, items ?? []);
+    openSheet(<ProjectMenuSheet project={project} leadingOptions={[option]} />);
+  }
+
+  const listProps = { items: items ?? [], visibleItems, view };
+  const toolbar = <ItemToolbar project={project} {...listProps} onViewChange={showView} />;
+  const outputProps = {
+    project,
+    items,
+    isSelectedOnly: view.filter.isSelectedOnly,
+    filteredOutCount:
+      view.filter.colors.length > 0
+        ? countSelectedItems(listProps.items) - countSelectedItems(visibleItems)
+        : 0,
+    onToggleSelectedOnly: toggleSelectedOnly,
+  };
+  const barVariant = isShort ? "row" : "full";
+  const isEmpty = items?.length === 0 && !isFinding;
+
   return (
-    <Screen
-      title={project.title}
-      hasBackButton={!isTablet || isSearchResult}
-      actions={
-        <>
-          <AiMenuButton project={project} />
-          <IconButton
-            icon={DotsThreeIcon}
-            label="Project menu"
-            onPress={() => openSheet(<ProjectMenuSheet project={project} />)}
-          />
-        </>
-      }
+    <View
+      className="flex-1 flex-row"
+      style={{ paddingBottom: isTyping ? keyboardHeight - bottomInset + 8 : 0 }}
     >
-      <View className={`${COLUMN_CLASSES} flex-1 gap-2 pb-3`}>
-        <ReadOnlyNotice project={project} />
-        <UnsavedDraftsNotice projectId={project.id} />
-        <ItemToolbar
-          project={project}
-          items={items ?? []}
-          visibleItems={visibleItems}
-          filterColors={filterColors}
-          onFilterChange={setFilterColors}
-        />
-        {!items && <Spinner label="Loading items" />}
-        {items?.length === 0 && (
-          <ScrollView contentContainerClassName="grow">
-            <EmptyState
-              icon={ListChecksIcon}
-              title="Add your first item"
-              description="Type one piece of text, or paste a whole prompt and split it into items."
-            >
-              <Button icon={PlusIcon} label="Add item" onPress={startNewItem} />
-              <Button
-                variant="text"
-                label="Import from a file"
-                onPress={() =>
-                  router.navigate({ pathname: "/import", params: { projectId: project.id } })
-                }
+      <Screen
+        title={project.title}
+        hasBackButton={(!isTablet || isSearchResult) && !isFinding}
+        titleControl={isFinding && <FindField onQueryChange={changeQuery} />}
+        actions={
+          !isFinding && (
+            <>
+              {isShort && <View className="mr-3">{toolbar}</View>}
+              <IconButton icon={MagnifyingGlassIcon} label="Find" onPress={() => changeQuery("")} />
+              <AiMenuButton project={project} />
+              <IconButton icon={DotsThreeIcon} label="Project menu" onPress={openMenu} />
+            </>
+          )
+        }
+      >
+        <View
+          className={`${COLUMN_CLASSES} flex-1 gap-2`}
+          style={{ paddingBottom: isPaneWide ? bottomInset : 12 }}
+        >
+          <ReadOnlyNotice project={project} />
+          <UnsavedDraftsNotice projectId={project.id} />
+          {!isShort && toolbar}
+          {!items && <Spinner label="Loading items" />}
+          {isEmpty && <EmptyProject project={project} onAddItem={startNewItem} />}
+          {items && !isEmpty && (
+            <ItemList {...listProps}>
+              <ItemListFooter
+                {...listProps}
+                query={query?.trim() ?? ""}
+                onAddItem={startNewItem}
+                onAddQuery={(text) => runAction(() => addItem(text))}
+                onShowAll={toggleSelectedOnly}
               />
-            </EmptyState>
-          </ScrollView>
+            </ItemList>
+          )}
+        </View>
+        {!isPaneWide && !(isTyping && isShort) && (
+          <OutputBar {...outputProps} variant={isTyping ? "minimal" : barVariant} />
         )}
-        {items && items.length > 0 && <ItemList items={visibleItems} onAddItem={startNewItem} />}
-      </View>
-      <OutputBar project={project} items={items} visibleItems={visibleItems} />
-    </Screen>
+      </Screen>
+      {isPaneWide && <OutputPane {...outputProps} />}
+    </View>
   );
 }

@@ -13,7 +13,15 @@ import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
 import { RenameProjectSheet } from "./RenameProjectSheet";
 
-export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
+interface ProjectMenuSheetProps extends ProjectProps {
+  /** Listed first. */
+  leadingOptions?: readonly MenuOption[];
+}
+
+export function ProjectMenuSheet({
+  project,
+  leadingOptions = [],
+}: ProjectMenuSheetProps): ReactNode {
   const { projects, projectCatalog } = useServices();
   const { projectId: openProjectId } = useGlobalSearchParams<{ projectId?: string }>();
   const hideOption = useHideMenuOption(project);
@@ -45,6 +53,7 @@ export function ProjectMenuSheet({ project }: ProjectProps): ReactNode {
   }
 
   const options: MenuOption[] = [
+    ...leadingOptions,
     { label: "Rename", icon: PencilSimpleIcon, onSelect: startRename },
     {
       label: "Duplicate",

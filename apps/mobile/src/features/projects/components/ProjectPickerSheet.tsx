@@ -1,4 +1,4 @@
-import { foldText } from "@joinery/core/common/foldText";
+import { containsSearchTerms, parseSearchTerms } from "@joinery/core/common/searchTerms";
 import type { Project } from "@joinery/shared/records";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
@@ -28,12 +28,12 @@ export function ProjectPickerSheet({
 }: ProjectPickerSheetProps): ReactNode {
   const entries = useStore(useServices().projectCatalog.store, (state) => state.entries);
   const [query, setQuery] = useState("");
-  const foldedQuery = foldText(query.trim());
+  const terms = parseSearchTerms(query);
   const candidates = entries.filter(
     ({ project, isReadOnly }) => !isReadOnly && project.id !== excludedProjectId,
   );
   const projectOptions = candidates
-    .filter(({ project }) => foldText(project.title).includes(foldedQuery))
+    .filter(({ project }) => containsSearchTerms(project.title, terms))
     .slice(0, MAX_LISTED_PROJECT_COUNT)
     .map(({ project }) => ({
       id: project.id,
@@ -56,9 +56,7 @@ export function ProjectPickerSheet({
       )}
       {(query ? projectOptions : options).length === 0 && (
         <Text tone="secondary">
-          {query
-            ? "No project has that title."
-            : "There is no other project to move this to. Create one first."}
+          {query ? "No project has that title." : "There is no other project. Create one first."}
         </Text>
       )}
     </MenuSheet>

@@ -1,4 +1,4 @@
-import { ITEM_MENU_ACTIONS, type ItemMenuAction } from "@joinery/core/settings/appSettings";
+import { createItemMenuSettings, type ItemMenuAction } from "@joinery/core/settings/appSettings";
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
 import { ArrowUpIcon } from "phosphor-react-native/src/icons/ArrowUp";
 import type { ReactNode } from "react";
@@ -16,14 +16,19 @@ import { useServices } from "@/lib/services";
 
 export function ItemMenuSettingsScreen(): ReactNode {
   const { settingsStore } = useServices();
-  const shownActions = useStore(settingsStore, (settings) => settings.menuActions);
-  const hiddenActions = ITEM_MENU_ACTIONS.filter((action) => !shownActions.includes(action));
+  const { menuActions, menuActionOrder } = useStore(settingsStore);
 
-  /** Moves `action` to `index` of the menu, or hides it when `index` is null. */
-  function setActionIndex(action: ItemMenuAction, index: number | null): void {
-    const menuActions = shownActions.filter((other) => other !== action);
-    if (index !== null) menuActions.splice(index, 0, action);
-    settingsStore.setState({ menuActions });
+  function setActionShown(action: ItemMenuAction, isShown: boolean): void {
+    const shownActions = isShown
+      ? [...menuActions, action]
+      : menuActions.filter((other) => other !== action);
+    settingsStore.setState(createItemMenuSettings(menuActionOrder, shownActions));
+  }
+
+  function setActionIndex(action: ItemMenuAction, index: number): void {
+    const order = menuActionOrder.filter((other) => other !== action);
+    order.splice(index, 0, action);
+    settingsStore.setState(createItemMenuSettings(order, menuActions));
   }
 
   return (
@@ -33,7 +38,7 @@ export function ItemMenuSettingsScreen(): ReactNode {
         <Button
           variant="text"
           label="Reset"
-          onPress={() => settingsStore.setState({ menuActions: [...ITEM_MENU_ACTIONS] })}
+          onPress={() => settingsStore.setState(createItemMenuSettings())}
         />
       }
     >
@@ -41,9 +46,9 @@ export function ItemMenuSettingsScreen(): ReactNode {
         Choose what appears when you press and hold an item, and in which order.
       </Text>
       <CardSection>
-        {[...shownActions, ...hiddenActions].map((action, index) => {
+        {menuActionOrder.map((action, index) => {
           const { label, icon } = ITEM_ACTIONS[action];
-          const isShown = index < shownActions.length;
+          const isShown = menuActions.includes(action);
           return (
             <View
               key={action}
@@ -52,7 +57,7 @@ export function ItemMenuSettingsScreen(): ReactNode {
               <Checkbox
                 label={label}
                 isChecked={isShown}
-                onChange={() => setActionIndex(action, isShown ? null : shownActions.length)}
+                onChange={(isChecked) => setActionShown(action, isChecked)}
                 className="flex-1"
               >
                 <Icon icon={icon} tone="secondary" />
@@ -77,7 +82,7 @@ export function ItemMenuSettingsScreen(): ReactNode {
                     icon={ArrowDownIcon}
                     label={`${label}: move down`}
                     tone="secondary"
-                    isDisabled={index === shownActions.length - 1}
+                    isDisabled={index === menuActionOrder.length - 1}
                     onPress={() => setActionIndex(action, index + 1)}
                   />
                 </>

@@ -1,4 +1,4 @@
-import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
+import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
@@ -58,7 +58,7 @@ export function EntryList(): ReactNode {
       ListEmptyComponent={
         hasMore ? null : (
           <EmptyState
-            icon={TrayIcon}
+            icon={ClipboardTextIcon}
             title="Collect text and images"
             description="In any app, select text or a photo, tap Share and choose Joinery in the share sheet. It waits here until you move it to a project."
           />
