@@ -13,11 +13,14 @@ import type { BodyCompressor } from "@joinery/platform/requestBody";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
 import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { createLogger } from "./common/createLogger";
 import { EventEmitter } from "./common/EventEmitter";
 import { UserError } from "./common/UserError";
 import { Database } from "./database/Database";
 import { migrateDatabase, readSchemaVersion } from "./database/migrateDatabase";
 import { DraftService } from "./drafts/DraftService";
+import { HistoryService } from "./history/HistoryService";
+import { createExampleProject } from "./items/createExampleProject";
 import { ItemCache } from "./items/ItemCache";
 import { ItemService } from "./items/ItemService";
 import { loadAppendOffset } from "./items/planPositions";
@@ -30,6 +33,7 @@ import { createIdGenerator } from "./records/createIdGenerator";
 import { RecordRepository } from "./records/RecordRepository";
 import { RecordWriter } from "./records/RecordWriter";
 import { RecoveryService } from "./recovery/RecoveryService";
+import { SelectionService } from "./selections/SelectionService";
 import { type AppSettings, appSettingsSchema } from "./settings/appSettings";
 import { createPersistedStore } from "./settings/createPersistedStore";
 import { SecretStorage } from "./settings/SecretStorage";
@@ -73,6 +77,9 @@ export interface BaseServices {
   projects: ProjectService;
   items: ItemService;
   recovery: RecoveryService;
+  selections: SelectionService;
+  history: HistoryService;
+  createExampleProject(): Promise<string>;
   output: OutputService;
   drafts: DraftService;
   createItemDraft: DraftService["createItemDraft"];
@@ -138,6 +145,13 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
   const projects = new ProjectService(services);
   const items = new ItemService({ ...services, appendOffset });
   const drafts = new DraftService({ ...dependencies, ...services, projects, items });
+  const history = new HistoryService({ ...dependencies, ...services });
+  const output = new OutputService({ ...dependencies, ...services });
+  const logger = createLogger(dependencies.logSink, "history");
+  // The copy itself has succeeded, so a failure here is not reported to the user.
+  output.copies.subscribe((copy) =>
+    history.addEntry(copy).catch((error) => logger.warn("Adding an entry failed", error)),
+  );
   return {
     ...services,
     projects,
@@ -145,6 +159,9 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
     recovery: new RecoveryService({ ...dependencies, ...services, items }),
     drafts,
     createItemDraft: (item) => drafts.createItemDraft(item),
-    output: new OutputService({ ...dependencies, ...services }),
+    selections: new SelectionService({ ...services, items }),
+    history,
+    createExampleProject: () => createExampleProject({ database, projects, items }),
+    output,
   };
 }

@@ -104,8 +104,10 @@ export type Services = Pick<
   | "account"
   | "appLifecycle"
   | "clock"
+  | "createExampleProject"
   | "createItemDraft"
   | "drafts"
+  | "history"
   | "items"
   | "localization"
   | "networkStatus"
@@ -113,6 +115,7 @@ export type Services = Pick<
   | "projects"
   | "providerKeys"
   | "recovery"
+  | "selections"
   | "settingsStore"
   | "sync"
 > &

@@ -2,6 +2,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Database } from "../database/Database";
 import * as schema from "../database/schema";
+import { hasHiddenHistory } from "../history/historyQueries";
 import type { LockState } from "../projects/ProjectCatalog";
 import { type UnlockPurpose, UnlockRequiredError } from "../projects/UnlockRequiredError";
 import { readRecordObjectKeys } from "../records/mediaReferences";
@@ -50,7 +51,7 @@ export function hasHiddenContent({ database }: HiddenContentSources): Promise<bo
     const rows = await connection.executeStatement(
       "SELECT 1 FROM projects WHERE is_hidden AND NOT deleted LIMIT 1",
     );
-    return rows.length > 0 || hasHiddenEntries(connection);
+    return rows.length > 0 || (await hasHiddenEntries(connection)) || hasHiddenHistory(connection);
   });
 }
 
