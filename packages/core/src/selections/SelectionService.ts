@@ -134,15 +134,14 @@ export class SelectionService {
     });
   }
 
-  async deleteSelection({ id, projectId, name }: NamedSelection): Promise<UndoAction> {
+  async deleteSelection({ id, projectId }: NamedSelection): Promise<UndoAction> {
+    const { database, recordWriter } = this.dependencies;
     await this.commitWrite(projectId, { entityType: "savedSelection", id, operation: "delete" });
-    return () =>
-      this.commitWrite(projectId, {
-        entityType: "savedSelection",
-        id,
-        operation: "restore",
-        fields: { name },
-      });
+    return async () => {
+      await database.runTransaction((transaction) =>
+        recordWriter.restoreRecords(transaction, [id]),
+      );
+    };
   }
 
   private getLiveIds(projectId: string): Promise<Set<string>> {

@@ -2,7 +2,7 @@ import { formatCount } from "@joinery/core/common/formatCount";
 import { UserError } from "@joinery/core/common/UserError";
 import type { Services } from "@joinery/core/createServices";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
-import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
+import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/outputSource";
 import { ArrowBendUpRightIcon } from "phosphor-react-native/src/icons/ArrowBendUpRight";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";

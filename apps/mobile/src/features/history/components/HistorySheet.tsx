@@ -1,7 +1,7 @@
 import { formatCount } from "@joinery/core/common/formatCount";
 import { UserError } from "@joinery/core/common/UserError";
 import { type HistoryEntry, MAX_HISTORY_ENTRY_COUNT } from "@joinery/core/history/HistoryService";
-import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/OutputService";
+import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/outputSource";
 import type { NamedSelection, SelectionService } from "@joinery/core/selections/SelectionService";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";

@@ -2,7 +2,7 @@ import type { ProjectItem } from "@joinery/core/items/projectItem";
 import type { ItemView } from "@joinery/core/selections/ItemView";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import { PixelRatio } from "react-native";
+import { PixelRatio, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
 import { Card } from "@/components/Card";
