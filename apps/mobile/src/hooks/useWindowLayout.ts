@@ -4,7 +4,7 @@ import { create } from "zustand";
 const MIN_TABLET_WIDTH = 768;
 /** More than the height of any phone in landscape. */
 const MIN_REGULAR_HEIGHT = 500;
-const MIN_WIDE_PANE_WIDTH = 680;
+const MIN_WIDE_PANE_WIDTH = 720;
 
 /** `isFullscreen` hides the tablet's sidebar. */
 export const useLayoutStore = create(() => ({ isFullscreen: false }));
@@ -25,7 +25,7 @@ export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isShort = height < MIN_REGULAR_HEIGHT;
   const isTablet = width >= MIN_TABLET_WIDTH && !isShort;
-  const sidebarWidth = isTablet ? Math.min(Math.max(Math.round(width * 0.3), 300), 380) : 0;
+  const sidebarWidth = isTablet ? Math.min(Math.max(Math.round(width * 0.29), 300), 380) : 0;
   const paneWidth = width - sidebarWidth;
   const isPaneWide = isTablet && paneWidth >= MIN_WIDE_PANE_WIDTH;
   return { isShort, isTablet, sidebarWidth, paneWidth, isPaneWide };

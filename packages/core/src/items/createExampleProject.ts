@@ -5,7 +5,7 @@ import type { ItemService } from "./ItemService";
 const EXAMPLE_ITEMS = [
   { text: "Hello %{Name},", color: 5 },
   { text: "Thanks for your order. It ships on %{date +3b}.", color: 4 },
-  { text: "Sorry for the wait. Shipping is on us.", color: 2, selected: false },
+  { text: "Sorry that it took so long.", color: 2, selected: false },
   { text: "Best regards", color: 5 },
   { text: "Tip: press and hold an item to copy, move or delete it.", selected: false },
 ];

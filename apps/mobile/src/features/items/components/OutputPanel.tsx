@@ -174,7 +174,7 @@ export function OutputBar({ variant, ...props }: OutputBarProps): ReactNode {
           numberOfLines={2}
           className="min-h-[38px] flex-1"
         >
-          {items && (excerpt ?? EMPTY_OUTPUT_HINT)}
+          {items && (excerpt?.replace(/\n{2,}/g, "\n") ?? EMPTY_OUTPUT_HINT)}
         </Text>
         {excerpt !== null && (
           <Text variant="caption" tone="secondary">
@@ -203,7 +203,7 @@ export function OutputPane(props: OutputPanelProps): ReactNode {
       role="region"
       aria-label="Output"
       onLayout={handleLayout}
-      className="w-[44%] pr-4"
+      className="w-[44%] min-w-[336px] pr-4"
       style={{ paddingTop: Math.max(insets.top, 16), paddingBottom: Math.max(insets.bottom, 16) }}
     >
       <Card className="flex-1 px-3.5 pt-2 pb-3.5">

@@ -34,7 +34,14 @@ import { ItemListFooter } from "./ItemListFooter";
 import { ItemToolbar } from "./ItemToolbar";
 import { OutputBar, OutputPane } from "./OutputPanel";
 
-function FindField({ onQueryChange }: { onQueryChange(query: string | null): void }): ReactNode {
+interface FindFieldProps {
+  /** Receives null when Find closes. */
+  onQueryChange(query: string | null): void;
+  /** Shown between the field and Done. */
+  children: ReactNode;
+}
+
+function FindField({ onQueryChange, children }: FindFieldProps): ReactNode {
   useBackButton(useIsFocused(), () => onQueryChange(null));
   return (
     <>
@@ -53,6 +60,7 @@ function FindField({ onQueryChange }: { onQueryChange(query: string | null): voi
           onChangeText={onQueryChange}
         />
       </View>
+      {children}
       <Button variant="text" label="Done" onPress={() => onQueryChange(null)} />
     </>
   );
@@ -131,6 +139,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
 
   const listProps = { items: items ?? [], visibleItems, view };
   const toolbar = <ItemToolbar project={project} {...listProps} onViewChange={showView} />;
+  const headerToolbar = isShort && <View className="mr-3 ml-1">{toolbar}</View>;
   const outputProps = {
     project,
     items,
@@ -152,11 +161,13 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
       <Screen
         title={project.title}
         hasBackButton={(!isTablet || isSearchResult) && !isFinding}
-        titleControl={isFinding && <FindField onQueryChange={changeQuery} />}
+        titleControl={
+          isFinding && <FindField onQueryChange={changeQuery}>{headerToolbar}</FindField>
+        }
         actions={
           !isFinding && (
             <>
-              {isShort && <View className="mr-3">{toolbar}</View>}
+              {headerToolbar}
               <IconButton icon={MagnifyingGlassIcon} label="Find" onPress={() => changeQuery("")} />
               <AiMenuButton project={project} />
               <IconButton icon={DotsThreeIcon} label="Project menu" onPress={openMenu} />

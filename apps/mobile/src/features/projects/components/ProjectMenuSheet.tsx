@@ -1,12 +1,14 @@
 import { router, useGlobalSearchParams } from "expo-router";
 import { CopySimpleIcon } from "phosphor-react-native/src/icons/CopySimple";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { type MenuOption, MenuSheet } from "@/components/sheet/MenuSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
+import { BackupSheet } from "@/features/backup/BackupSheet";
 import { useHideMenuOption } from "@/features/lock/hooks/useHideMenuOption";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { openFromList } from "@/lib/navigation";
@@ -62,6 +64,11 @@ export function ProjectMenuSheet({
         openFromList(`/projects/${await projects.duplicateProject(project.id)}`),
     },
     { label: "Import into this project", icon: DownloadSimpleIcon, onSelect: startImport },
+    {
+      label: "Export",
+      icon: ExportIcon,
+      onSelect: () => openSheet(<BackupSheet projectId={project.id} />),
+    },
     hideOption,
     { label: "Delete", icon: TrashIcon, isDestructive: true, onSelect: confirmDeletion },
   ];
