@@ -47,7 +47,7 @@ export function ProjectMenuSheet({
     openSheet(
       <ConfirmSheet
         title="Delete this project?"
-        message={`“${project.title}” and its items and images will be deleted from all your devices. This can't be undone.`}
+        message={`“${project.title}” and its items and images will be deleted from all your devices. You can restore it for 30 days from Recently deleted in Settings.`}
         confirmLabel="Delete project"
         onConfirm={deleteProject}
       />,
