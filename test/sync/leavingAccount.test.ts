@@ -28,7 +28,7 @@ describe("the removal summary", () => {
   it("reports a sync only after it has pushed the waiting changes", async () => {
     const { phone, item, readServerTexts } = await createSyncedDevices();
     await phone.items.updateItem(item, { text: "edited" });
-    expect(await phone.account.summarizeRemoval()).toMatchObject({ isSynced: true });
+    expect(await phone.account.summarizeRemoval()).toMatchObject({ isLossless: true });
     expect(await readServerTexts()).toEqual(["edited"]);
   });
 
@@ -54,7 +54,10 @@ describe("the removal summary", () => {
     await expect(phone.account.signOut({ removeLocalData: true, acceptedSummary })).rejects.toThrow(
       "Nothing was removed",
     );
-    expect(await phone.account.summarizeRemoval()).toMatchObject({ conflictCount: 1 });
+    expect(await phone.account.summarizeRemoval()).toMatchObject({
+      conflictCount: 1,
+      isLossless: false,
+    });
   });
 
   it("refuses a removal when the account has vanished since the summary", async () => {
@@ -100,6 +103,29 @@ it("deletes nothing in another account that the local projects are added to", as
 });
 
 describe("hidden content", () => {
+  it("includes an unsaved draft, which the summary counts and the removal erases", async () => {
+    const { app, projectId } = await createLockedDevice();
+    await app.lock.unlockWithPasscode(PASSCODE);
+    const draft = app.drafts.createProjectDraft(app.projectCatalog.getProject(projectId), "title");
+    await app.projects.deleteProject(projectId);
+    draft.setText("private title");
+    await draft.save();
+    await app.sqlDatabase.executeStatement("DELETE FROM recovery_entries");
+    app.lock.lockNow();
+    const expected = { isSynced: true, unsavedDraftCount: 1, isLossless: false };
+    expect(await app.account.summarizeRemoval()).toMatchObject(expected);
+    await expect(app.account.signOut({ removeLocalData: true })).rejects.toThrow(
+      UnlockRequiredError,
+    );
+    expect(await app.settingsStorage.getItem("drafts")).toContain("private title");
+
+    await app.lock.unlockWithPasscode(PASSCODE);
+    await app.account.signOut({ removeLocalData: true });
+    await advanceTime();
+    expect(app.drafts.getProjectIds()).toEqual([]);
+    expect(await app.settingsStorage.getItem("drafts")).toBeNull();
+  });
+
   it("includes a deleted hidden project that can be restored", async () => {
     const { app, projectId } = await createLockedDevice();
     await app.lock.unlockWithPasscode(PASSCODE);

@@ -2,6 +2,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Database } from "../database/Database";
 import * as schema from "../database/schema";
+import type { DraftService } from "../drafts/DraftService";
 import { hasHiddenHistory } from "../history/historyQueries";
 import type { LockState } from "../projects/ProjectCatalog";
 import { type UnlockPurpose, UnlockRequiredError } from "../projects/UnlockRequiredError";
@@ -30,10 +31,14 @@ export interface RemovalSummary {
   unsyncedChangeCount: number;
   /** Entries of "Replaced by sync", which exist on this device only. */
   conflictCount: number;
+  unsavedDraftCount: number;
+  /** True when the account holds all of the work. */
+  isLossless: boolean;
 }
 
 export interface HiddenContentSources {
   database: Database;
+  drafts: DraftService;
 }
 
 interface LocalDataDependencies extends HiddenContentSources {
@@ -46,10 +51,12 @@ interface LocalDataDependencies extends HiddenContentSources {
 }
 
 /** Also true for text that remains of a deleted hidden project. */
-export function hasHiddenContent({ database }: HiddenContentSources): Promise<boolean> {
+export function hasHiddenContent({ database, drafts }: HiddenContentSources): Promise<boolean> {
   return database.runQuery(async (connection) => {
     const rows = await connection.executeStatement(
-      "SELECT 1 FROM projects WHERE is_hidden AND NOT deleted LIMIT 1",
+      `SELECT 1 FROM projects
+       WHERE is_hidden AND (NOT deleted OR id IN (SELECT value FROM json_each(?))) LIMIT 1`,
+      [JSON.stringify(drafts.getProjectIds())],
     );
     return rows.length > 0 || (await hasHiddenEntries(connection)) || hasHiddenHistory(connection);
   });
@@ -72,14 +79,14 @@ export class LocalData {
   }
 
   readSummary(hasJustSynced: boolean): Promise<RemovalSummary> {
-    const { database, records } = this.dependencies;
+    const { database, records, drafts } = this.dependencies;
     return database.runQuery(async (connection) => {
       const unsyncedChangeCount = (await readQueueSummary(connection, records)).waitingCount;
-      return {
-        isSynced: hasJustSynced && unsyncedChangeCount === 0,
-        unsyncedChangeCount,
-        conflictCount: await countConflictEntries(connection),
-      };
+      const isSynced = hasJustSynced && unsyncedChangeCount === 0;
+      const conflictCount = await countConflictEntries(connection);
+      const unsavedDraftCount = drafts.getProjectIds().length;
+      const isLossless = isSynced && conflictCount + unsavedDraftCount === 0;
+      return { isSynced, unsyncedChangeCount, conflictCount, unsavedDraftCount, isLossless };
     });
   }
 
@@ -100,8 +107,9 @@ export class LocalData {
   /** Writes no tombstone, so the previous account keeps its copy. */
   async removeAll(nextOwner: DataOwner | null): Promise<void> {
     const { database, records, sessions, garbageCollector, metadataStore } = this.dependencies;
-    // First, so that an interruption cannot leave this passcode on the next owner's projects.
+    // First, so that an interruption cannot leave the passcode or a draft to the next owner.
     await writePasscodeRecord(this.dependencies.secretStorage, null);
+    await this.dependencies.drafts.removeAll();
     const objectKeys = await database.runTransaction(async (transaction) => {
       const recordObjectKeys = await readRecordObjectKeys(transaction);
       await records.deleteAllRecords(transaction);

@@ -83,9 +83,7 @@ export function SignOutSheet(): ReactNode {
       {summary && <RemovalNotices summary={summary} />}
       <Button label="Sign out and keep projects" onPress={() => runAction(keepProjects)} />
       <Button
-        variant={
-          summary && (!summary.isSynced || summary.conflictCount > 0) ? "destructive" : "secondary"
-        }
+        variant={summary?.isLossless === false ? "destructive" : "secondary"}
         label="Sign out and remove projects"
         isDisabled={!summary}
         isBusy={removal.isPending}

@@ -30,7 +30,7 @@ function useProjectNames(): string {
 
 /** States what is lost when an account's data is removed from this device. */
 export function RemovalNotices({ summary }: { summary: RemovalSummary }): ReactNode {
-  const { isSynced, unsyncedChangeCount, conflictCount } = summary;
+  const { isSynced, unsyncedChangeCount, conflictCount, unsavedDraftCount, isLossless } = summary;
   const projectNames = useProjectNames();
   const unsyncedClause =
     unsyncedChangeCount > 0
@@ -38,7 +38,7 @@ export function RemovalNotices({ summary }: { summary: RemovalSummary }): ReactN
       : "";
   return (
     <>
-      {isSynced && conflictCount === 0 && (
+      {isLossless && (
         <Notice message="Everything has synced, so your projects stay in the account." />
       )}
       {!isSynced && (
@@ -53,6 +53,13 @@ export function RemovalNotices({ summary }: { summary: RemovalSummary }): ReactN
           isError
           message={`${formatCount(conflictCount, "entry in Replaced by sync is", "entries in Replaced by sync are")} only on this device.`}
           action={{ label: "Review", onPress: () => router.navigate("/settings/replaced") }}
+        />
+      )}
+      {unsavedDraftCount > 0 && (
+        <Notice
+          isError
+          message={`${formatCount(unsavedDraftCount, "unsaved draft is", "unsaved drafts are")} only on this device.`}
+          action={{ label: "Review", onPress: () => router.navigate("/") }}
         />
       )}
       <Text variant="caption" tone="secondary">
