@@ -19,7 +19,6 @@ import {
   deleteRow,
   insertRow,
   readEntries,
-  readLastItemId,
   readRow,
   type WarehouseListing,
 } from "./warehouseQueries";
@@ -104,8 +103,10 @@ export class WarehouseService {
         await images.appendImage(transaction, projectId, entry.file);
         return { projectId, itemId: null };
       }
-      await items.appendItems(transaction, projectId, [escapePlaceholders(text)]);
-      return { projectId, itemId: await readLastItemId(transaction, projectId) };
+      const { itemIds } = await items.appendItems(transaction, projectId, [
+        escapePlaceholders(text),
+      ]);
+      return { projectId, itemId: itemIds[0] ?? null };
     });
   }
 

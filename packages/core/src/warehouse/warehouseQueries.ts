@@ -38,11 +38,3 @@ export async function deleteRow(transaction: Transaction, id: string): Promise<W
   await transaction.orm.delete(table).where(eq(table.id, id));
   return row;
 }
-
-export async function readLastItemId(connection: Connection, projectId: string): Promise<string> {
-  const [row] = await connection.executeStatement(
-    "SELECT id FROM items WHERE project_id = ? AND NOT deleted ORDER BY position DESC LIMIT 1",
-    [projectId],
-  );
-  return String(row?.[0]);
-}
