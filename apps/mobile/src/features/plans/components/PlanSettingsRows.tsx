@@ -17,7 +17,7 @@ export function PlanSettingsRows(): ReactNode {
       <SwitchRow
         icon={LightningIcon}
         title="Auto-copy"
-        description="Copies the output when you change the selection, order or delimiter"
+        description="Copies the output whenever you change it"
         isOn={isAutoCopyActive}
         onChange={(isOn) => runAction(() => autoCopy.setEnabled(isOn))}
       />
