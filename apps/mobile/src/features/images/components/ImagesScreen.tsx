@@ -11,7 +11,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
+import { ReadOnlyNotice } from "@/features/plans/components/PlanLimits";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
