@@ -5,7 +5,7 @@ import { Pill } from "@/components/Pill";
 import { PlaceholderText } from "@/components/PlaceholderText";
 import { Sheet } from "@/components/sheet/Sheet";
 import { copySource } from "@/features/output/outputActions";
-import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
+import { ReadOnlyNotice } from "@/features/plans/components/PlanLimits";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { GetPremiumButton } from "@/features/plans/components/GetPremiumButton";
+import { GetPremiumButton } from "@/features/plans/components/PlanLimits";
 import { SyncStatusLine } from "@/features/sync/components/SyncStatusLine";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useHasHiddenProjects } from "@/hooks/useProjects";

@@ -23,7 +23,7 @@ import { AutoCopyLabel } from "@/features/output/components/AutoCopyLabel";
 import { CopyOutputButton } from "@/features/output/components/CopyOutputButton";
 import { useLiveOutput } from "@/features/output/hooks/useLiveOutput";
 import { openPreview, sendSource } from "@/features/output/outputActions";
-import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { RemainingCopiesLabel } from "@/features/plans/components/PlanLimits";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";

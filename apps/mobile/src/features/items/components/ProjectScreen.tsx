@@ -19,7 +19,7 @@ import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import { AiMenuButton } from "@/features/ai/components/AiMenuButton";
 import { UnsavedDraftsNotice } from "@/features/drafts/components/UnsavedDraftsNotice";
 import { openNewItem } from "@/features/editor/openItem";
-import { ReadOnlyNotice } from "@/features/plans/components/ReadOnlyNotice";
+import { ReadOnlyNotice } from "@/features/plans/components/PlanLimits";
 import { useIsPremium } from "@/features/plans/hooks/usePlan";
 import { ProjectMenuSheet } from "@/features/projects/components/ProjectMenuSheet";
 import { useBackButton } from "@/hooks/useBackButton";

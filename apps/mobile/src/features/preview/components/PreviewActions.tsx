@@ -12,7 +12,7 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { copySource, sendSource } from "@/features/output/outputActions";
-import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { RemainingCopiesLabel } from "@/features/plans/components/PlanLimits";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { AppearanceSheet } from "./AppearanceSheet";

@@ -16,7 +16,7 @@ import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { copyText } from "@/features/output/copyText";
 import { copySource } from "@/features/output/outputActions";
-import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { RemainingCopiesLabel } from "@/features/plans/components/PlanLimits";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { useIsTablet } from "@/hooks/useWindowLayout";
 import { runAction } from "@/lib/runAction";

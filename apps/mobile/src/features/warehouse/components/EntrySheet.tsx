@@ -14,7 +14,7 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { StoredImage } from "@/features/images/components/StoredImage";
 import { copyText } from "@/features/output/copyText";
-import { RemainingCopiesLabel } from "@/features/plans/components/RemainingCopiesLabel";
+import { RemainingCopiesLabel } from "@/features/plans/components/PlanLimits";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
