@@ -1,7 +1,13 @@
+import { ENTITIES, ENTITY_TYPES } from "@joinery/shared/records";
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { postSync, pullAllRecords } from "../servers/apiRequests";
-import { createItems, createRecord, createVersion, ENTITY_TYPES } from "../servers/recordFixtures";
+import {
+  createItems,
+  createRecord,
+  createTimestamp,
+  createVersion,
+} from "../servers/recordFixtures";
 import { describeSyncServers } from "./describeSyncServers";
 
 describeSyncServers("merging", ({ account, createAccount }) => {
@@ -39,6 +45,24 @@ describeSyncServers("merging", ({ account, createAccount }) => {
     expect(await pullAllRecords(account)).toEqual(changes);
   });
 
+  it.each(ENTITY_TYPES)(
+    "stores the field timestamps of a %s and merges by updatedAt only",
+    async (entityType) => {
+      const createFieldTimestamps = (offsetMs) =>
+        Object.fromEntries(
+          ENTITIES[entityType].timestampedFields.map(({ timestampName }) => [
+            timestampName,
+            createTimestamp(offsetMs),
+          ]),
+        );
+      const winner = createRecord(entityType, createFieldTimestamps(1));
+      await postSync(account, { changes: [winner] });
+      await postSync(account, { changes: [createVersion(winner, -1, createFieldTimestamps(2))] });
+
+      expect(await pullAllRecords(account)).toEqual([winner]);
+    },
+  );
+
   it.each([-1, 0])("keeps and returns the winner when the offset is %i ms", async (offsetMs) => {
     const winner = createRecord("item");
     const { serverTime } = await postSync(account, { changes: [winner] });
@@ -75,6 +99,7 @@ describeSyncServers("merging", ({ account, createAccount }) => {
     { entityType: "project", expected: { title: "", delimiter: "" } },
     { entityType: "item", expected: { text: "" } },
     { entityType: "dictEntry", expected: { term: "", reading: "" } },
+    { entityType: "savedSelection", expected: { name: "", itemIds: [] } },
     { entityType: "projectImage", expected: {} },
   ])("stores a $entityType tombstone without user text", async ({ entityType, expected }) => {
     const tombstone = createRecord(entityType, { deleted: true });

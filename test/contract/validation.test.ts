@@ -1,9 +1,11 @@
 import { gzipSync } from "node:zlib";
 import {
   MAX_ITEM_TEXT_LENGTH,
+  MAX_SELECTION_ITEM_COUNT,
   MAX_SYNC_BODY_BYTES,
   MAX_SYNC_CHANGE_COUNT,
 } from "@joinery/shared/limits";
+import { ENTITIES } from "@joinery/shared/records";
 import { expect, it } from "vitest";
 import { postSync, pullAllRecords, readFailure } from "../servers/apiRequests";
 import {
@@ -15,6 +17,11 @@ import {
 import { describeSyncServers } from "./describeSyncServers";
 
 const EMPTY_REQUEST = '{"since":null,"changes":[]}';
+const TIMESTAMP_FIELDS = Object.entries(ENTITIES).flatMap(([entityType, { schema }]) =>
+  Object.keys(schema.shape)
+    .filter((field) => /updatedAt$/i.test(field))
+    .map((field) => ({ entityType, field })),
+);
 
 describeSyncServers("request validation", ({ account }) => {
   function postBody(body, headers = account.headers) {
@@ -99,6 +106,43 @@ describeSyncServers("request validation", ({ account }) => {
     expect(await pullAllRecords(account)).toEqual([]);
   });
 
+  it.each([
+    { name: "14 nested arrays", input: "[".repeat(14) + "]".repeat(14), expected: 200 },
+    { name: "15 nested arrays", input: "[".repeat(15) + "]".repeat(15), expected: 400 },
+    { name: "200,000 values", input: `[${"0,".repeat(199_999)}0]`, expected: 413 },
+    {
+      name: "brackets and commas in a string",
+      input: JSON.stringify('\\"[{,'.repeat(250_000)),
+      expected: 200,
+    },
+    {
+      name: "nesting after an escaped backslash",
+      input: `"\\\\",${"[".repeat(15)}${"]".repeat(15)}`,
+      expected: 400,
+    },
+  ])("answers $expected to a change of $name", async ({ input, expected }) => {
+    expect((await postBody(`{"since":null,"changes":[${input}]}`)).status).toBe(expected);
+  });
+
+  it("accepts a body that is filled with the largest saved selections", async () => {
+    const itemIds = Array(MAX_SELECTION_ITEM_COUNT).fill(crypto.randomUUID());
+    const changes = Array.from({ length: 10 }, () => createRecord("savedSelection", { itemIds }));
+
+    expect((await postSync(account, { changes })).rejectedChanges).toEqual([]);
+  });
+
+  it("answers 400 to invalid UTF-8 instead of replacing characters", async () => {
+    const body = JSON.stringify({ since: null, changes: createItems(1, { text: "café" }) });
+
+    expect(await readFailure(postBody(Buffer.from(body, "latin1")))).toBe("400 invalid_request");
+  });
+
+  it("escapes U+FEFF in responses", async () => {
+    await postSync(account, { changes: createItems(1, { text: "\\\ufeff" }) });
+
+    expect(await (await postBody(EMPTY_REQUEST)).text()).toContain(String.raw`"text":"\\\ufeff"`);
+  });
+
   it("answers 413 to 2,001 changes and stores none", async () => {
     const body = JSON.stringify({ since: null, changes: createItems(MAX_SYNC_CHANGE_COUNT + 1) });
 
@@ -134,6 +178,10 @@ describeSyncServers(
       { name: "a missing field", input: { position: undefined } },
       { name: "a malformed id", input: { id: "1,2}" } },
       { name: "a malformed timestamp", input: { updatedAt: "today" } },
+      {
+        name: "an invalid id in itemIds",
+        input: { ...createRecord("savedSelection"), itemIds: [""] },
+      },
       { name: "an unknown entity type", input: { entityType: "note" } },
     ])("rejects only the record with $name", async ({ input }) => {
       const [first, last] = createItems(2);
@@ -156,16 +204,19 @@ describeSyncServers(
       );
     });
 
-    it.each(["updatedAt", "textUpdatedAt"])("rejects %s more than 60 s ahead", async (field) => {
-      const changes = [60_000, 60_001].map((offsetMs) =>
-        createRecord("item", { [field]: createTimestamp(offsetMs) }),
-      );
+    it.each(TIMESTAMP_FIELDS)(
+      "rejects $entityType $field more than 60 s ahead",
+      async ({ entityType, field }) => {
+        const changes = [60_000, 60_001].map((offsetMs) =>
+          createRecord(entityType, { [field]: createTimestamp(offsetMs) }),
+        );
 
-      expect((await postSync(account, { changes })).rejectedChanges).toEqual([
-        { entityType: "item", id: changes[1].id, reason: "future_timestamp" },
-      ]);
-      expect(await pullAllRecords(account)).toEqual([changes[0]]);
-    });
+        expect((await postSync(account, { changes })).rejectedChanges).toEqual([
+          { entityType, id: changes[1].id, reason: "future_timestamp" },
+        ]);
+        expect(await pullAllRecords(account)).toEqual([changes[0]]);
+      },
+    );
 
     it("counts only live records toward the quota", async () => {
       const items = createItems(5, { text: "" });

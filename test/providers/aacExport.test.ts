@@ -3,10 +3,10 @@ import { MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
 import { encodeWav } from "@joinery/shared/providers/wav";
 import { expect, it, onTestFinished } from "vitest";
 import { createDeployment } from "../servers/serverProcesses";
+import { startUpload } from "../servers/startUpload";
 import { inspectAudio } from "./inspectAudio";
 import { launchProviderApp } from "./launchProviderApp";
 import { setUpProviderFixture } from "./setUpProviderFixture";
-import { startUpload } from "./startUpload";
 
 const { server, app } = await setUpProviderFixture();
 

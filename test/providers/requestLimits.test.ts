@@ -1,9 +1,9 @@
 import { PROVIDER_KEY_HEADER } from "@joinery/shared/providers/payloads";
 import { afterEach, expect, it, vi } from "vitest";
 import { postJson } from "../servers/apiRequests";
+import { startUpload } from "../servers/startUpload";
 import { KEY_PREFIX } from "./launchProviderApp";
 import { setUpProviderFixture } from "./setUpProviderFixture";
-import { startUpload } from "./startUpload";
 
 const { server, app, mocks } = await setUpProviderFixture();
 
@@ -73,7 +73,29 @@ it.each(["translate", "generate", "analyze-image", "speech"])(
   },
 );
 
-it("limits each route's rate separately, leaving room to read sentence by sentence", async () => {
+it("checks the number of turns before their content", async () => {
+  const script = {
+    kind: "dialogue",
+    voices: { S1: "Kore", S2: "Puck" },
+    turns: Array(80_000).fill({}),
+  };
+  const { error } = await (await postProviderRequest("speech", { script })).json();
+
+  expect(error).toEqual({
+    code: "invalid_request",
+    message: expect.stringMatching(/^script\.turns: Too big/),
+  });
+});
+
+it("refuses a third concurrent photo of the largest size before its upload", async () => {
+  const uploads = [1, 2, 3].map(() =>
+    startUpload(`${server.url}/providers/analyze-image`, { "Content-Length": 7_000_000 }),
+  );
+
+  expect(await Promise.race(uploads.map(({ status }) => status))).toBe(429);
+});
+
+it("limits each route's rate separately, and allows one speech request per sentence", async () => {
   const image = { bytes: new Uint8Array(3), mediaType: "image/png" };
   await Promise.all(Array.from({ length: 30 }, () => app.analyzeImage("openai", image)));
   await expect(app.analyzeImage("openai", image)).rejects.toMatchObject({

@@ -1,6 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { DAY_MS, MINUTE_MS } from "@joinery/server/common/durations";
-import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeEach, describe, expect, it, vi } from "vitest";
 import {
   createUniqueEmail,
   postJson,
@@ -110,6 +110,19 @@ describe("sign-in codes", () => {
 
     expect(await readFailure(verifyCode(email, olderCode))).toBe("400 invalid_code");
     expect((await verifyCode(email, newestCode)).status).toBe(200);
+  });
+
+  it("accepts a code before the SMTP server acknowledges its message", async () => {
+    const email = createUniqueEmail();
+    const { promise, resolve } = Promise.withResolvers();
+    server.smtpServer.pendingAcknowledgments.set(email, promise);
+    const pendingResponse = requestCode(email);
+    const code = await vi.waitFor(() => server.smtpServer.readCode(email), 30_000);
+
+    expect((await verifyCode(email, code)).status).toBe(200);
+    resolve();
+    expect((await pendingResponse).status).toBe(204);
+    expect(await readFailure(verifyCode(email, code))).toBe("400 invalid_code");
   });
 
   it("answers 502 when SMTP refuses the message, and keeps the previous code", async () => {

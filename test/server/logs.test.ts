@@ -15,13 +15,14 @@ it("logs requests and failures without codes, tokens, addresses or user text", a
   // pg quotes the failing row, Drizzle the parameters, and the SMTP server the recipient.
   await server.database.pool.query(`
     ALTER TABLE records ADD CHECK (payload::int > 0);
-    ALTER TABLE sign_in_codes ADD CHECK (false)`);
+    ALTER TABLE sign_in_codes ADD CONSTRAINT failing CHECK (false)`);
 
   const failures = [
     await readFailure(postJson(`${server.url}/sync`, { since: null, changes }, headers)),
     await readFailure(postJson(`${server.url}/auth/code`, { email })),
     await readFailure(fetch(`${server.url}/${userText}?token=${token}`)),
   ];
+  await server.database.pool.query("ALTER TABLE sign_in_codes DROP CONSTRAINT failing");
   server.smtpServer.rejectedRecipients.add(email);
   failures.push(await readFailure(postJson(`${server.url}/auth/code`, { email })));
 

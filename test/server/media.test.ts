@@ -1,6 +1,5 @@
 import { randomBytes } from "node:crypto";
 import { readdir, rm, utimes, writeFile } from "node:fs/promises";
-import { request } from "node:http";
 import { join } from "node:path";
 import { DAY_MS } from "@joinery/server/common/durations";
 import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
@@ -8,6 +7,7 @@ import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { postSync, putMedia, readFailure } from "../servers/apiRequests";
 import { createRecord, createVersion } from "../servers/recordFixtures";
 import { startTestServer } from "../servers/startTestServer";
+import { startUpload } from "../servers/startUpload";
 
 let timeMs = Date.now();
 const server = await startTestServer({
@@ -54,6 +54,14 @@ describe("transfers", () => {
     expect([response.status, response.headers.get("Content-Range"), await response.text()]).toEqual(
       expected,
     );
+  });
+
+  it("ignores a Range on an empty object", async () => {
+    await putMedia(account, "key", "");
+
+    expect(
+      (await getMedia("key", { headers: { ...account.headers, Range: "bytes=0-9" } })).status,
+    ).toBe(200);
   });
 
   it("ignores a Range whose If-Range names a replaced version", async () => {
@@ -131,11 +139,27 @@ describe("transfers", () => {
     expect(await readdir(temporaryDirectory)).toEqual([]);
   });
 
+  it("counts an upload in progress toward the quota until it ends", async () => {
+    const headers = { ...account.headers, "Content-Length": MAX_MEDIA_OBJECT_BYTES };
+    const { request: upload } = startUpload(`${server.url}/media/large`, headers, "PUT");
+    await expect.poll(() => readdir(temporaryDirectory), { timeout: 20_000 }).toHaveLength(1);
+    const body = Buffer.alloc(11);
+
+    expect(await startUpload(`${server.url}/media/other`, headers, "PUT").status).toBe(413);
+    expect(await readFailure(putMedia(account, "a", new Blob([body]).stream()))).toBe(
+      "413 quota_exceeded",
+    );
+    upload.destroy();
+    await expect
+      .poll(async () => (await putMedia(account, "a", body)).status, { timeout: 20_000 })
+      .toBe(204);
+  });
+
   it("never serves a partial upload, and deletes it when the client disconnects", async () => {
     await putMedia(account, "key", "complete");
     const headers = { ...account.headers, "Content-Length": 1_000 };
-    const upload = request(`${server.url}/media/key`, { method: "PUT", headers });
-    upload.on("error", () => {}).write("partial");
+    const { request: upload } = startUpload(`${server.url}/media/key`, headers, "PUT");
+    upload.write("partial");
     await expect.poll(() => readdir(temporaryDirectory), { timeout: 20_000 }).toHaveLength(1);
     expect(await readMediaText("key")).toBe("complete");
 

@@ -162,6 +162,18 @@ it("recovers from a PostgreSQL outage that interrupts transactions", async () =>
   expect(await server.stop()).toBe(0);
 });
 
+it("answers /health with 503 while PostgreSQL is silent, on open and new connections", async () => {
+  using proxy = await startTcpProxy(deployment.variables.DATABASE_URL);
+  const server = await startProcess({ DATABASE_URL: proxy.url });
+  const checkHealth = async () => (await fetch(`${server.url}/health`)).status;
+  expect(await checkHealth()).toBe(200);
+
+  proxy.setSilence(true);
+  expect(await Promise.all([0, 1, 2].map(checkHealth))).toEqual([503, 503, 503]);
+  proxy.setSilence(false);
+  await expect.poll(checkHealth, POLL_OPTIONS).toBe(200);
+});
+
 it("reconnects after PostgreSQL ends its idle connections, as a shutdown does", async () => {
   const applicationName = crypto.randomUUID();
   const server = await startProcess({ PGAPPNAME: applicationName });

@@ -24,7 +24,7 @@ function advanceWindows(hours) {
   ]);
 }
 
-it("sends 5 codes an hour and 10 a day to one address", async () => {
+it("sends 5 codes an hour and 10 a day to one address for one network", async () => {
   const email = createUniqueEmail();
   const acceptedCounts = [];
   for (const hours of [0, 1, 1, 22]) {
@@ -83,7 +83,10 @@ it("deletes only expired counters", async () => {
   await requestCode(server, createUniqueEmail());
   await advanceWindows(2);
   await server.deleteExpiredData();
-  const { rows } = await server.database.pool.query("SELECT key FROM rate_limits");
+  const { rows } = await server.database.pool.query("SELECT key FROM rate_limits ORDER BY key");
 
-  expect(rows).toEqual([{ key: expect.stringMatching(/^code_email_day:/) }]);
+  expect(rows).toEqual([
+    { key: expect.stringMatching(/^code_email_day:/) },
+    { key: expect.stringMatching(/^code_requester_day:/) },
+  ]);
 });

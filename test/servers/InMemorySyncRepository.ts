@@ -22,7 +22,7 @@ function getRowKey({ entityType, id }: SyncRecord) {
 function writeBatch(account: AccountData, batch: WriteBatch) {
   account.state = batch.account;
   batch.records.forEach((record, index) => {
-    const payload = JSON.stringify(record);
+    const payload = batch.payloads[index] as string;
     const serverTimeUs = batch.firstTimeUs + index;
     account.issuedTimesUs.add(serverTimeUs);
     account.rows.delete(getRowKey(record));
@@ -44,7 +44,7 @@ export class InMemorySyncRepository implements SyncRepository {
   /** Creates the account on first use. */
   getAccount(accountId: string) {
     const account: AccountData = this.accounts.get(accountId) ?? {
-      state: { newestTimeUs: 0, liveRecordCount: 0 },
+      state: { newestTimeUs: 0, liveRecordCount: 0, recordByteCount: 0 },
       rows: new Map(),
       issuedTimesUs: new Set(),
     };

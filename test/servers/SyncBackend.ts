@@ -1,11 +1,9 @@
 import type { SyncRepository } from "@joinery/server/sync/SyncRepository";
-import { SyncService } from "@joinery/server/sync/SyncService";
-import { MAX_ACCOUNT_RECORD_COUNT } from "@joinery/shared/limits";
+import { type RecordQuotaSettings, SyncService } from "@joinery/server/sync/SyncService";
 import type { SyncRequest, SyncResponse } from "@joinery/shared/syncPayloads";
 
-export interface SyncBackendOptions {
+export interface SyncBackendOptions extends RecordQuotaSettings {
   getTimeMs?(): number;
-  maxAccountRecordCount?: number;
 }
 
 /** A sync server that is called without sockets or tokens. */
@@ -18,12 +16,6 @@ export interface SyncBackend<Snapshot = unknown> {
   stop(): Promise<void>;
 }
 
-export function createSyncService(
-  repository: SyncRepository,
-  {
-    getTimeMs = () => Date.now(),
-    maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
-  }: SyncBackendOptions,
-) {
-  return new SyncService({ repository, getTimeMs, maxAccountRecordCount });
+export function createSyncService(repository: SyncRepository, options: SyncBackendOptions) {
+  return new SyncService({ repository, getTimeMs: () => Date.now(), ...options });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import type { EntityType } from "@joinery/shared/records";
 
 /** Returns a timestamp in the past; a greater `offsetMs` is later. */
 export function createTimestamp(offsetMs: number) {
@@ -19,6 +20,7 @@ const FIELDS_BY_ENTITY_TYPE = {
     textUpdatedAt: createdAt,
   },
   projectImage: { projectId, objectKey: "photo.jpg", width: 640, height: 480, createdAt },
+  savedSelection: { projectId, name: "Portrait", itemIds: [randomUUID(), randomUUID()], createdAt },
   dictEntry: { term: "AWS", reading: "amazon web services", caseSensitive: true },
   audioCache: {
     textHash: "ab12",
@@ -27,11 +29,9 @@ const FIELDS_BY_ENTITY_TYPE = {
     objectKey: "a.wav",
     durationSec: 2.5,
   },
-};
+} satisfies Record<EntityType, object>;
 
-export const ENTITY_TYPES = Object.keys(FIELDS_BY_ENTITY_TYPE);
-
-export function createRecord(entityType: keyof typeof FIELDS_BY_ENTITY_TYPE, overrides = {}) {
+export function createRecord(entityType: EntityType, overrides = {}) {
   return {
     entityType,
     id: randomUUID(),

@@ -1,14 +1,16 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 export type TestSmtpServer = Awaited<ReturnType<typeof startSmtpServer>>;
 
 /** Starts a loopback SMTP server that keeps the messages it receives. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const messages: { recipients: string[]; source: string }[] = [];
   const rejectedRecipients = new Set<string>();
+  /** A message to one of these recipients is acknowledged when its promise resolves. */
+  const pendingAcknowledgments = new Map<string, Promise<Error | undefined>>();
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -19,9 +21,12 @@ export async function startSmtpServer() {
     async onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       messages.push({ recipients, source: await text(stream) });
-      callback();
+      callback(await pendingAcknowledgments.get(recipients.join()));
     },
+    ...options,
   });
+  // A client that rejects the certificate resets the connection.
+  server.on("error", () => {});
   const listener = server.listen(0, "127.0.0.1");
   await once(listener, "listening");
 
@@ -29,6 +34,7 @@ export async function startSmtpServer() {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
     rejectedRecipients,
+    pendingAcknowledgments,
     /** Returns the code in the last message to `email`. */
     readCode(email: string) {
       const message = messages.findLast(({ recipients }) => recipients.includes(email));

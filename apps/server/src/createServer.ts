@@ -1,38 +1,43 @@
-import { MAX_ACCOUNT_MEDIA_BYTES, MAX_ACCOUNT_RECORD_COUNT } from "@joinery/shared/limits";
+import { MAX_ACCOUNT_MEDIA_BYTES } from "@joinery/shared/limits";
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 import type { Logger } from "pino";
 import { AccountRepository } from "./accounts/AccountRepository";
 import { AccountService } from "./accounts/AccountService";
 import { createAccountRoutes } from "./accounts/createAccountRoutes";
+import { createDeletionPageRoutes } from "./accounts/createDeletionPageRoutes";
 import { createSessionMiddleware } from "./accounts/createSessionMiddleware";
+import { SignInCodeRepository } from "./accounts/SignInCodeRepository";
+import { SignInCodeService } from "./accounts/SignInCodeService";
 import { type AdmissionSettings, admitRequests } from "./admission/admitRequests";
 import { RateLimiter } from "./admission/RateLimiter";
 import { AacExportService } from "./audio/AacExportService";
 import { createAudioRoutes } from "./audio/createAudioRoutes";
 import { createErrorHandler } from "./common/createErrorHandler";
 import { HttpError } from "./common/HttpError";
-import { logRequests } from "./common/logRequests";
 import type { Database } from "./database/Database";
 import { createHealthRoutes } from "./health/createHealthRoutes";
+import { logRequests } from "./http/logRequests";
 import type { Mailer } from "./mail/Mailer";
 import { createMediaRoutes } from "./media/createMediaRoutes";
-import { MediaFileStore } from "./media/MediaFileStore";
 import { MediaService } from "./media/MediaService";
 import { createProviderRoutes } from "./providers/createProviderRoutes";
 import type { ProviderSettings } from "./providers/providerSettings";
+import { MediaFileStore } from "./storage/MediaFileStore";
 import { createPostgresSyncRepository } from "./sync/createPostgresSyncRepository";
 import { createSyncRoutes } from "./sync/createSyncRoutes";
-import { SyncService } from "./sync/SyncService";
+import { type RecordQuotaSettings, SyncService } from "./sync/SyncService";
 
-export interface ServerDependencies extends ProviderSettings, AdmissionSettings {
+export interface ServerDependencies
+  extends ProviderSettings,
+    AdmissionSettings,
+    RecordQuotaSettings {
   database: Database;
   mailer: Mailer;
   logger: Logger;
   mediaDirectory: string;
-  maxAccountRecordCount?: number;
   maxAccountMediaBytes?: number;
-  maxBufferedAudioBytes?: number;
+  mailWaitMs?: number;
   getTimeMs?(): number;
 }
 
@@ -51,9 +56,10 @@ export function createServer({
   providerTimeoutMs,
   trustedProxies,
   admissionLimits,
-  maxAccountRecordCount = MAX_ACCOUNT_RECORD_COUNT,
+  maxAccountRecordCount,
+  maxAccountRecordBytes,
   maxAccountMediaBytes = MAX_ACCOUNT_MEDIA_BYTES,
-  maxBufferedAudioBytes,
+  mailWaitMs,
   getTimeMs = Date.now,
 }: ServerDependencies): Server {
   const rateLimiter = new RateLimiter(database);
@@ -62,14 +68,20 @@ export function createServer({
   const accountService = new AccountService({
     repository: new AccountRepository(database),
     mediaFiles,
+    getTimeMs,
+  });
+  const codeService = new SignInCodeService({
+    repository: new SignInCodeRepository(database),
     rateLimiter,
     mailer,
+    mailWaitMs,
     logger,
     getTimeMs,
   });
   const syncService = new SyncService({
     repository: createPostgresSyncRepository(database),
     maxAccountRecordCount,
+    maxAccountRecordBytes,
     getTimeMs,
   });
   const requireSession = createSessionMiddleware(accountService);
@@ -78,18 +90,20 @@ export function createServer({
   const app = new Hono()
     .use(logRequests(logger), secureHeaders(), admitRequests({ trustedProxies, admissionLimits }))
     .route("/", createHealthRoutes(database))
-    .route("/", createAccountRoutes(accountService, requireSession, rateLimiter))
+    .route("/", createAccountRoutes(accountService, codeService, requireSession))
+    .route("/", createDeletionPageRoutes(accountService, codeService, logger))
     .route("/", createSyncRoutes(syncService, requireSession))
     .route("/", createMediaRoutes(mediaService, requireSession))
     .route("/", createProviderRoutes({ providerBaseUrls, providerTimeoutMs, rateLimiter, logger }))
-    .route("/", createAudioRoutes(new AacExportService(maxBufferedAudioBytes), rateLimiter))
+    .route("/", createAudioRoutes(new AacExportService(mediaFiles), rateLimiter))
     .notFound((context) => handleError(new HttpError(404, "not_found", "Unknown route"), context))
     .onError(handleError);
 
   return {
     app,
     async deleteExpiredData(): Promise<void> {
-      await accountService.deleteExpiredCredentials();
+      await codeService.deleteExpiredCodes();
+      await accountService.deleteExpiredSessions();
       await rateLimiter.deleteExpiredCounters();
       await mediaService.deleteExpiredFiles();
     },

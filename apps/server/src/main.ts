@@ -4,10 +4,10 @@ import { createServer } from "./createServer";
 import { Database } from "./database/Database";
 import { migrateDatabase } from "./database/migrateDatabase";
 import { runStartupStep } from "./lifecycle/runStartupStep";
-import { serveUntilSignal } from "./lifecycle/serveUntilSignal";
 import { createSmtpMailer } from "./mail/createSmtpMailer";
 import { LIVE_PROVIDER_BASE_URLS } from "./providers/providerSettings";
 import { readConfiguration } from "./readConfiguration";
+import { serveUntilSignal } from "./serveUntilSignal";
 
 const configuration = await runStartupStep("Invalid configuration", () =>
   readConfiguration(process.env),
@@ -37,3 +37,5 @@ await serveUntilSignal(server, {
   onListening: (url) => logger.info({ url }, "Listening"),
 });
 await database.close();
+// An unacknowledged SMTP delivery would keep the event loop alive.
+process.exit(0);

@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, lte, sql } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 import type { Database } from "../database/Database";
 import { accountsTable, recordsTable, sessionsTable, signInCodesTable } from "../database/schema";
 import { lockAccount } from "./lockAccount";
@@ -9,14 +9,6 @@ export interface Session {
   lastUsedAt: Date;
   /** Read with the session, so that a sync with nothing to exchange needs no second query. */
   newestTimeUs: number;
-}
-
-interface SignInAttempt {
-  email: string;
-  codeHash: string;
-  tokenHash: string;
-  time: Date;
-  maxAttemptCount: number;
 }
 
 export class AccountRepository {
@@ -32,32 +24,9 @@ export class AccountRepository {
       .prepare("find_session");
   }
 
-  /** Replaces the address's previous code. */
-  async saveCode(email: string, codeHash: string, expiresAt: Date): Promise<void> {
-    const fields = { codeHash, expiresAt, attemptCount: 0 };
-    await this.database.orm
-      .insert(signInCodesTable)
-      .values({ email, ...fields })
-      .onConflictDoUpdate({ target: signInCodesTable.email, set: fields });
-  }
-
-  /**
-   * Counts the attempt and, if the code matches, exchanges it for a session and returns the account
-   * id. The code's row lock serializes concurrent attempts.
-   */
-  redeemCode(attempt: SignInAttempt): Promise<string | undefined> {
-    const { email, codeHash, tokenHash, time, maxAttemptCount } = attempt;
-    const { attemptCount, expiresAt } = signInCodesTable;
-    const hasEmail = eq(signInCodesTable.email, email);
+  /** Creates the account if `email` has none, and returns its id. */
+  createSession(email: string, tokenHash: string, time: Date): Promise<string> {
     return this.database.runTransaction(async (transaction) => {
-      const [storedCode] = await transaction
-        .update(signInCodesTable)
-        .set({ attemptCount: sql`${attemptCount} + 1` })
-        .where(and(hasEmail, lt(attemptCount, maxAttemptCount), gt(expiresAt, time)))
-        .returning();
-      if (storedCode?.codeHash !== codeHash) return undefined;
-
-      await transaction.delete(signInCodesTable).where(hasEmail);
       const [account] = await transaction
         .insert(accountsTable)
         .values({ email })
@@ -69,6 +38,14 @@ export class AccountRepository {
         .values({ tokenHash, accountId: account.id, lastUsedAt: time });
       return account.id;
     });
+  }
+
+  async findAccountId(email: string): Promise<string | undefined> {
+    const [account] = await this.database.orm
+      .select({ id: accountsTable.id })
+      .from(accountsTable)
+      .where(eq(accountsTable.email, email));
+    return account?.id;
   }
 
   async findSession(tokenHash: string): Promise<Session | undefined> {
@@ -92,13 +69,15 @@ export class AccountRepository {
     return this.database.runTransaction(async (transaction) => {
       await lockAccount(transaction, accountId);
       await transaction.delete(recordsTable).where(eq(recordsTable.accountId, accountId));
-      await transaction.delete(accountsTable).where(eq(accountsTable.id, accountId));
+      const hasId = eq(accountsTable.id, accountId);
+      const email = transaction
+        .select({ email: accountsTable.email })
+        .from(accountsTable)
+        .where(hasId);
+      await transaction.delete(signInCodesTable).where(eq(signInCodesTable.email, email));
+      await transaction.delete(accountsTable).where(hasId);
       await beforeCommit();
     });
-  }
-
-  async deleteCodesExpiredAt(time: Date): Promise<void> {
-    await this.database.orm.delete(signInCodesTable).where(lte(signInCodesTable.expiresAt, time));
   }
 
   async deleteSessionsUnusedSince(time: Date): Promise<void> {

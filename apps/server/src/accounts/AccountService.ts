@@ -1,77 +1,42 @@
-import { hash, randomBytes, randomInt } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 import type { VerifyResponse } from "@joinery/shared/authPayloads";
-import type { Logger } from "pino";
-import type { RateLimiter, RateLimitRule } from "../admission/RateLimiter";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../common/durations";
-import { createUnauthorizedError, HttpError } from "../common/HttpError";
-import type { Mailer } from "../mail/Mailer";
-import type { MediaFileStore } from "../media/MediaFileStore";
+import { DAY_MS, HOUR_MS } from "../common/durations";
+import { createUnauthorizedError } from "../common/HttpError";
+import type { MediaFileStore } from "../storage/MediaFileStore";
 import type { AccountRepository, Session } from "./AccountRepository";
 
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_CODE_ATTEMPT_COUNT = 5;
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `lastUsedAt` is updated at most this often, so that most requests write nothing. */
 const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
 
-const CODE_RULES_PER_EMAIL: RateLimitRule[] = [
-  { name: "code_email_hour", maxPointCount: 5, windowSeconds: 3_600 },
-  { name: "code_email_day", maxPointCount: 10, windowSeconds: 86_400 },
-];
-
 interface AccountServiceDependencies {
   repository: AccountRepository;
   mediaFiles: MediaFileStore;
-  rateLimiter: RateLimiter;
-  mailer: Mailer;
-  logger: Logger;
   getTimeMs(): number;
 }
 
-function computeHash(...parts: string[]): string {
-  return hash("sha256", parts.join(":"));
+function hashToken(token: string): string {
+  return hash("sha256", token);
 }
 
 export class AccountService {
   constructor(private readonly dependencies: AccountServiceDependencies) {}
 
-  /** Reads no account, so the response cannot reveal whether `email` has one. */
-  async sendCode(email: string): Promise<void> {
-    const { repository, rateLimiter, mailer, logger, getTimeMs } = this.dependencies;
-    const emailHash = computeHash(email);
-    for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.consumePoints(rule, emailHash);
-    const code = String(randomInt(1_000_000)).padStart(6, "0");
-    // Sending first keeps the previous code valid when delivery fails.
-    try {
-      await mailer.sendSignInCode({ email, code, lifetimeMinutes: CODE_LIFETIME_MINUTES });
-    } catch (error) {
-      logger.error({ error }, "Sending a sign-in code failed");
-      // Retries during an SMTP outage must not lock the address out after it.
-      for (const rule of CODE_RULES_PER_EMAIL) await rateLimiter.restorePoints(rule, emailHash);
-      throw new HttpError(502, "mail_failed", "The SMTP server did not accept the message");
-    }
-    const expiresAt = new Date(getTimeMs() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-    await repository.saveCode(email, computeHash(email, code), expiresAt);
-  }
-
-  /** Creates the account at the address's first sign-in. */
-  async verifyCode(email: string, code: string): Promise<VerifyResponse> {
+  /** Creates the account at the address's first sign-in. The caller has redeemed a code for `email`. */
+  async createSession(email: string): Promise<VerifyResponse> {
     const { repository, getTimeMs } = this.dependencies;
     const token = randomBytes(32).toString("base64url");
-    const accountId = await repository.redeemCode({
+    const accountId = await repository.createSession(
       email,
-      codeHash: computeHash(email, code),
-      tokenHash: computeHash(token),
-      time: new Date(getTimeMs()),
-      maxAttemptCount: MAX_CODE_ATTEMPT_COUNT,
-    });
-    if (!accountId) throw new HttpError(400, "invalid_code", "The code is wrong, used or expired");
+      hashToken(token),
+      new Date(getTimeMs()),
+    );
     return { token, accountId };
   }
 
   async authenticateToken(token: string): Promise<Session> {
     const { repository, getTimeMs } = this.dependencies;
-    const session = await repository.findSession(computeHash(token));
+    const session = await repository.findSession(hashToken(token));
     if (!session) throw createUnauthorizedError();
     const idleTimeMs = getTimeMs() - session.lastUsedAt.getTime();
     if (idleTimeMs >= SESSION_IDLE_TIMEOUT_MS) throw createUnauthorizedError();
@@ -90,9 +55,15 @@ export class AccountService {
     return repository.deleteAccount(accountId, () => mediaFiles.deleteAccountFiles(accountId));
   }
 
-  async deleteExpiredCredentials(): Promise<void> {
+  /** Returns false if `email` has no account. The caller has redeemed a code for `email`. */
+  async deleteAccountByEmail(email: string): Promise<boolean> {
+    const accountId = await this.dependencies.repository.findAccountId(email);
+    if (accountId) await this.deleteAccount(accountId);
+    return accountId !== undefined;
+  }
+
+  async deleteExpiredSessions(): Promise<void> {
     const { repository, getTimeMs } = this.dependencies;
-    await repository.deleteCodesExpiredAt(new Date(getTimeMs()));
     await repository.deleteSessionsUnusedSince(new Date(getTimeMs() - SESSION_IDLE_TIMEOUT_MS));
   }
 }

@@ -1,43 +1,38 @@
 import { codeRequestSchema, verifyRequestSchema } from "@joinery/shared/authPayloads";
 import { Hono } from "hono";
-import type { RateLimiter } from "../admission/RateLimiter";
-import { readJsonBody } from "../common/jsonBody";
+import { processJsonBody, readJsonBody } from "../http/jsonBody";
 import type { AccountService } from "./AccountService";
 import type { SessionMiddleware } from "./createSessionMiddleware";
+import type { SignInCodeService } from "./SignInCodeService";
 
-const MAX_BODY_BYTES = 4 * 1024;
+export const MAX_AUTH_BODY_BYTES = 4 * 1024;
 
 export function createAccountRoutes(
   accountService: AccountService,
+  codeService: SignInCodeService,
   requireSession: SessionMiddleware,
-  rateLimiter: RateLimiter,
 ): Hono {
   return new Hono()
-    .post(
-      "/auth/code",
-      rateLimiter.limitByNetwork({ name: "code_ip", maxPointCount: 60, windowSeconds: 3_600 }),
-      async (context) => {
-        const { email } = await readJsonBody(context, {
-          schema: codeRequestSchema,
-          maxBytes: MAX_BODY_BYTES,
-        });
-        await accountService.sendCode(email);
-        return context.body(null, 204);
-      },
-    )
-    .post("/auth/verify", async (context) => {
-      const { email, code } = await readJsonBody(context, {
-        schema: verifyRequestSchema,
-        maxBytes: MAX_BODY_BYTES,
+    .post("/auth/code", async (context) => {
+      const options = { schema: codeRequestSchema, maxBytes: MAX_AUTH_BODY_BYTES };
+      const { email } = await readJsonBody(context, options);
+      await codeService.sendCode(email, "signIn", context.get("lease"));
+      return context.body(null, 204);
+    })
+    .post("/auth/verify", (context) => {
+      const options = { schema: verifyRequestSchema, maxBytes: MAX_AUTH_BODY_BYTES };
+      return processJsonBody(context, options, async ({ email, code }) => {
+        await codeService.redeemCode(email, code, context.get("lease").clientNetwork);
+        return context.json(await accountService.createSession(email));
       });
-      return context.json(await accountService.verifyCode(email, code));
     })
     .post("/auth/logout", requireSession, async (context) => {
       await accountService.revokeSession(context.get("session"));
       return context.body(null, 204);
     })
     .delete("/account", requireSession, async (context) => {
-      await accountService.deleteAccount(context.get("session").accountId);
+      const { accountId } = context.get("session");
+      await context.get("lease").runExclusively(() => accountService.deleteAccount(accountId));
       return context.body(null, 204);
     });
 }

@@ -3,12 +3,18 @@ import type { Transaction } from "../database/Database";
 
 // Every push runs this, and the query builder would build it again for each transaction.
 const LOCK_ACCOUNT = `
-  SELECT newest_time_us::float8 AS "newestTimeUs", live_record_count AS "liveRecordCount"
+  SELECT newest_time_us::float8 AS "newestTimeUs", live_record_count AS "liveRecordCount",
+    record_byte_count::float8 AS "recordByteCount"
   FROM accounts WHERE id = $1 FOR NO KEY UPDATE`;
 
-export interface AccountState {
-  newestTimeUs: number;
+export interface RecordUsage {
   liveRecordCount: number;
+  /** Includes tombstones. */
+  recordByteCount: number;
+}
+
+export interface AccountState extends RecordUsage {
+  newestTimeUs: number;
 }
 
 /**

@@ -74,10 +74,9 @@ class RequestLease {
 
   /** Replaces this request's reservation of `resource`. A reduction always succeeds. */
   reserveResource(resource: Resource, amount: number): void {
-    if (amount > this.usage[resource]) {
-      this.assertClientCapacity(resource, amount);
-      this.assertNetworkCapacity(resource, amount);
-    }
+    this.assertClientCapacity(resource, amount);
+    // The network's limit decreases when other networks reserve, so it applies to increases only.
+    if (amount > this.usage[resource]) this.assertNetworkCapacity(resource, amount);
     this.setUsage(resource, amount);
   }
 

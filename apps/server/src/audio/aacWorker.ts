@@ -1,7 +1,7 @@
 // Node loads this module without a bundler or loader in development and tests, so it imports
 // values from published packages only.
+import { open } from "node:fs/promises";
 import { parentPort, workerData } from "node:worker_threads";
-import type { PcmAudio } from "@joinery/shared/providers/wav";
 import { registerAacEncoder } from "@mediabunny/aac-encoder";
 import {
   AudioSample,
@@ -11,12 +11,13 @@ import {
   Output,
   Quality,
 } from "mediabunny";
+import type { WavFile } from "./encodeAac";
 
 const BITRATE = 64_000;
 /** The encoder converts each sample to 32-bit floats, so small samples keep memory flat. */
 const BYTES_PER_AUDIO_SAMPLE = 64 * 1024;
 
-const { sampleRate, pcmBytes }: PcmAudio = workerData;
+const { path, sampleRate, start, end }: WavFile = workerData;
 
 registerAacEncoder();
 const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
@@ -24,17 +25,21 @@ const source = new AudioSampleSource({ codec: "aac", quality: new Quality({ bitr
 output.addAudioTrack(source);
 await output.start();
 
-for (let offset = 0; offset < pcmBytes.length; offset += BYTES_PER_AUDIO_SAMPLE) {
+const file = await open(path);
+for (let position = start; position < end; position += BYTES_PER_AUDIO_SAMPLE) {
+  const data = new Uint8Array(Math.min(BYTES_PER_AUDIO_SAMPLE, end - position));
+  await file.read(data, { position });
   const sample = new AudioSample({
-    data: pcmBytes.slice(offset, offset + BYTES_PER_AUDIO_SAMPLE),
+    data,
     format: "s16",
     numberOfChannels: 1,
     sampleRate,
-    timestamp: offset / Int16Array.BYTES_PER_ELEMENT / sampleRate,
+    timestamp: (position - start) / Int16Array.BYTES_PER_ELEMENT / sampleRate,
   });
   await source.add(sample);
   sample.close();
 }
+await file.close();
 await output.finalize();
 
 const { buffer } = output.target;

@@ -5,8 +5,9 @@ import { encodeAac } from "./encodeAac";
 it("encodes on a worker thread and terminates it on abort", async () => {
   const controller = new AbortController();
   const workerStart = once(process, "worker");
-  const audio = { sampleRate: 24_000, pcmBytes: new Uint8Array(48_000 * 600) };
-  const result = encodeAac(audio, controller.signal);
+  // The Node executable serves as ten minutes of noise.
+  const file = { path: process.execPath, sampleRate: 24_000, start: 0, end: 48_000 * 600 };
+  const result = encodeAac(file, controller.signal);
   const [worker] = await workerStart;
   await once(worker, "online");
 

@@ -19,6 +19,8 @@ export const accountsTable = pgTable("accounts", {
   /** The greatest `serverTimeUs` among the account's records. */
   newestTimeUs: bigint("newest_time_us", { mode: "number" }).notNull().default(0),
   liveRecordCount: integer("live_record_count").notNull().default(0),
+  /** The UTF-8 size of all payloads, tombstones included, with one separator each. */
+  recordByteCount: bigint("record_byte_count", { mode: "number" }).notNull().default(0),
 });
 
 const accountReference = {
@@ -27,12 +29,20 @@ const accountReference = {
     .references(() => accountsTable.id, { onDelete: "cascade" }),
 };
 
-export const signInCodesTable = pgTable("sign_in_codes", {
-  email: text("email").primaryKey(),
-  codeHash: text("code_hash").notNull(),
-  attemptCount: integer("attempt_count").notNull(),
-  expiresAt: timestamp("expires_at", { withTimezone: true }).notNull(),
-});
+export const signInCodesTable = pgTable(
+  "sign_in_codes",
+  {
+    id: bigint("id", { mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+    email: text("email").notNull(),
+    /** The SHA-256 of `email` and the network that requested the code. */
+    requesterHash: text("requester_hash").notNull().default(""),
+    codeHash: text("code_hash").notNull(),
+    /** Counts the requester's attempts only. */
+    attemptCount: integer("attempt_count").notNull(),
+    expiresAt: timestamp("expires_at", { withTimezone: true }).notNull(),
+  },
+  (table) => [index("sign_in_codes_email_index").on(table.email)],
+);
 
 export const sessionsTable = pgTable(
   "sessions",

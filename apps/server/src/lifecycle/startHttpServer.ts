@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import type { Hono } from "hono";
 import { MINUTE_MS } from "../common/durations";
-import { discardUnreadBody } from "../common/requestBody";
+import { discardUnreadBody } from "../http/requestBody";
 
 /** Longer than a provider request. */
 const SHUTDOWN_TIMEOUT_MS = 35_000;

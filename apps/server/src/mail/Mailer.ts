@@ -1,9 +1,13 @@
-interface SignInCodeMessage {
+/** Selects the message's wording. */
+export type CodePurpose = "signIn" | "accountDeletion";
+
+export interface CodeMessage {
   email: string;
   code: string;
+  purpose: CodePurpose;
   lifetimeMinutes: number;
 }
 
 export interface Mailer {
-  sendSignInCode(message: SignInCodeMessage): Promise<void>;
+  sendSignInCode(message: CodeMessage): Promise<void>;
 }

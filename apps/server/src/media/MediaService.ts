@@ -3,9 +3,9 @@ import { TimeSlicer } from "@joinery/shared/TimeSlicer";
 import { lockAccount } from "../accounts/lockAccount";
 import { DAY_MS } from "../common/durations";
 import { HttpError } from "../common/HttpError";
-import type { Upload } from "../common/requestBody";
 import type { Database } from "../database/Database";
-import type { MediaFileStore } from "./MediaFileStore";
+import type { Upload } from "../http/requestBody";
+import type { MediaFileStore } from "../storage/MediaFileStore";
 import {
   deleteUnreferencedObjects,
   findAccountsWithUnreferencedObjects,

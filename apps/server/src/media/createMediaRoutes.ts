@@ -7,8 +7,8 @@ import { type Context, Hono } from "hono";
 import parseRange, { type Range } from "range-parser";
 import type { SessionMiddleware } from "../accounts/createSessionMiddleware";
 import { createInvalidRequestError, HttpError } from "../common/HttpError";
-import { createBodyOpener } from "../common/requestBody";
-import { sendCompressedJson } from "../common/sendCompressedJson";
+import { createBodyOpener } from "../http/requestBody";
+import { sendCompressedJson } from "../http/sendCompressedJson";
 import type { MediaService } from "./MediaService";
 
 const UNSATISFIABLE_RANGE = -1;
@@ -25,7 +25,7 @@ function parseObjectKey(value: string): string {
 function selectRange({ req }: Context, byteCount: number, entityTag: string): Range | undefined {
   const header = req.header("Range");
   const isSameVersion = (req.header("If-Range") ?? entityTag) === entityTag;
-  if (!header?.startsWith("bytes=") || !isSameVersion) return undefined;
+  if (!header?.startsWith("bytes=") || !isSameVersion || byteCount === 0) return undefined;
   const ranges = parseRange(byteCount, header);
   if (ranges === UNSATISFIABLE_RANGE) {
     throw new HttpError(416, "invalid_range", `Range is outside the object's ${byteCount} bytes`, {

@@ -10,7 +10,7 @@ import { type Context, Hono, type MiddlewareHandler } from "hono";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import type { RateLimiter } from "../admission/RateLimiter";
-import { readJsonBody } from "../common/jsonBody";
+import { readJsonBody } from "../http/jsonBody";
 import { generateCompletion } from "./generateCompletion";
 import type { ProviderSettings } from "./providerSettings";
 import { synthesizeSpeech } from "./synthesizeSpeech";

@@ -30,6 +30,8 @@ export interface StoredVersion {
 export interface WriteBatch {
   /** `records[index]` gets the timestamp `firstTimeUs + index`. */
   records: SyncRecord[];
+  /** The JSON of each record. */
+  payloads: string[];
   firstTimeUs: number;
   replacedVersions: StoredVersion[];
   /** The account's state after the write. */

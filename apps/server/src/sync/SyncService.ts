@@ -1,4 +1,8 @@
-import { MAX_SYNC_BODY_BYTES, MAX_SYNC_CHANGE_COUNT } from "@joinery/shared/limits";
+import {
+  MAX_ACCOUNT_RECORD_COUNT,
+  MAX_SYNC_BODY_BYTES,
+  MAX_SYNC_CHANGE_COUNT,
+} from "@joinery/shared/limits";
 import type { SyncRecord } from "@joinery/shared/records";
 import { SYNC_PROTOCOL_VERSION, type SyncRequest } from "@joinery/shared/syncPayloads";
 import { createPayloadTooLargeError, HttpError } from "../common/HttpError";
@@ -14,9 +18,15 @@ import {
 } from "./syncResponse";
 import { createRejection, validateChanges } from "./validateChanges";
 
-interface SyncServiceDependencies {
+const MAX_ACCOUNT_RECORD_BYTES = 1024 * 1024 * 1024;
+
+export interface RecordQuotaSettings {
+  maxAccountRecordCount?: number;
+  maxAccountRecordBytes?: number;
+}
+
+interface SyncServiceDependencies extends RecordQuotaSettings {
   repository: SyncRepository;
-  maxAccountRecordCount: number;
   getTimeMs(): number;
 }
 
@@ -90,7 +100,7 @@ export class SyncService {
     sinceUs: number,
     limits: ResponseLimits,
   ): Promise<SyncOutcome> {
-    const { maxAccountRecordCount, getTimeMs } = this.dependencies;
+    const { maxAccountRecordCount, maxAccountRecordBytes, getTimeMs } = this.dependencies;
     let { account } = transaction;
     // Reading before writing returns the unseen versions that this request overwrites.
     const page =
@@ -100,18 +110,18 @@ export class SyncService {
     const hasMore = page.endTimeUs < account.newestTimeUs;
 
     const storedVersions = await transaction.findStoredVersions(records);
-    const remainingQuota = maxAccountRecordCount - account.liveRecordCount;
-    const plan = planMerge(records, storedVersions, remainingQuota);
-    const { acceptedRecords, replacedVersions } = plan;
+    const plan = planMerge(records, storedVersions, account, {
+      liveRecordCount: maxAccountRecordCount ?? MAX_ACCOUNT_RECORD_COUNT,
+      recordByteCount: maxAccountRecordBytes ?? MAX_ACCOUNT_RECORD_BYTES,
+    });
+    const { acceptedRecords, payloads, replacedVersions } = plan;
     if (acceptedRecords.length > 0) {
       // The account lock makes timestamp order equal commit order, whatever the process's clock.
       const firstTimeUs = Math.max(Math.floor(getTimeMs() * 1000), account.newestTimeUs + 1);
-      account = {
-        newestTimeUs: firstTimeUs + acceptedRecords.length - 1,
-        liveRecordCount: account.liveRecordCount + plan.liveRecordCountDelta,
-      };
+      account = { ...plan.usage, newestTimeUs: firstTimeUs + acceptedRecords.length - 1 };
       await transaction.writeBatch({
         records: acceptedRecords,
+        payloads,
         firstTimeUs,
         replacedVersions,
         account,

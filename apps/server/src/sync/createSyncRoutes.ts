@@ -2,8 +2,8 @@ import { MAX_SYNC_BODY_BYTES } from "@joinery/shared/limits";
 import { syncRequestSchema } from "@joinery/shared/syncPayloads";
 import { Hono } from "hono";
 import type { SessionMiddleware } from "../accounts/createSessionMiddleware";
-import { processJsonBody } from "../common/jsonBody";
-import { sendCompressedJson } from "../common/sendCompressedJson";
+import { processJsonBody } from "../http/jsonBody";
+import { sendCompressedJson } from "../http/sendCompressedJson";
 import type { SyncService } from "./SyncService";
 
 const BODY_OPTIONS = { schema: syncRequestSchema, maxBytes: MAX_SYNC_BODY_BYTES };

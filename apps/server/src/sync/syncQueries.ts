@@ -58,7 +58,8 @@ const READ_PAYLOADS = `
 // Payloads are newline-delimited: JSON has no raw newline, and an array would escape every quote.
 const INSERT_BATCH = `
   WITH updated_account AS (
-    UPDATE accounts SET newest_time_us = $3, live_record_count = $4 WHERE id = $1
+    UPDATE accounts SET newest_time_us = $3, live_record_count = $4, record_byte_count = $12
+    WHERE id = $1
   ), inserted_batch AS (
     INSERT INTO write_batches (account_id, first_time_us, last_time_us) VALUES ($1, $2, $3)
   ), released_objects AS (
@@ -130,7 +131,7 @@ export async function readPayloads(
 export async function writeBatch(
   client: PoolClient,
   accountId: string,
-  { records, firstTimeUs, replacedVersions, account }: WriteBatch,
+  { records, payloads, firstTimeUs, replacedVersions, account }: WriteBatch,
 ): Promise<void> {
   const statement =
     replacedVersions.length === 0
@@ -149,7 +150,8 @@ export async function writeBatch(
       formatColumn(records, "updatedAt"),
       formatColumn(records, "deleted"),
       records.map((record) => ("objectKey" in record && !record.deleted ? record.objectKey : null)),
-      records.map((record) => JSON.stringify(record)).join("\n"),
+      payloads.join("\n"),
+      account.recordByteCount,
     ],
   });
 }

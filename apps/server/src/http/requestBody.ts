@@ -3,8 +3,8 @@ import { setImmediate } from "node:timers/promises";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context } from "hono";
 import type { RequestLease } from "../admission/AdmissionController";
-import { MINUTE_MS } from "./durations";
-import { createDisconnectError, createPayloadTooLargeError, HttpError } from "./HttpError";
+import { MINUTE_MS } from "../common/durations";
+import { createDisconnectError, createPayloadTooLargeError, HttpError } from "../common/HttpError";
 
 /** About 2 kbit/s, so that concurrent uploads can share a 50 kbit/s link that also stalls. */
 export const MIN_UPLOAD_BYTES_PER_MINUTE = 16 * 1024;

@@ -1,8 +1,8 @@
 import type { Logger } from "pino";
-import { HOUR_MS } from "../common/durations";
-import type { Server } from "../createServer";
-import { runStartupStep } from "./runStartupStep";
-import { startHttpServer } from "./startHttpServer";
+import { HOUR_MS } from "./common/durations";
+import type { Server } from "./createServer";
+import { runStartupStep } from "./lifecycle/runStartupStep";
+import { startHttpServer } from "./lifecycle/startHttpServer";
 
 interface ServeOptions {
   host: string;

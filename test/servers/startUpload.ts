@@ -1,9 +1,9 @@
 import { request as createHttpRequest, type OutgoingHttpHeaders } from "node:http";
 import { onTestFinished } from "vitest";
 
-/** Sends only the headers of a POST request. `status` resolves when the server answers. */
-export function startUpload(url: string, headers: OutgoingHttpHeaders) {
-  const request = createHttpRequest(url, { method: "POST", headers });
+/** Sends only the headers of a request. `status` resolves when the server answers. */
+export function startUpload(url: string, headers: OutgoingHttpHeaders, method = "POST") {
+  const request = createHttpRequest(url, { method, headers });
   request.on("error", () => {}).flushHeaders();
   onTestFinished(() => void request.destroy());
   const status = new Promise((resolve) =>

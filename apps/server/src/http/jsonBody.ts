@@ -3,7 +3,7 @@ import { promisify } from "node:util";
 import { gunzip } from "node:zlib";
 import type { Context } from "hono";
 import type { z } from "zod";
-import { createInvalidRequestError, createPayloadTooLargeError } from "./HttpError";
+import { createInvalidRequestError, createPayloadTooLargeError } from "../common/HttpError";
 import { parseBoundedJson } from "./parseBoundedJson";
 import { createBodyOpener, getContentEncoding } from "./requestBody";
 

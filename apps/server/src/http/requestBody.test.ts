@@ -2,8 +2,8 @@ import { EventEmitter, once } from "node:events";
 import { request } from "node:http";
 import { Hono } from "hono";
 import { afterEach, expect, it, onTestFinished, vi } from "vitest";
+import { MINUTE_MS } from "../common/durations";
 import { startHttpServer } from "../lifecycle/startHttpServer";
-import { MINUTE_MS } from "./durations";
 import { createBodyOpener, MIN_UPLOAD_BYTES_PER_MINUTE } from "./requestBody";
 
 afterEach(() => vi.useRealTimers());

@@ -1,4 +1,4 @@
-import { createInvalidRequestError, createPayloadTooLargeError } from "./HttpError";
+import { createInvalidRequestError, createPayloadTooLargeError } from "../common/HttpError";
 
 export const MAX_JSON_DEPTH = 16;
 /** Exceeds the densest valid sync request: 2,000 records with every field, and 4 MiB of ids. */
