@@ -54,24 +54,24 @@ export async function spawnServer(
 }
 
 /** Builds the server into a new directory that has the repository's layout but no node_modules. */
-async function buildServer(variables: Variables) {
+async function buildServer(sourceDirectory: string, variables: Variables) {
   const rootDirectory = await mkdtemp(join(tmpdir(), "joinery-server-"));
   await promisify(execFile)(process.execPath, [
-    join(REPOSITORY_DIRECTORY, "apps/server/scripts/build.ts"),
+    join(sourceDirectory, "apps/server/scripts/build.ts"),
     join(rootDirectory, "apps/server/dist"),
   ]);
   for (const path of ["package.json", "apps/server/package.json"]) {
-    await cp(join(REPOSITORY_DIRECTORY, path), join(rootDirectory, path));
+    await cp(join(sourceDirectory, path), join(rootDirectory, path));
   }
   const assignments = Object.entries(variables).map(([name, value]) => `${name}="${value}"`);
   await writeFile(join(rootDirectory, ".env"), assignments.join("\n"));
   return rootDirectory;
 }
 
-/** Builds the production server. Its processes share one database and one media directory. */
-export async function createDeployment() {
+/** Builds a checkout's server. Its processes share one database and one media directory. */
+export async function createDeployment(sourceDirectory = REPOSITORY_DIRECTORY) {
   const environment = await createServerEnvironment();
-  const rootDirectory = await buildServer(environment.variables);
+  const rootDirectory = await buildServer(sourceDirectory, environment.variables);
   const processes: Awaited<ReturnType<typeof spawnServer>>[] = [];
 
   return {

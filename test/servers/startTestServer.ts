@@ -12,8 +12,11 @@ import { createServerEnvironment } from "./createServerEnvironment";
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Runs the real server in this process, on its own database and an ephemeral port, with CORS. */
-export async function startTestServer(overrides: Partial<ServerDependencies> = {}) {
-  const environment = await createServerEnvironment();
+export async function startTestServer(
+  overrides: Partial<ServerDependencies> = {},
+  existingEnvironment?: Awaited<ReturnType<typeof createServerEnvironment>>,
+) {
+  const environment = existingEnvironment ?? (await createServerEnvironment());
   const { smtpServer, variables } = environment;
   await migrateDatabase(variables.DATABASE_URL);
   const logLines: string[] = [];

@@ -3,7 +3,7 @@ import { type HtmlContent, renderPage } from "../http/renderPage";
 import { CODE_LIFETIME_MINUTES } from "./SignInCodeService";
 
 const REMAINING_DATA_NOTES = html`
-  <h2>Your subscription continues</h2>
+  <h2>A subscription continues</h2>
   <p>
     Deleting an account doesn't cancel Premium. You keep paying until you cancel the subscription in
     the App Store or Google Play.
@@ -51,7 +51,7 @@ export function renderCodePage(email: string, errorMessage = ""): HtmlContent {
           required aria-invalid="${String(errorMessage !== "")}" aria-describedby="error"
         />
         <p id="error" role="alert">${errorMessage}</p>
-        <p>Your account and everything in it is deleted right away. This can't be undone.</p>
+        <p>Your account and everything in it will be deleted right away. This can't be undone.</p>
         <button class="destructive">Delete my account</button>
       </form>
       <section>${REMAINING_DATA_NOTES}</section>
