@@ -109,6 +109,7 @@ describeSyncServers("request validation", ({ account }) => {
   it.each([
     { name: "14 nested arrays", input: "[".repeat(14) + "]".repeat(14), expected: 200 },
     { name: "15 nested arrays", input: "[".repeat(15) + "]".repeat(15), expected: 400 },
+    { name: "64,000 keys", input: `{${'"a":0,'.repeat(63_999)}"a":0}`, expected: 413 },
     { name: "200,000 values", input: `[${"0,".repeat(199_999)}0]`, expected: 413 },
     {
       name: "brackets and commas in a string",

@@ -110,3 +110,16 @@ it("uses one pooled connection for an account's concurrent writes", async () => 
     CLIENT_LIMITS.requestCount,
   );
 });
+
+it("closes a network's connections past its limit, until one of the others ends", async () => {
+  const admissionLimits = { ...DEFAULT_ADMISSION_LIMITS, networkConnectionCount: 2 };
+  const { url, stop } = await startTestServer({ admissionLimits });
+  onTestFinished(stop);
+  const sockets = repeatCall(3, () => connect(Number(new URL(url).port), "127.0.0.1"));
+  await Promise.race(sockets.map((socket) => once(socket, "close")));
+  await expect(fetch(`${url}/health`)).rejects.toThrow("fetch failed");
+  expect(sockets.filter(({ closed }) => closed)).toHaveLength(1);
+
+  for (const socket of sockets) socket.destroy();
+  await expect.poll(async () => (await fetch(`${url}/health`)).status, POLL_OPTIONS).toBe(200);
+});

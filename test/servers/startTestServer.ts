@@ -31,7 +31,12 @@ export async function startTestServer(
     providerBaseUrls: providerMocks.baseUrls,
     ...overrides,
   });
-  const httpServer = await startHttpServer(allowLocalOrigins(server.app), "127.0.0.1", 0);
+  const httpServer = await startHttpServer(
+    allowLocalOrigins(server.app),
+    "127.0.0.1",
+    0,
+    server.admitConnection,
+  );
 
   async function resetRateLimits() {
     await database.pool.query("DELETE FROM rate_limits");

@@ -1,3 +1,4 @@
+import type { Socket } from "node:net";
 import { MAX_ACCOUNT_MEDIA_BYTES } from "@joinery/shared/limits";
 import { Hono } from "hono";
 import { secureHeaders } from "hono/secure-headers";
@@ -9,7 +10,7 @@ import { createDeletionPageRoutes } from "./accounts/createDeletionPageRoutes";
 import { createSessionMiddleware } from "./accounts/createSessionMiddleware";
 import { SignInCodeRepository } from "./accounts/SignInCodeRepository";
 import { SignInCodeService } from "./accounts/SignInCodeService";
-import { type AdmissionSettings, admitRequests } from "./admission/admitRequests";
+import { type AdmissionSettings, admitConnections, admitRequests } from "./admission/admitRequests";
 import { RateLimiter } from "./admission/RateLimiter";
 import { AacExportService } from "./audio/AacExportService";
 import { createAudioRoutes } from "./audio/createAudioRoutes";
@@ -43,6 +44,8 @@ export interface ServerDependencies
 
 export interface Server {
   app: Hono;
+  /** Listens to the HTTP server's `connection` event. */
+  admitConnection(socket: Socket): void;
   /** Deletes expired credentials, rate-limit counters and media. Safe to run in every process. */
   deleteExpiredData(): Promise<void>;
 }
@@ -101,6 +104,7 @@ export function createServer({
 
   return {
     app,
+    admitConnection: admitConnections({ trustedProxies, admissionLimits }),
     async deleteExpiredData(): Promise<void> {
       await codeService.deleteExpiredCodes();
       await accountService.deleteExpiredSessions();

@@ -21,7 +21,7 @@ export async function serveUntilSignal(
     process.on("SIGINT", resolve).on("SIGTERM", resolve),
   );
   const httpServer = await runStartupStep("Cannot listen on HOST and PORT", () =>
-    startHttpServer(server.app, host, port),
+    startHttpServer(server.app, host, port, server.admitConnection),
   );
   onListening(httpServer.url);
 

@@ -12,6 +12,7 @@ export interface AdmissionLimits {
   process: ResourceAmounts;
   /** A client is an account, or the signed-out requests of one network. */
   client: ResourceAmounts;
+  networkConnectionCount: number;
 }
 
 const MEBIBYTE = 1024 * 1024;
@@ -32,6 +33,7 @@ export const DEFAULT_ADMISSION_LIMITS: AdmissionLimits = {
     temporaryFileBytes: 256 * MEBIBYTE,
     exportCount: 2,
   },
+  networkConnectionCount: 1_024,
 };
 
 /** The requests in progress of one network or one client. */

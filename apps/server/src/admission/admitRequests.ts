@@ -1,4 +1,4 @@
-import type { IncomingMessage, ServerResponse } from "node:http";
+import type { ServerResponse } from "node:http";
 import { isIPv4, type Socket } from "node:net";
 import type { HttpBindings } from "@hono/node-server";
 import type { MiddlewareHandler } from "hono";
@@ -7,6 +7,7 @@ import proxyAddress from "proxy-addr";
 import {
   AdmissionController,
   type AdmissionLimits,
+  DEFAULT_ADMISSION_LIMITS,
   type RequestLease,
 } from "./AdmissionController";
 
@@ -23,11 +24,7 @@ export interface AdmissionSettings {
 }
 
 /** Returns an IPv4 address unchanged, and the /64 of an IPv6 address, which one host controls. */
-function getClientNetwork(
-  incoming: IncomingMessage,
-  isTrustedProxy: ReturnType<typeof proxyAddress.compile>,
-): string {
-  const address = proxyAddress(incoming, isTrustedProxy);
+function getNetwork(address: string): string {
   if (isIPv4(address)) return address;
   if (!ipaddr.isValid(address)) return "unknown";
   const parsedAddress = ipaddr.process(address);
@@ -59,12 +56,36 @@ export function admitRequests({
   return async (context, next) => {
     const { incoming, outgoing } = context.env as HttpBindings;
     const { socket } = incoming;
-    const lease = controller.admitRequest(getClientNetwork(incoming, isTrustedProxy));
+    const lease = controller.admitRequest(getNetwork(proxyAddress(incoming, isTrustedProxy)));
     context.set("lease", lease);
     try {
       await next();
     } finally {
       releaseAfterResponse(lease, socket, outgoing);
     }
+  };
+}
+
+/**
+ * Returns a listener that closes a network's excess connections. It bounds the memory of those
+ * without a lease: idle ones, and those that still send a refused body.
+ */
+export function admitConnections({
+  trustedProxies = [],
+  admissionLimits = DEFAULT_ADMISSION_LIMITS,
+}: AdmissionSettings): (socket: Socket) => void {
+  const isTrustedProxy = proxyAddress.compile(trustedProxies);
+  const socketsByNetwork = new Map<string, Set<Socket>>();
+  return (socket) => {
+    const { remoteAddress = "" } = socket;
+    if (isTrustedProxy(remoteAddress, 0)) return;
+    const network = getNetwork(remoteAddress);
+    const sockets = socketsByNetwork.get(network) ?? new Set();
+    socketsByNetwork.set(network, sockets.add(socket));
+    socket.once("close", () => {
+      sockets.delete(socket);
+      if (sockets.size === 0) socketsByNetwork.delete(network);
+    });
+    if (sockets.size > admissionLimits.networkConnectionCount) socket.destroy();
   };
 }

@@ -1,11 +1,14 @@
 import { createInvalidRequestError, createPayloadTooLargeError } from "../common/HttpError";
 
-export const MAX_JSON_DEPTH = 16;
+const MAX_JSON_DEPTH = 16;
 /** Exceeds the densest valid sync request: 2,000 records with every field, and 4 MiB of ids. */
-export const MAX_JSON_VALUE_COUNT = 200_000;
+const MAX_JSON_VALUE_COUNT = 200_000;
+/** Parsing a distinct key takes several times as long as parsing a value. */
+const MAX_JSON_KEY_COUNT = 64_000;
 
 const QUOTE = 0x22;
 const COMMA = 0x2c;
+const COLON = 0x3a;
 const BACKSLASH = 0x5c;
 const OPENING_BRACKET = 0x5b;
 const CLOSING_BRACKET = 0x5d;
@@ -17,6 +20,7 @@ const utf8Decoder = new TextDecoder("utf-8", { fatal: true });
 function assertBoundedStructure(bytes: Uint8Array): void {
   let depth = 0;
   let valueCount = 0;
+  let keyCount = 0;
   for (let index = 0; index < bytes.length; index += 1) {
     const byte = bytes[index];
     if (byte === QUOTE) {
@@ -24,6 +28,8 @@ function assertBoundedStructure(bytes: Uint8Array): void {
       while (index < bytes.length && bytes[index] !== QUOTE) {
         index += bytes[index] === BACKSLASH ? 2 : 1;
       }
+    } else if (byte === COLON) {
+      keyCount += 1;
     } else if (byte === COMMA) {
       valueCount += 1;
     } else if (byte === CLOSING_BRACKET || byte === CLOSING_BRACE) {
@@ -36,8 +42,10 @@ function assertBoundedStructure(bytes: Uint8Array): void {
       }
     }
   }
-  if (valueCount > MAX_JSON_VALUE_COUNT) {
-    throw createPayloadTooLargeError(`body exceeds ${MAX_JSON_VALUE_COUNT} JSON values`);
+  if (valueCount > MAX_JSON_VALUE_COUNT || keyCount > MAX_JSON_KEY_COUNT) {
+    throw createPayloadTooLargeError(
+      `body exceeds ${MAX_JSON_VALUE_COUNT} JSON values or ${MAX_JSON_KEY_COUNT} keys`,
+    );
   }
 }
 

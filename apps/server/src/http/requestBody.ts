@@ -2,6 +2,7 @@ import type { IncomingMessage } from "node:http";
 import { setImmediate } from "node:timers/promises";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context } from "hono";
+import pLimit from "p-limit";
 import type { RequestLease } from "../admission/AdmissionController";
 import { MINUTE_MS } from "../common/durations";
 import { createDisconnectError, createPayloadTooLargeError, HttpError } from "../common/HttpError";
@@ -10,6 +11,8 @@ import { createDisconnectError, createPayloadTooLargeError, HttpError } from "..
 export const MIN_UPLOAD_BYTES_PER_MINUTE = 16 * 1024;
 /** Exceeds every route's body limit. */
 const MAX_DISCARDED_BYTES = 100 * 1024 * 1024;
+/** Discards 8 chunks per event-loop iteration, so that fast senders do not delay other requests. */
+const limitDiscards = pLimit(8);
 
 /**
  * Starts reading a request body. It calls `reserveBytes` with the Content-Length before it returns,
@@ -85,8 +88,7 @@ export async function discardUnreadBody(incoming: IncomingMessage): Promise<void
     if (byteCount > MAX_DISCARDED_BYTES) incoming.destroy();
   });
   try {
-    // One chunk per event-loop iteration bounds the latency that fast senders add to other requests.
-    for await (const _chunk of chunks) await setImmediate();
+    for await (const _chunk of chunks) await limitDiscards(setImmediate);
   } catch {
     // The connection is closed, so no input remains.
   }

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import type { Hono } from "hono";
 import { MINUTE_MS } from "../common/durations";
@@ -16,7 +16,12 @@ export interface HttpServer {
 }
 
 /** Port 0 selects an ephemeral port. */
-export async function startHttpServer(app: Hono, host: string, port: number): Promise<HttpServer> {
+export async function startHttpServer(
+  app: Hono,
+  host: string,
+  port: number,
+  onConnection?: (socket: Socket) => void,
+): Promise<HttpServer> {
   const server = createServer(
     // Bodies have a minimum rate instead of a deadline. Proxies commonly reuse a connection for 60 s.
     { requestTimeout: 0, headersTimeout: MINUTE_MS, keepAliveTimeout: 65_000 },
@@ -33,6 +38,7 @@ export async function startHttpServer(app: Hono, host: string, port: number): Pr
       { autoCleanupIncoming: false },
     ),
   );
+  if (onConnection) server.on("connection", onConnection);
   server.setTimeout(2 * MINUTE_MS);
   await once(server.listen(port, host), "listening");
   const address = server.address() as AddressInfo;
