@@ -5,6 +5,8 @@ const DIRECTORY_ORDERS = {
   "packages/core/src": `common database settings templates records plans projects items images
     dictionary search recovery selections history drafts output editor warehouse import backup session sync
     account lock providers ai translate preview speech`,
+  "apps/server/src": `common database storage mail admission http lifecycle health accounts sync
+    media providers audio`,
   "apps/mobile/src": "adapters theme lib hooks components features app",
   "apps/mobile/src/features": `plans drafts backup sync account lock projects dictionary images output
     recovery editor history ai speech preview translate warehouse search items import home settings shell`,

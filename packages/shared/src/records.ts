@@ -22,6 +22,13 @@ const timestampSchema = z.iso
 
 const idSchema = z.guid().toLowerCase();
 
+/** The first stage stops at one invalid id. `z.array` alone creates an issue for each, which is slow. */
+const itemIdsSchema = z
+  .array(z.unknown())
+  .max(MAX_SELECTION_ITEM_COUNT, { abort: true })
+  .refine((ids) => ids.every((id) => z.validate(idSchema, id)), { abort: true })
+  .pipe(z.array(idSchema));
+
 export const objectKeySchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9._-]{0,127}$/);
 
 function createTextSchema(maxLength: number): z.ZodString {
@@ -126,7 +133,7 @@ export const ENTITIES = {
   savedSelection: describeEntity("savedSelection", {
     userText: {
       name: createTextSchema(MAX_SELECTION_NAME_LENGTH),
-      itemIds: z.array(idSchema).max(MAX_SELECTION_ITEM_COUNT),
+      itemIds: itemIdsSchema,
     },
     mutable: {},
     immutable: { projectId: idSchema, createdAt: timestampSchema },

@@ -69,8 +69,11 @@ const dialogueSchema = z.object({
   kind: z.literal("dialogue"),
   voices: z.object({ S1: voiceSchema, S2: voiceSchema }),
   turns: z
-    .array(z.object({ speaker: z.enum(["S1", "S2"]), text: spokenTextSchema }))
+    // zod validates every element before the length, so the length has a stage of its own.
+    .array(z.unknown())
     .min(1)
+    .max(MAX_SPEECH_TEXT_LENGTH, { abort: true })
+    .pipe(z.array(z.object({ speaker: z.enum(["S1", "S2"]), text: spokenTextSchema })))
     .refine(
       (turns) => turns.reduce((sum, { text }) => sum + text.length, 0) <= MAX_SPEECH_TEXT_LENGTH,
       `The turns exceed ${MAX_SPEECH_TEXT_LENGTH} characters in total`,

@@ -6,7 +6,7 @@ export interface PcmAudio {
 
 const HEADER_BYTES = 44;
 /** Bounds the scan of a file that consists of empty chunks. */
-const MAX_HEADER_BYTES = 1024 * 1024;
+export const MAX_WAV_HEADER_BYTES = 1024 * 1024;
 const BYTES_PER_SAMPLE = 2;
 const PCM_FORMAT_TAG = 1;
 // RIFF's four-character codes, as big-endian integers.
@@ -48,21 +48,31 @@ export function encodeWav(
   return wavBytes;
 }
 
-/** Returns a view of the samples, or null unless `wavBytes` is a complete mono 16-bit PCM file. */
-export function parseWav(wavBytes: Uint8Array): PcmAudio | null {
-  if (wavBytes.length < HEADER_BYTES) return null;
-  const view = new DataView(wavBytes.buffer, wavBytes.byteOffset, wavBytes.length);
+/** The samples are the file's bytes from `start` up to, but not including, `end`. */
+export interface WavLayout {
+  sampleRate: number;
+  start: number;
+  end: number;
+}
+
+/**
+ * Returns null unless the file is complete, mono and 16-bit PCM. `headerBytes` holds its first
+ * `MAX_WAV_HEADER_BYTES`.
+ */
+export function parseWavHeader(headerBytes: Uint8Array, fileByteCount: number): WavLayout | null {
+  if (headerBytes.length < HEADER_BYTES) return null;
+  const view = new DataView(headerBytes.buffer, headerBytes.byteOffset, headerBytes.length);
   if (view.getUint32(0) !== RIFF || view.getUint32(8) !== WAVE) return null;
 
   let sampleRate = 0;
-  for (let offset = 12; offset + 8 <= Math.min(wavBytes.length, MAX_HEADER_BYTES);) {
+  for (let offset = 12; offset + 8 <= headerBytes.length;) {
     const chunkId = view.getUint32(offset);
     const byteCount = view.getUint32(offset + 4, true);
     const start = offset + 8;
-    if (start + byteCount > wavBytes.length) return null;
+    if (start + byteCount > fileByteCount) return null;
     if (chunkId === FMT) {
       const isSupported =
-        byteCount >= 16 &&
+        Math.min(byteCount, headerBytes.length - start) >= 16 &&
         view.getUint16(start, true) === PCM_FORMAT_TAG &&
         view.getUint16(start + 2, true) === 1 &&
         view.getUint16(start + 14, true) === BYTES_PER_SAMPLE * 8;
@@ -70,9 +80,16 @@ export function parseWav(wavBytes: Uint8Array): PcmAudio | null {
       sampleRate = view.getUint32(start + 4, true);
     } else if (chunkId === DATA) {
       if (sampleRate === 0 || byteCount % BYTES_PER_SAMPLE !== 0) return null;
-      return { sampleRate, pcmBytes: wavBytes.subarray(start, start + byteCount) };
+      return { sampleRate, start, end: start + byteCount };
     }
     offset = start + byteCount + (byteCount % 2);
   }
   return null;
+}
+
+/** Returns a view of the samples, or null unless `wavBytes` is a complete mono 16-bit PCM file. */
+export function parseWav(wavBytes: Uint8Array): PcmAudio | null {
+  const layout = parseWavHeader(wavBytes.subarray(0, MAX_WAV_HEADER_BYTES), wavBytes.length);
+  if (!layout) return null;
+  return { sampleRate: layout.sampleRate, pcmBytes: wavBytes.subarray(layout.start, layout.end) };
 }
