@@ -23,7 +23,7 @@ const RULES = {
   dailyCodesPerRequester: { name: "code_requester_day", maxPointCount: 10, ...DAILY },
   codesPerEmail: { name: "code_email_day", maxPointCount: 35, ...DAILY },
   guessesPerRequester: { name: "guess_requester_day", maxPointCount: 30, ...DAILY },
-  /** Any 24 hours overlap two windows at most, so 190 in 1,000,000 bounds the success rate. */
+  /** Any 24 hours overlap two windows at most, so the success probability is at most 0.019%. */
   guessesPerEmail: { name: "guess_email_day", maxPointCount: 95, ...DAILY },
 } satisfies Record<string, RateLimitRule>;
 

@@ -40,7 +40,7 @@ function releaseAfterResponse(lease: RequestLease, socket: Socket, outgoing: Ser
     outgoing.off("finish", releaseLease);
     lease.releaseResources();
   };
-  // A pipelined response that is still queued emits no event when its socket closes.
+  // Pipelined requests share `socket`, so they can exceed the default listener limit.
   socket.setMaxListeners(0).on("close", releaseLease);
   outgoing.on("finish", releaseLease);
   if (socket.destroyed) releaseLease();

@@ -14,7 +14,7 @@ import {
 import type { WavFile } from "./encodeAac";
 
 const BITRATE = 64_000;
-/** The encoder converts each sample to 32-bit floats, so small samples keep memory flat. */
+/** The encoder converts each sample to 32-bit floats, so small samples bound its memory use. */
 const BYTES_PER_AUDIO_SAMPLE = 64 * 1024;
 
 const { path, sampleRate, start, end }: WavFile = workerData;

@@ -16,7 +16,7 @@ function truncateString(value: unknown, maxLength: number): string {
   return typeof value === "string" ? value.slice(0, maxLength) : "";
 }
 
-/** Truncates the identifiers, so that 2,000 rejections leave room for the largest record. */
+/** Truncates the identifiers, so that a response can hold 2,000 rejections and the largest record. */
 export function createRejection(change: unknown, reason: RejectedChange["reason"]): RejectedChange {
   const { entityType, id } = Object(change);
   return { entityType: truncateString(entityType, 32), id: truncateString(id, 128), reason };
