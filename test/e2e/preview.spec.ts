@@ -3,7 +3,8 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { TABLET_VIEWPORT } from "./support/browserOptions";
 import { test } from "./support/fixtures";
-import { getDocument } from "./support/speechActions";
+import { grantPremium } from "./support/grantPremium";
+import { getDocument, getHighlight, selectFakeVoice } from "./support/speechActions";
 
 /** Moves two fingers from `startGap` to `endGap` points apart. */
 async function pinchText({ page }: AppDriver, startGap: number, endGap: number) {
@@ -145,4 +146,9 @@ test("a wide table keeps its words whole, and all its rows scroll sideways", asy
   await cells.first().hover();
   await app.page.mouse.wheel(1_000, 0);
   await expect(cells.last()).toBeInViewport({ ratio: 1 });
+
+  await grantPremium(app);
+  await selectFakeVoice(app);
+  await app.tap("Read aloud");
+  await expect(getHighlight(app)).toBeInViewport({ ratio: 1 });
 });

@@ -81,8 +81,18 @@ export const MARKDOWN_RULES: Record<string, RenderRule> = {
   image: ({ key, content, attributes }) => (
     <MarkdownImage key={key} url={attributes.url} description={content} />
   ),
-  table: ({ key, attributes: { columnWidths = [] } }, children, _parents, styles) => (
-    <MarkdownTable key={key} columnWidths={columnWidths} fontSize={styles.body_text?.fontSize ?? 0}>
+  table: (
+    { key, attributes: { columnWidths = [], cellOffsets = [] } },
+    children,
+    _parents,
+    styles,
+  ) => (
+    <MarkdownTable
+      key={key}
+      columnWidths={columnWidths}
+      cellOffsets={cellOffsets}
+      fontSize={styles.body_text?.fontSize ?? 0}
+    >
       {children}
     </MarkdownTable>
   ),

@@ -81,6 +81,7 @@ export function createTableLeaves(
     const createContent: LeafBlock["createContent"] = () => {
       columnWidths ??= estimateColumnWidths(tableRows);
       let text = "";
+      const cellOffsets: number[] = [];
       const rowNodes = rows.map((cells) => {
         const cellNodes = cells.map(({ openToken, source }, index) => {
           const cell = findTextRuns(parseInline(source));
@@ -91,6 +92,7 @@ export function createTableLeaves(
           );
           const style = String(openToken.attrGet("style"));
           const textAlign = TEXT_ALIGNMENTS.find((alignment) => style.endsWith(alignment));
+          cellOffsets.push(text.length);
           text += `${cell.text}\n`;
           return createNode(openToken.tag, children, {
             textAlign,
@@ -99,7 +101,7 @@ export function createTableLeaves(
         });
         return createNode("tr", cellNodes);
       });
-      return { text, node: createNode("table", rowNodes, { columnWidths }) };
+      return { text, node: createNode("table", rowNodes, { columnWidths, cellOffsets }) };
     };
     return [{ sourceText, createContent }];
   });

@@ -15,6 +15,8 @@ interface MarkdownAttributes {
   columnWidth?: number;
   /** `table`: every block of one table has the same array. */
   columnWidths?: readonly number[];
+  /** `table`: where each cell starts in the block's displayed text. */
+  cellOffsets?: readonly number[];
   /** `spacer`: separates the items of a list. */
   isCompact?: boolean;
 }

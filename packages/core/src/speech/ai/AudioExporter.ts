@@ -3,7 +3,7 @@ import type { FileSharer } from "@joinery/platform/fileSharer";
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import { MAX_AAC_DURATION_MINUTES, MAX_AAC_INPUT_BYTES } from "@joinery/shared/providers/limits";
 import { encodeWav, type PcmAudio, parseWav } from "@joinery/shared/providers/wav";
-import { truncateText } from "../../common/strings";
+import { createBaseName } from "../../common/createBaseName";
 import { UserError } from "../../common/UserError";
 import { uploadFromTemporaryFile } from "../../common/uploadFromTemporaryFile";
 import type { DictionaryService } from "../../dictionary/DictionaryService";
@@ -25,7 +25,6 @@ const FILE_TYPES = {
   aac: { extension: "m4a", mimeType: "audio/mp4" },
 };
 const CONCURRENT_REQUEST_COUNT = 3;
-const MAX_BASE_NAME_LENGTH = 60;
 const INVALID_CLIP_MESSAGE = "Some saved audio can't be used. Clear it in Settings, then retry.";
 
 export type ExportFormat = keyof typeof FILE_TYPES;
@@ -48,11 +47,6 @@ interface ExportOptions {
   signal?: AbortSignal;
   /** Reports the fraction of the clips that are ready. */
   onProgress?(fraction: number): void;
-}
-
-function createBaseName(title: string): string {
-  const safeTitle = title.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, " ").trim();
-  return truncateText(safeTitle, MAX_BASE_NAME_LENGTH) || "Joinery";
 }
 
 function joinClips(clips: readonly PcmAudio[]): Uint8Array {

@@ -32,7 +32,7 @@ export function ProviderKeyFormScreen({ provider }: { provider: ProviderId }): R
   const closeWithSuccess = useContinuation(PARENT_HREF, PARENT_HREF);
   const name = PROVIDER_NAMES[provider];
   const { company, consoleUrl } = PROVIDER_ACCOUNTS[provider];
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { key: "" },
   });
@@ -80,7 +80,7 @@ export function ProviderKeyFormScreen({ provider }: { provider: ProviderId }): R
         returnKeyType="done"
         onSubmitEditing={() => saveKey()}
       />
-      <Button label="Save key" isBusy={formState.isSubmitting} onPress={saveKey} />
+      <Button label="Save key" onPress={saveKey} />
       <Button
         variant="text"
         label={`Get a key from ${company}`}
