@@ -1,15 +1,27 @@
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
-/**
- * Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the Arabic elongation, and
- * invisible characters such as soft hyphens, joiners, direction marks and variation selectors.
- */
-const IGNORED_CHARACTERS =
-  /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c2\u064b-\u065f\u0640\p{Default_Ignorable_Code_Point}]/gu;
-const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
-const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the Arabic elongation. */
+const MARK_RANGES = "\\u0300-\\u036f\\u0591-\\u05bd\\u05c1-\\u05c2\\u064b-\\u065f\\u0640";
+/** Invisible characters include soft hyphens, joiners, direction marks and variation selectors. */
+const IGNORED_CHARACTERS = new RegExp(`[${MARK_RANGES}\\p{Default_Ignorable_Code_Point}]`, "gu");
+
+const ASCII_PUNCTUATION: Record<string, string> = {
+  "‘": "'",
+  "’": "'",
+  ʼ: "'",
+  "“": '"',
+  "”": '"',
+  "„": '"',
+  "\u2010": "-",
+  "\u2011": "-",
+};
+const TYPOGRAPHIC_CHARACTERS = new RegExp(
+  `[${Object.keys(ASCII_PUNCTUATION).join("")}\\u00a0\\u202f\\u3000\\uff01-\\uff5e]`,
+  "g",
+);
 
 /** Lowercase variants that Unicode does not decompose. */
 const BASE_CHARACTERS: Record<string, string> = {
+  ...ASCII_PUNCTUATION,
   ß: "ss",
   æ: "ae",
   œ: "oe",
@@ -19,15 +31,25 @@ const BASE_CHARACTERS: Record<string, string> = {
   ı: "i",
   ς: "σ",
 };
-const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(BASE_CHARACTERS).join("")}]`, "g");
+const VARIANT_CHARACTERS = new RegExp(
+  `[${Object.keys(BASE_CHARACTERS).join("")}\\u30a1-\\u30f6\\u30fd\\u30fe]`,
+  "g",
+);
+const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+
+function getBaseCharacter(variant: string): string {
+  return (
+    BASE_CHARACTERS[variant] ??
+    String.fromCharCode(variant.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET)
+  );
+}
 
 /** Replaces typographic quotes, hyphens, spaces and full-width forms with ASCII of the same length. */
 export function foldTypography(text: string): string {
-  return text
-    .replace(/[‘’ʼ]/g, "'")
-    .replace(/[“”„]/g, '"')
-    .replace(/[\u2010\u2011]/g, "-")
-    .replace(/[\u00a0\u202f\u3000\uff01-\uff5e]/g, (character) => character.normalize("NFKC"));
+  return text.replace(
+    TYPOGRAPHIC_CHARACTERS,
+    (character) => ASCII_PUNCTUATION[character] ?? character.normalize("NFKC"),
+  );
 }
 
 /**
@@ -36,13 +58,11 @@ export function foldTypography(text: string): string {
  */
 export function foldText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
-  return foldTypography(text.normalize("NFKD"))
+  return text
+    .normalize("NFKD")
     .replace(IGNORED_CHARACTERS, "")
     .toLowerCase()
-    .replace(VARIANT_CHARACTERS, (character) => BASE_CHARACTERS[character] ?? character)
-    .replace(KATAKANA, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
-    )
+    .replace(VARIANT_CHARACTERS, getBaseCharacter)
     .normalize("NFC");
 }
 

@@ -1,7 +1,8 @@
 /** Scripts whose text can follow a URL without a space: Thai, kana, Han and Hangul. */
 const ADJOINING_SCRIPTS = "\\u0e00-\\u0e7f\\u3040-\\u9fff\\uac00-\\ud7af";
-const URL_CHARACTER =
-  '(?![,;|]https?:)[^\\s<>"`()[\\]“”«»…،؛\\u3000-\\u3004\\u3008-\\u303f\\uff01-\\uff0f\\uff1a-\\uff1f]';
+const DELIMITERS =
+  '\\s<>"`()[\\]“”«»…،؛\\u3000-\\u3004\\u3008-\\u303f\\uff01-\\uff0f\\uff1a-\\uff1f';
+const URL_CHARACTER = `(?![,;|${ADJOINING_SCRIPTS}]https?:)[^${DELIMITERS}]`;
 /** Brackets belong to a URL only in pairs. */
 const URL_CANDIDATE = new RegExp(
   `https?://(?:${URL_CHARACTER}|\\((?:${URL_CHARACTER})*\\)|\\[(?:${URL_CHARACTER})*\\]){1,4000}`,

@@ -12,7 +12,7 @@ const MAX_BLOCK_CELL_COUNT = 60;
 const NARROW_CHARACTER_WIDTH = 0.66;
 const MAX_COLUMN_WIDTH = 30;
 const WIDE_CHARACTERS = /[\p{Lu}mw@%æœжмфшщыю\u1100-\u{10ffff}]/gu;
-const WORD_SEPARATOR = new RegExp(`\\s|${UNSPACED_SCRIPT_CLASS}`, "u");
+const WORD = new RegExp(`(?:(?!${UNSPACED_SCRIPT_CLASS})\\S)+`, "gu");
 const HIDDEN_MARKUP = /\]\([^()]*\)|\*\*/g;
 
 export interface TableCell {
@@ -33,8 +33,10 @@ function estimateColumnWidths(rows: readonly TableCell[][]): number[] {
       let width = columnWidths[index] ?? 2;
       if (source.length > width) {
         const text = source.replace(HIDDEN_MARKUP, "");
-        width = Math.max(width, Math.sqrt(2 * estimateWidth(text)));
-        for (const word of text.split(WORD_SEPARATOR))
+        // No character is wider than 1, so a length rules out most cells and words.
+        if (2 * text.length > width ** 2)
+          width = Math.max(width, Math.sqrt(2 * estimateWidth(text)));
+        for (const word of text.match(WORD) ?? [])
           if (word.length > width) width = Math.max(width, estimateWidth(word));
       }
       columnWidths[index] = Math.min(width, MAX_COLUMN_WIDTH);
