@@ -44,8 +44,10 @@ export async function fetchResponse<Body = unknown>(
   const executeRequest = (call: AbortableCall): Promise<AxiosResponse<Body>> =>
     httpClient.request<Body>({
       ...config,
-      onUploadProgress: ({ total }) =>
-        call.restartTimeout(computeUploadTimeoutMs(total ?? bodyByteCount)),
+      ...(bodyByteCount > 0 && {
+        onUploadProgress: ({ total }) =>
+          call.restartTimeout(computeUploadTimeoutMs(total ?? bodyByteCount)),
+      }),
       // For a text response, Android's events carry no byte count.
       onDownloadProgress: () => call.restartTimeout(REQUEST_TIMEOUT_MS),
       headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
