@@ -1,3 +1,4 @@
+import { formatCount } from "@joinery/core/common/formatCount";
 import { router } from "expo-router";
 import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CloudIcon } from "phosphor-react-native/src/icons/Cloud";
@@ -7,11 +8,13 @@ import { useStore } from "zustand";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { useServices } from "@/lib/services";
+import { useUnviewedConflictCount } from "../hooks/useSyncStatus";
 import { RejectedRecordRows } from "./RejectedRecordRows";
 import { SyncStatusRow } from "./SyncStatusRow";
 
 export function SyncSettingsSection(): ReactNode {
   const email = useStore(useServices().account.store, (state) => state.email);
+  const conflictCount = useUnviewedConflictCount();
   return (
     <CardSection title="Sync">
       {email ? (
@@ -36,6 +39,7 @@ export function SyncSettingsSection(): ReactNode {
       <CardRow
         icon={ClockCounterClockwiseIcon}
         title="Replaced by sync"
+        value={conflictCount > 0 ? formatCount(conflictCount, "new", "new") : undefined}
         onPress={() => router.navigate("/settings/replaced")}
       />
     </CardSection>

@@ -1,3 +1,4 @@
+import { formatCount } from "@joinery/core/common/formatCount";
 import { CloudIcon } from "phosphor-react-native/src/icons/Cloud";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
@@ -6,7 +7,7 @@ import { Pressable } from "@/components/Pressable";
 import { Text } from "@/components/Text";
 import { openFromList } from "@/lib/navigation";
 import { useServices } from "@/lib/services";
-import { useSyncStatus } from "../hooks/useSyncStatus";
+import { useSyncStatus, useUnviewedConflictCount } from "../hooks/useSyncStatus";
 
 const SIGNED_OUT_STATUS = { icon: CloudIcon, summary: "Sign in to sync", isWarning: false };
 
@@ -15,15 +16,18 @@ export function SyncStatusLine(): ReactNode {
   const isSignedIn = useStore(useServices().account.store, (state) => state.email !== null);
   const status = useSyncStatus();
   const { icon, summary, isWarning } = isSignedIn ? status : SIGNED_OUT_STATUS;
+  const conflictCount = useUnviewedConflictCount();
+  const hasConflicts = isSignedIn && conflictCount > 0;
+  const detailsHref = hasConflicts && !isWarning ? "/settings/replaced" : "/settings";
   return (
     <Pressable
       role="button"
-      onPress={() => openFromList(isSignedIn ? "/settings" : "/sign-in")}
+      onPress={() => openFromList(isSignedIn ? detailsHref : "/sign-in")}
       className="min-h-11 flex-row items-center justify-center gap-1.5 self-center px-2 active:opacity-60"
     >
       <Icon icon={icon} size={16} tone={isWarning ? "danger" : "secondary"} />
       <Text variant="caption" tone="secondary" className="shrink">
-        {summary}
+        {hasConflicts ? `${summary} · ${formatCount(conflictCount, "edit")} replaced` : summary}
       </Text>
     </Pressable>
   );

@@ -13,6 +13,7 @@ import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import type { IconComponent } from "@/components/Icon";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
 import { useServices } from "@/lib/services";
 
@@ -40,4 +41,15 @@ export function useSyncStatus(): SyncStatus & { icon: IconComponent } {
     formatRelativeTime(timestamp, nowMs),
   );
   return { ...status, icon: STATUS_ICONS[status.kind] };
+}
+
+/** Counts the entries that are new in "Replaced by sync". */
+export function useUnviewedConflictCount(): number {
+  const { recovery } = useServices();
+  const { data } = useLiveQuery({
+    queryKey: ["unviewedConflictCount"],
+    queryFn: () => recovery.countUnviewedConflicts(),
+    tableNames: ["recovery_entries", "projects"],
+  });
+  return data ?? 0;
 }
