@@ -2,6 +2,7 @@ import { IncompleteSyncError } from "@joinery/core/account/AccountService";
 import { createLockServices } from "@joinery/core/createAccessServices";
 import { UnlockRequiredError } from "@joinery/core/projects/UnlockRequiredError";
 import { describe, expect, it } from "vitest";
+import { createOpenProject } from "../support/createTestDevice";
 import { createLockDevice, PASSCODE } from "../support/launchLockApp";
 import {
   advanceTime,
@@ -126,6 +127,20 @@ describe("hidden content", () => {
     expect(await app.settingsStorage.getItem("drafts")).toBeNull();
   });
 
+  it("includes the copy history of an item that moved to a hidden project", async () => {
+    const { app, projectId } = await createLockedDevice();
+    await app.lock.unlockWithPasscode(PASSCODE);
+    const visibleProject = await createOpenProject(app, ["private text"]);
+    await app.output.sendOutput(visibleProject.projectId, "clipboard");
+    await app.items.moveItemToProject(visibleProject.getItems()[0], projectId);
+    await app.projects.deleteProject(projectId);
+    await app.sqlDatabase.executeStatement("DELETE FROM recovery_entries");
+    app.lock.lockNow();
+    await expect(app.account.assertCanDeleteAccount()).rejects.toThrow(UnlockRequiredError);
+    await app.sqlDatabase.executeStatement("DELETE FROM copy_history");
+    await expect(app.account.assertCanDeleteAccount()).resolves.toBeUndefined();
+  });
+
   it("includes a deleted hidden project that can be restored", async () => {
     const { app, projectId } = await createLockedDevice();
     await app.lock.unlockWithPasscode(PASSCODE);
@@ -172,6 +187,18 @@ describe("hidden content", () => {
     expect(app.account.store.getState().needsSignIn).toBe(true);
     expect(isUnlocked()).toBe(true);
   });
+
+  it.each([true, false])(
+    "keeps the passcode for another address only if entered: %s",
+    async (input) => {
+      const { app, projectId } = await createLockedDevice();
+      await app.lock.unlockWithPasscode(PASSCODE);
+      await app.projects.setHidden(projectId, false);
+      if (!input) app.lock.lockNow();
+      await (await app.account.signIn(OTHER_EMAIL, CODE))?.addLocalData();
+      expect(await app.lock.loadPasscodeStatus()).toMatchObject({ hasPasscode: input });
+    },
+  );
 
   it("leaves the next user neither the passcode nor biometric unlock", async () => {
     const { app } = await createLockedDevice();

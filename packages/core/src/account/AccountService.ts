@@ -100,12 +100,14 @@ export class AccountService {
     acceptedSummary,
     signal,
   }: SignOutOptions = {}): Promise<void> {
-    const { localData } = this.dependencies;
+    const { sessions, auth, localData } = this.dependencies;
     if (acceptedSummary) await this.assertSummaryCurrent(acceptedSummary);
     if (signal?.aborted) throw new UserError("Nothing was removed.");
     await this.mutex.runExclusive(async () => {
       if (removeLocalData) await localData.assertUnlocked("removeData");
-      await this.endSession();
+      const session = sessions.getSession();
+      await sessions.clearSession();
+      if (session) auth.revokeToken(session.token);
       if (removeLocalData) await localData.removeAll(null);
     });
   }
@@ -181,8 +183,9 @@ export class AccountService {
         if (outcome === "canceled") throw new UserError(SESSION_ENDED_MESSAGE);
         if (outcome) return;
         await localData.assertUnlocked(purpose);
-        await this.endSession();
+        const previousSession = sessions.getSession();
         await changeOwner();
+        if (previousSession) auth.revokeToken(previousSession.token);
         await sessions.saveSession({ accountId: nextOwner.accountId, token });
         outcome = "completed";
       });
@@ -199,12 +202,5 @@ export class AccountService {
           auth.revokeToken(token);
         }),
     };
-  }
-
-  private async endSession(): Promise<void> {
-    const { sessions, auth } = this.dependencies;
-    const session = sessions.getSession();
-    await sessions.clearSession();
-    if (session) auth.revokeToken(session.token);
   }
 }

@@ -92,14 +92,17 @@ export class LocalData {
 
   /** Keeps the data, and queues it for `nextOwner`. */
   async assignOwner(nextOwner: DataOwner | null): Promise<void> {
-    const { database, sessions, metadataStore } = this.dependencies;
+    const { database, sessions, metadataStore, lockStore, secretStorage } = this.dependencies;
     const owner = sessions.getOwner();
+    const isOtherAddress = owner && nextOwner && owner.email !== nextOwner.email;
+    // A passcode that the next owner has not entered must not open their hidden projects.
+    if (isOtherAddress && !lockStore.getState().isUnlocked)
+      await writePasscodeRecord(secretStorage, null);
     await database.runTransaction(async (transaction) => {
       await sessions.changeOwner(transaction, nextOwner);
-      if (!nextOwner) return;
-      await resetSyncProgress(transaction);
+      if (nextOwner) await resetSyncProgress(transaction);
       // Another address's account can hold live copies of the same records.
-      if (owner && owner.email !== nextOwner.email) await discardTombstones(transaction);
+      if (isOtherAddress) await discardTombstones(transaction);
     });
     metadataStore.setState({ lastSyncAt: null });
   }
