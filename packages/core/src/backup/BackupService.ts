@@ -10,7 +10,7 @@ import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import { runResumableStep } from "../projects/UnlockRequiredError";
 import type { RecordRepository } from "../records/RecordRepository";
 import { BackupSource } from "./BackupSource";
-import type { RecordCounts } from "./backupFormat";
+import { BACKUP_EXTENSION, type RecordCounts } from "./backupFormat";
 import { writeBackup } from "./writeBackup";
 
 interface BackupServiceDependencies {
@@ -41,7 +41,7 @@ export class BackupService {
     const { clock, fileSharer, fileStorage, projectCatalog } = this.dependencies;
     const now = new Date(clock.getTimeMs());
     const title = projectId ? projectCatalog.getProject(projectId).title : "Joinery backup";
-    const fileName = `${createBaseName(title)} ${lightFormat(now, "yyyy-MM-dd")}.zip`;
+    const fileName = `${createBaseName(title)} ${lightFormat(now, "yyyy-MM-dd")}${BACKUP_EXTENSION}`;
     let file: OutgoingFile | undefined;
     try {
       const job = {

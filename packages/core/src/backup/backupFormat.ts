@@ -8,6 +8,7 @@ export const BACKUP_VERSION = 1;
 /** Bounds both the zip file and its uncompressed content. */
 export const MAX_BACKUP_BYTES = 1024 ** 3;
 
+export const BACKUP_EXTENSION = ".zip";
 export const RECORDS_ENTRY_NAME = "records.jsonl";
 
 /** In the order of their lines. */
@@ -37,10 +38,6 @@ export type BackupHeader = z.output<typeof backupHeaderSchema>;
 
 export function getImageEntryName(objectKey: string): string {
   return `images/${objectKey}`;
-}
-
-export function isBackupFileName(fileName: string): boolean {
-  return fileName.toLowerCase().endsWith(".zip");
 }
 
 export class DamagedBackupError extends UserError {

@@ -27,9 +27,14 @@ const FORMATS_BY_EXTENSION = new Map<string, ImportFormat>([
   [".markdown", "md"],
 ]);
 
+/** In lowercase, with its dot. */
+export function getExtension(fileName: string): string {
+  return fileName.slice(fileName.lastIndexOf(".")).toLowerCase();
+}
+
 /** Throws a `UserError` for an unsupported extension. */
 export function getImportFormat(fileName: string): ImportFormat {
-  const format = FORMATS_BY_EXTENSION.get(fileName.slice(fileName.lastIndexOf(".")).toLowerCase());
+  const format = FORMATS_BY_EXTENSION.get(getExtension(fileName));
   if (format) return format;
   throw new UserError(
     `This file type isn't supported. Choose one of these: ${IMPORT_FORMATS.join(", ")}.`,

@@ -1,6 +1,7 @@
-import { isBackupFileName } from "@joinery/core/backup/backupFormat";
-import { IMPORT_FORMATS } from "@joinery/core/import/importFormats";
+import { BACKUP_EXTENSION } from "@joinery/core/backup/backupFormat";
+import { getExtension, IMPORT_FORMATS } from "@joinery/core/import/importFormats";
 import { MAX_IMPORT_MEGABYTES } from "@joinery/core/import/importLimits";
+import type { PickedDocument } from "@joinery/platform/documentPicker";
 import { useLocalSearchParams } from "expo-router";
 import { FileTextIcon } from "phosphor-react-native/src/icons/FileText";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
@@ -15,30 +16,45 @@ import { ImportForm } from "./ImportForm";
 import type { ImportChoices } from "./ImportOptions";
 import { RestoreForm } from "./RestoreForm";
 
+interface ScreenState {
+  file?: PickedFile;
+  choices: ImportChoices;
+}
+
+/** Keeps every choice that cannot change the text of `document` unnoticed. */
+function replaceFile({ file, choices }: ScreenState, document: PickedDocument): ScreenState {
+  const isSameType = getExtension(file?.fileName ?? "") === getExtension(document.fileName);
+  return {
+    file: { ...document, pickCount: (file?.pickCount ?? 0) + 1 },
+    // A single-byte encoding decodes any file, so it would garble a UTF-8 one without an error.
+    choices: {
+      ...choices,
+      encoding: undefined,
+      separator: isSameType ? choices.separator : undefined,
+    },
+  };
+}
+
 /** The route's `projectId` parameter is the initial destination. */
 export function ImportScreen(): ReactNode {
   const { fileImport } = useServices();
   const { projectId } = useLocalSearchParams<{ projectId?: string }>();
-  const [file, setFile] = useState<PickedFile>();
-  const [choices, setChoices] = useState<ImportChoices>({ projectId });
+  const [{ file, choices }, setState] = useState<ScreenState>({ choices: { projectId } });
 
-  const updateChoices = useCallback(
-    (update: ImportChoices) => setChoices((previous) => ({ ...previous, ...update })),
-    [],
-  );
+  function updateChoices(update: ImportChoices): void {
+    setState((state) => ({ ...state, choices: { ...state.choices, ...update } }));
+  }
+
   const pickFile = useCallback(() => {
     void runAction(async () => {
       const document = await fileImport.pickFile();
-      if (!document) return;
-      setFile((previous) => ({ ...document, pickCount: (previous?.pickCount ?? 0) + 1 }));
-      // A single-byte encoding decodes any file, so keeping it would garble a UTF-8 one unnoticed.
-      updateChoices({ encoding: undefined });
+      if (document) setState((state) => replaceFile(state, document));
     });
-  }, [fileImport, updateChoices]);
+  }, [fileImport]);
   useEffect(pickFile, [pickFile]);
 
   function renderBody(): ReactNode {
-    if (file && isBackupFileName(file.fileName))
+    if (file && getExtension(file.fileName) === BACKUP_EXTENSION)
       return <RestoreForm file={file} onPickFile={pickFile} />;
     if (file)
       return (
