@@ -95,7 +95,11 @@ test("after expiry with five projects, the two newest are read-only", async ({ a
   await app.expectItems(["A", "B"]);
   await app.tap("Copy output");
   await app.expectClipboard("A\nB");
-  for (const buttonName of ["Add item", "Edit A", "Color filter"]) {
+  await app.tap("Edit A");
+  await expect(app.page.getByRole("dialog", { name: "Item" })).toContainText("read-only");
+  await expect(app.getField("Item text")).toBeHidden();
+  await app.tap("Done");
+  for (const buttonName of ["Add item", "Color filter"]) {
     await app.tap(buttonName);
     await expect(app.getHeading("Joinery Premium")).toBeVisible();
     await app.tap("Back");
