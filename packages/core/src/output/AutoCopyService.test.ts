@@ -144,14 +144,17 @@ it.each(["%{Name:you}", "%{clipboard}"])("pauses while the output has %s", async
   expect(await readCopiedTexts()).toEqual(["B"]);
 });
 
-it("is not triggered by a sync", async () => {
-  const { database, records, itemIds, getItems, readCopiedTexts } = await launchWithAutoCopy();
+it("is not triggered by a sync, but by the action that reverts one", async () => {
+  const { database, records, items, projectId, itemIds, getItems, readCopiedTexts } =
+    await launchWithAutoCopy();
   await database.runTransaction(async (transaction) => {
     const [item] = await records.findRecordsByIds(transaction, "item", [itemIds[0]]);
     await records.upsertRecords(transaction, [{ ...item, selected: false }], "remote");
   });
   expect(getItems()[0].selected).toBe(false);
   expect(await readCopiedTexts()).toEqual([]);
+  await items.setItemsSelected(projectId, [itemIds[0]], true);
+  expect(await readCopiedTexts()).toEqual(["A\nB\nC"]);
 });
 
 it.each([

@@ -31,6 +31,8 @@ export class AutoCopyService {
   readonly results = new EventEmitter<AutoCopyResult>();
   /** Each loaded project as it was when it opened, or after the last local write. */
   private readonly baselinesByProjectId = new Map<string, ProjectContent>();
+  /** Their baselines are outdated. The cache cannot replace them, as it may show a pending write. */
+  private readonly syncedProjectIds = new Set<string>();
   private changedProjectId: string | undefined;
 
   constructor(
@@ -43,7 +45,14 @@ export class AutoCopyService {
         if (!items !== !previous[projectId]) this.updateBaseline(projectId);
     });
     records.changes.subscribe((event) => {
-      if (event.origin === "local") this.handleLocalWrite(event.records);
+      const projectIds = this.findAffectedProjectIds(event.records);
+      if (event.origin === "remote") {
+        for (const projectId of projectIds) this.syncedProjectIds.add(projectId);
+        return;
+      }
+      // Of two open projects that a move changes, the one opened last is on screen.
+      this.changedProjectId = projectIds.at(-1) ?? this.changedProjectId;
+      this.copyChangedProject();
     });
     drafts.store.subscribe(() => this.copyChangedProject());
   }
@@ -58,17 +67,16 @@ export class AutoCopyService {
     this.store.setState({ isEnabled });
   }
 
-  /** Of two open projects that a move changes, the one opened last is on screen. */
-  private handleLocalWrite(records: readonly SyncRecord[]): void {
+  private findAffectedProjectIds(records: readonly SyncRecord[]): string[] {
+    const openIds = this.dependencies.itemCache.getOpenProjectIds();
+    if (openIds.length === 0) return [];
     const projectIds = new Set(records.map(getProjectId));
     const recordIds = new Set(records.map(({ id }) => id));
     // A moved item's record names only the project that it entered.
     const isAffected = (projectId: string): boolean | undefined =>
       projectIds.has(projectId) ||
       this.baselinesByProjectId.get(projectId)?.items.some(({ id }) => recordIds.has(id));
-    const affectedIds = this.dependencies.itemCache.getOpenProjectIds().filter(isAffected);
-    this.changedProjectId = affectedIds.at(-1) ?? this.changedProjectId;
-    this.copyChangedProject();
+    return openIds.filter(isAffected);
   }
 
   private copyChangedProject(): void {
@@ -77,9 +85,10 @@ export class AutoCopyService {
     if (!projectId || drafts.store.getState().isEditing) return;
     this.changedProjectId = undefined;
     const baseline = this.baselinesByProjectId.get(projectId);
+    const isOutdated = this.syncedProjectIds.has(projectId);
     this.updateBaseline(projectId);
-    if (!baseline || !this.baselinesByProjectId.has(projectId) || !this.isActive()) return;
-    output.copyChangedOutput(projectId, baseline).then(
+    if (!this.baselinesByProjectId.has(projectId) || !this.isActive()) return;
+    output.copyChangedOutput(projectId, isOutdated ? undefined : baseline).then(
       (isCopied) => isCopied && this.results.emit({ projectId }),
       (error) => this.results.emit({ projectId, error }),
     );
@@ -88,6 +97,7 @@ export class AutoCopyService {
   /** A closed, deleted or locked project has no baseline. */
   private updateBaseline(projectId: string): void {
     const { itemCache, projectCatalog } = this.dependencies;
+    this.syncedProjectIds.delete(projectId);
     const items = itemCache.store.getState()[projectId];
     const project = projectCatalog.store.getState().entriesById.get(projectId)?.project;
     if (items && project) this.baselinesByProjectId.set(projectId, { project, items });

@@ -255,14 +255,14 @@ export class OutputService {
    * Copies the output with new random values, which stay on display. Resolves to false, and changes
    * nothing, when the output is empty, needs input, or is the same as that of `previous`.
    */
-  copyChangedOutput(projectId: string, previous: ProjectContent): Promise<boolean> {
+  copyChangedOutput(projectId: string, previous?: ProjectContent): Promise<boolean> {
     const { itemCache, projectCatalog } = this.dependencies;
     return itemCache.runWithItems(projectId, async (items) => {
       if (!findSourceInputs(items, { projectId }).isEmpty()) return false;
       const values = { ...this.store.getState(), ...createRandomValues() };
       const context = this.createContext(projectCatalog.getProject(projectId), items, values);
       const text = assembleOutput(context);
-      if (!text || text === assembleOutput({ ...context, ...previous })) return false;
+      if (!text || (previous && text === assembleOutput({ ...context, ...previous }))) return false;
       this.store.setState(values);
       await this.copyUncountedText(text);
       this.clipboardInput.recordOutput(projectId, text);
