@@ -112,7 +112,7 @@ export class ItemEditor {
   }
 
   convertForeignFields(): void {
-    this.replaceRanges(findForeignFields(this.getText()));
+    this.replaceRanges([...findForeignFields(this.getText())]);
   }
 
   /** Continues with a new item of the same color. */

@@ -1,20 +1,26 @@
 const COMMAS = ",，、､،﹐";
-const OPENING_BRACKETS = "([{<（［｛「『【«„“";
-const CLOSING_BRACKETS = ")]}>）］｝」』】»“”";
-const QUOTE = '"';
+const OPENERS = '([{<（［｛「『【«„“"';
+const CLOSERS = ')]}>）］｝」』】»“”"';
 
-/** Marks the code units that `findSeparatorIndexes` examines. */
-const SIGNIFICANT_CODES = new Uint8Array(0x10000);
-for (const character of `${COMMAS}${OPENING_BRACKETS}${CLOSING_BRACKETS}${QUOTE}\\`)
-  SIGNIFICANT_CODES[character.charCodeAt(0)] = 1;
+/** A type is the character's index in `OPENERS` or `CLOSERS`, or -1. */
+const SYNTAX_ENTRIES = Array.from(`\\${COMMAS}${OPENERS}${CLOSERS}`, (character) => ({
+  character,
+  isComma: COMMAS.includes(character),
+  openerType: OPENERS.indexOf(character),
+  closerType: CLOSERS.indexOf(character),
+}));
+/** The scan runs at each keystroke, and on Hermes a table is several times faster than a search. */
+const ENTRY_INDEXES_BY_CODE = new Int8Array(0x10000).fill(-1);
+for (const [index, { character }] of SYNTAX_ENTRIES.entries())
+  ENTRY_INDEXES_BY_CODE[character.charCodeAt(0)] = index;
 
-/** A bracket or quote that opens or closes nothing: `:(`, `;-)`, `a < b`, `>_<`, `->`. */
+/** A bracket that opens or closes nothing: `:(`, `;-)`, `a < b`, `>_<`, `->`. */
 const LITERAL_BRACKET_PATTERN =
-  /(?<=(?:^|[\s,，、])>?[:;=]['-]?)[()[\]](?![\w(])|<(?![A-Za-z\u00c0-\u1fff\u3040-\ud7af])|(?<=[\s=-])>/y;
+  /(?<=(?:^|[\s,，、])>?[:;=]-?)[()[\]](?![\w(])|<(?!\p{L})|(?<=[=-])>/uy;
 
 /** Returns the non-blank lines of `text`, with their indentation. */
 export function splitByLines(text: string): string[] {
-  return text.split(/\r\n?|\n/).filter((line) => line.trim() !== "");
+  return text.split(text.includes("\r") ? /\r\n?|\n/ : "\n").filter((line) => line.trim() !== "");
 }
 
 export interface SplitText {
@@ -34,46 +40,53 @@ function findMostFrequent(values: readonly string[]): string | undefined {
   return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
+function isLiteralBracket(text: string, index: number): boolean {
+  const previous = text[index - 1];
+  const isCandidate = previous === ":" || previous === ";" || previous === "=" || previous === "-";
+  if (!isCandidate && text[index] !== "<") return false;
+  LITERAL_BRACKET_PATTERN.lastIndex = index;
+  return LITERAL_BRACKET_PATTERN.test(text);
+}
+
 /** Finds the most frequent comma character outside numbers, matched brackets and quotes. */
 function findSeparatorIndexes(text: string): number[] {
-  const indexesByComma = new Map(Array.from(COMMAS, (comma): [string, number[]] => [comma, []]));
-  const openIndexesByType: number[][] = Array.from(OPENING_BRACKETS, () => []);
-  let openQuoteIndex: number | undefined;
+  const commaIndexes: number[] = [];
+  const openIndexesByType: number[][] = Array.from(OPENERS, () => []);
   for (let index = 0, { length } = text; index < length; index += 1) {
-    if (SIGNIFICANT_CODES[text.charCodeAt(index)] === 0) continue;
-    const character = text.charAt(index);
-    const commaIndexes = indexesByComma.get(character);
-    let openIndex: number | undefined;
-    if (commaIndexes) {
+    const entryIndex = ENTRY_INDEXES_BY_CODE[text.charCodeAt(index)] ?? -1;
+    const entry = entryIndex !== -1 && SYNTAX_ENTRIES[entryIndex];
+    if (!entry) continue;
+    const { character, isComma, openerType, closerType } = entry;
+    if (isComma) {
       if (character !== "," || !isDigit(text[index + 1]) || !isDigit(text[index - 1]))
         commaIndexes.push(index);
     } else if (character === "\\") {
-      if (!indexesByComma.has(text.charAt(index + 1))) index += 1;
-    } else if (character === QUOTE) {
-      openIndex = openQuoteIndex;
-      // After a digit, it is an inch mark.
-      openQuoteIndex = openIndex !== undefined || isDigit(text[index - 1]) ? undefined : index;
-    } else {
-      LITERAL_BRACKET_PATTERN.lastIndex = index;
-      if (LITERAL_BRACKET_PATTERN.test(text)) continue;
-      openIndex = openIndexesByType[CLOSING_BRACKETS.indexOf(character)]?.pop();
-      if (openIndex === undefined)
-        openIndexesByType[OPENING_BRACKETS.indexOf(character)]?.push(index);
+      if (!COMMAS.includes(text.charAt(index + 1))) index += 1;
+    } else if (!isLiteralBracket(text, index)) {
+      const openIndex = closerType === -1 ? undefined : openIndexesByType[closerType]?.pop();
+      const isInchMark = character === '"' && isDigit(text[index - 1]);
+      if (openIndex !== undefined)
+        while ((commaIndexes.at(-1) ?? -1) > openIndex) commaIndexes.pop();
+      else if (openerType !== -1 && !isInchMark) openIndexesByType[openerType]?.push(index);
     }
-    if (openIndex === undefined) continue;
-    for (const indexes of indexesByComma.values())
-      while ((indexes.at(-1) ?? -1) > openIndex) indexes.pop();
   }
-  return [...indexesByComma.values()].reduce((longest, indexes) =>
-    indexes.length > longest.length ? indexes : longest,
-  );
+  const usedCommas = [...COMMAS].filter((comma) => text.includes(comma));
+  if (usedCommas.length <= 1) return commaIndexes;
+  return usedCommas
+    .map((comma) => commaIndexes.filter((index) => text[index] === comma))
+    .reduce((longest, indexes) => (indexes.length > longest.length ? indexes : longest));
 }
 
 /** Returns the non-blank parts between the separators, with their white space. */
 function sliceParts(text: string, separatorIndexes: readonly number[]): string[] {
-  return [-1, ...separatorIndexes]
-    .map((index, partIndex) => text.slice(index + 1, separatorIndexes[partIndex]))
-    .filter((part) => part.trim() !== "");
+  const parts: string[] = [];
+  let start = 0;
+  for (const end of separatorIndexes.concat(text.length)) {
+    const part = text.slice(start, end);
+    if (part.trimEnd() !== "") parts.push(part);
+    start = end + 1;
+  }
+  return parts;
 }
 
 /** Splits at the most frequent comma character. `(red, blue:1.2)`, `"a, b"` and `1,5` stay whole. */
@@ -87,7 +100,7 @@ export function splitByCommas(text: string): SplitText {
     return spaceBefore + text.charAt(firstIndex) + part.slice(0, -part.trimStart().length);
   });
   // White space at either end of `text` stays, unless it is beside a comma.
-  const keepsStart = parts[0]?.length === firstIndex && text.startsWith(parts[0]);
+  const keepsStart = text.slice(0, firstIndex).trim() !== "";
   const keepsEnd = text.slice((separatorIndexes.at(-1) ?? -1) + 1).trim() !== "";
   const texts = parts.map((part, index) => {
     const trimmedPart = index === 0 && keepsStart ? part : part.trimStart();

@@ -131,18 +131,19 @@ export function getSelectedItems(items: readonly ProjectItem[]): ProjectItem[] {
 /** Returns the selected items in output order, and their texts with placeholders resolved. */
 export function resolveSelectedItems(context: OutputContext): ResolvedItems {
   const items = getSelectedItems(context.items);
-  const placeholderLists = items.map(({ text }) => findPlaceholders(text));
   const inputs = new TemplateInputs();
-  for (const placeholders of placeholderLists) inputs.addPlaceholders(placeholders);
-  const resolver = new PlaceholderResolver(context, {
-    selectedCount: items.length,
-    itemCount: context.items.length,
-    inputs,
-  });
-  const texts = items.map((item, index) =>
-    resolver.resolveText(item, index + 1, placeholderLists[index] ?? []),
-  );
-  return { items, texts };
+  const scope = { selectedCount: items.length, itemCount: context.items.length, inputs };
+  function resolveTexts(): string[] {
+    const resolver = new PlaceholderResolver(context, scope);
+    return items.map((item, index) => {
+      if (!item.text.includes("%")) return item.text;
+      const placeholders = findPlaceholders(item.text);
+      inputs.addPlaceholders(placeholders);
+      return resolver.resolveText(item, index + 1, placeholders);
+    });
+  }
+  const texts = resolveTexts();
+  return { items, texts: inputs.hasLateDefault ? resolveTexts() : texts };
 }
 
 /** Resolves `item` as if it were selected. It replaces its stored version, or counts as a new item. */

@@ -42,7 +42,7 @@ export const SHORT_DEFINITIONS = new Map(
   Object.keys(PLACEHOLDER_LABELS).map((token) => [token.charAt(1), { kind: token as ShortToken }]),
 );
 
-const FIELD_NAME_PATTERN = /^[\p{L}\p{M}\p{Nd}\u200c _-]{1,60}$/u;
+export const FIELD_NAME_PATTERN = /^[\p{L}\p{M}\p{Nd}\u200c _-]{1,60}$/u;
 
 function parseDate(name: string, format: string | undefined): DateExpression | undefined {
   if (name === "date") return { format };

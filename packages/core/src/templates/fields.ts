@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Field } from "./definitions";
+import { FIELD_NAME_PATTERN, type Field } from "./definitions";
 import { findPlaceholders, type Placeholder, type TextEdit } from "./placeholders";
 
 /** Keyed by `Field.key`. */
@@ -10,6 +10,8 @@ export class TemplateInputs {
   /** In order of first appearance. A name has the first choices, or else the first default, given for it. */
   readonly fieldsByKey = new Map<string, Field>();
   clipboardCount = 0;
+  /** True when a name received its default or choices after its first appearance. */
+  hasLateDefault = false;
 
   addPlaceholders(placeholders: readonly Placeholder[]): void {
     for (const { definition } of placeholders) {
@@ -17,8 +19,10 @@ export class TemplateInputs {
       if (definition.kind !== "field") continue;
       const field = this.fieldsByKey.get(definition.key);
       if (!field) this.fieldsByKey.set(definition.key, definition);
-      else if (field.choices.length < Math.min(definition.choices.length, 2))
+      else if (field.choices.length < Math.min(definition.choices.length, 2)) {
         this.fieldsByKey.set(field.key, { ...field, choices: definition.choices });
+        this.hasLateDefault = true;
+      }
     }
   }
 
@@ -38,23 +42,12 @@ export function findEmptyFields(fields: readonly Field[], values?: FieldValues):
   return fields.filter((field) => getFieldValue(field, values) === undefined);
 }
 
-/** Returns undefined when the tokenizer would read the token as anything but a field. */
-function formatFieldToken(body: string): string | undefined {
-  const token = `%{${body}}`;
-  const [placeholder] = findPlaceholders(token, 1);
-  return placeholder?.token === token && placeholder.definition.kind === "field"
-    ? token
-    : undefined;
-}
-
-/** A reserved name, such as `date` or `D`, becomes a field in the other letter case. */
+/** Returns undefined for an invalid name. A reserved one, such as `date`, takes the other letter case. */
 function createFieldToken(name: string, argument?: string): string | undefined {
-  const suffix = argument === undefined ? "" : `:${argument}`;
-  return (
-    formatFieldToken(name + suffix) ??
-    formatFieldToken(name.charAt(0).toUpperCase() + name.slice(1) + suffix) ??
-    formatFieldToken(name.toLowerCase() + suffix)
-  );
+  if (!FIELD_NAME_PATTERN.test(name)) return undefined;
+  return [name, name.charAt(0).toUpperCase() + name.slice(1), name.toLowerCase()]
+    .map((spelling) => `%{${spelling}${argument === undefined ? "" : `:${argument}`}}`)
+    .find((token) => findPlaceholders(token, 1)[0]?.definition.kind === "field");
 }
 
 /** The form behind the Field chip. `choices` has one choice on each line, or a single default. */
@@ -65,7 +58,7 @@ export const fieldFormSchema = z
       .trim()
       .min(1, "Enter a name, such as Customer.")
       .refine(
-        (name) => !name.includes(":") && createFieldToken(name),
+        (name) => createFieldToken(name),
         "Use a word of up to 60 letters, digits, spaces, _ or -.",
       ),
     choices: z.string().regex(/^[^{}|]*$/, "A default or choice can't contain {, } or |."),
@@ -80,13 +73,13 @@ export const fieldFormSchema = z
 
 const FOREIGN_FIELD_PATTERN = /\{\{([^{}\r\n]+)\}\}|\$\{([^{}\r\n]+)\}/g;
 
-/** Returns the edits that turn each `{{name}}` and `${Name:default}` into a field. */
-export function findForeignFields(text: string): TextEdit[] {
-  if (!text.includes("{")) return [];
-  return Array.from(text.matchAll(FOREIGN_FIELD_PATTERN)).flatMap((match) => {
+/** Yields the edits that turn each `{{name}}` and `${Name:default}` into a field. */
+export function* findForeignFields(text: string): Generator<TextEdit> {
+  if (!text.includes("{")) return;
+  for (const match of text.matchAll(FOREIGN_FIELD_PATTERN)) {
     const [name = "", ...argumentParts] = (match[1] ?? match[2] ?? "").split(":");
     const argument = argumentParts.length > 0 ? argumentParts.join(":").trim() : undefined;
     const token = createFieldToken(name.trim(), argument);
-    return token ? { start: match.index, end: match.index + match[0].length, text: token } : [];
-  });
+    if (token) yield { start: match.index, end: match.index + match[0].length, text: token };
+  }
 }
