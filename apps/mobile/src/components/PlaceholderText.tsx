@@ -1,13 +1,20 @@
 import { findPlaceholders } from "@joinery/core/templates/placeholders";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { Text, type TextProps } from "./Text";
 
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
 
 export function PlaceholderBadge({ token }: { token: string }): ReactNode {
+  // A line may otherwise break between `%` and `{`. Nested native text has no `inline-block`.
+  const label = Platform.OS === "web" ? token : token.replace("%{", "%\u2060{");
   return (
-    <Text variant="mono" tone="primary" className="rounded-md bg-accent-3 px-1">
-      {token}
+    <Text
+      variant="mono"
+      tone="primary"
+      className="rounded-md bg-accent-3 px-1 web:!inline-block web:max-w-full"
+    >
+      {label}
     </Text>
   );
 }

@@ -19,7 +19,7 @@ export function usePreviewDocument(
   const isMarkdown = useStore(previewSettingsStore, (settings) => settings.markdownMode);
   const values = useStore(output.store);
   useLayoutEffect(() => output.refreshTime(), [output]);
-  return useMemo(
+  const latestDocument = useMemo(
     () =>
       items &&
       createPreviewDocument(
@@ -27,5 +27,10 @@ export function usePreviewDocument(
         { projectId, itemId, isMarkdown, style },
       ),
     [output, items, title, delimiter, values, projectId, itemId, isMarkdown, style],
+  );
+  // biome-ignore lint/correctness/useExhaustiveDependencies: values that leave the text unchanged must not reset the measured layout.
+  return useMemo(
+    () => latestDocument,
+    [latestDocument?.outputText, items, itemId, isMarkdown, style],
   );
 }
