@@ -23,7 +23,7 @@ export function SyncStatusLine(): ReactNode {
     <Pressable
       role="button"
       onPress={() => openFromList(isSignedIn ? detailsHref : "/sign-in")}
-      className="min-h-11 flex-row items-center justify-center gap-1.5 self-center px-2 active:opacity-60"
+      className="min-h-11 max-w-full flex-row items-center justify-center gap-1.5 self-center px-2 active:opacity-60"
     >
       <Icon icon={icon} size={16} tone={isWarning ? "danger" : "secondary"} />
       <Text variant="caption" tone="secondary" className="shrink">
