@@ -25,10 +25,14 @@ export class ApiError extends Error {
   }
 }
 
-export function isLinkFailure({ code }: ApiError): boolean {
-  return code === "network" || code === "timeout";
+export function isLinkFailure(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === "network" || error.code === "timeout");
 }
 
-export function isServerBusy({ status }: ApiError): boolean {
-  return status === 429 || status === 503;
+export function isServerBusy(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 429 || error.status === 503);
+}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
 }

@@ -2,7 +2,7 @@ import type { UploadBody } from "@joinery/platform/requestBody";
 import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
 import { missingMediaResponseSchema } from "@joinery/shared/syncPayloads";
 import type { AxiosResponse } from "axios";
-import { ApiError, isLinkFailure } from "./ApiError";
+import { ApiError, isLinkFailure, isServerBusy } from "./ApiError";
 import { type HttpClient, parseResponseBody } from "./createHttpClient";
 import { RequestSizer } from "./RequestSizer";
 import { type Credentials, createUploadConfig, fetchResponse, sendRequest } from "./sendRequest";
@@ -82,13 +82,14 @@ export class MediaClient {
         canRetry = true;
         onProgress?.();
       } catch (error) {
-        if (!(error instanceof ApiError) || error.status === 206) throw error;
-        if (error.status === 404) return null;
-        if (!(canRetry && isLinkFailure(error))) {
-          this.interruptedDownload = download ?? this.interruptedDownload;
-          throw error;
+        if (error instanceof ApiError && error.status === 404) return null;
+        if (canRetry && isLinkFailure(error)) {
+          canRetry = false;
+          continue;
         }
-        canRetry = false;
+        if (download && (isLinkFailure(error) || isServerBusy(error)))
+          this.interruptedDownload = download;
+        throw error;
       }
     }
     return download.bytes;

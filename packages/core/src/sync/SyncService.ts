@@ -1,4 +1,4 @@
-import { ApiError } from "@joinery/api-client/ApiError";
+import { isUnauthorized } from "@joinery/api-client/ApiError";
 import type { Clock } from "@joinery/platform/clock";
 import type { NetworkStatus } from "@joinery/platform/networkStatus";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -193,7 +193,7 @@ export class SyncService {
   /** Resolves to true when `session` is over: the user ended it, or `error` is a 401. */
   private async handleSessionEnd(session: Session, error: unknown): Promise<boolean> {
     if (session.signal.aborted) return true;
-    if (!(error instanceof ApiError && error.status === 401)) return false;
+    if (!isUnauthorized(error)) return false;
     await this.dependencies.sessions.expireSession(session);
     return true;
   }

@@ -1,4 +1,4 @@
-import { ApiError, isServerBusy } from "@joinery/api-client/ApiError";
+import { ApiError, isServerBusy, isUnauthorized } from "@joinery/api-client/ApiError";
 import type { EntityType } from "@joinery/shared/records";
 import { getUserMessage } from "../common/UserError";
 import type { RejectionReason } from "../records/syncQueue";
@@ -33,7 +33,7 @@ export function describeRequestError(error: unknown, isOnline: boolean): string 
   if (error.code === "network") return "Couldn't reach the server.";
   if (error.code === "timeout") return "The server took too long to answer.";
   if (error.code === "unsupported_protocol_version") return SERVER_OUTDATED_MESSAGE;
-  if (error.status === 401) return SESSION_ENDED_MESSAGE;
+  if (isUnauthorized(error)) return SESSION_ENDED_MESSAGE;
   if (isServerBusy(error)) return "The server is busy right now.";
   return "The server had a problem.";
 }

@@ -1,4 +1,9 @@
-import { ApiError, isLinkFailure, isServerBusy } from "@joinery/api-client/ApiError";
+import {
+  ApiError,
+  isLinkFailure,
+  isServerBusy,
+  isUnauthorized,
+} from "@joinery/api-client/ApiError";
 import type { MediaClient } from "@joinery/api-client/MediaClient";
 import type { FileStorage } from "@joinery/platform/fileStorage";
 import type { EventEmitter } from "../../common/EventEmitter";
@@ -21,8 +26,8 @@ interface MediaTransferDependencies {
 }
 
 /** True for a failure that the remaining transfers would meet as well. */
-function isConnectionFailure(error: ApiError): boolean {
-  return isLinkFailure(error) || isServerBusy(error) || error.status === 401;
+function isConnectionFailure(error: unknown): boolean {
+  return isLinkFailure(error) || isServerBusy(error) || isUnauthorized(error);
 }
 
 /** True for a refusal that a retry would only repeat. */
@@ -75,7 +80,7 @@ export class MediaTransferService {
         await database.runTransaction((transaction) => dequeueTransfer(transaction, sequence));
         onProgress();
       } catch (error) {
-        if (error instanceof ApiError && isConnectionFailure(error)) {
+        if (isConnectionFailure(error)) {
           // An upload restarts at its first byte, so one that is too long for the link goes last.
           if (direction === "upload" && isLinkFailure(error))
             await enqueueUploads(database, [objectKey]);
