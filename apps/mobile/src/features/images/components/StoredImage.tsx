@@ -42,7 +42,7 @@ export function StoredImage({ objectKey, label, contentFit }: StoredImageProps):
     );
   }
   // Only transparent images are PNG. A mid-gray backdrop shows both dark and light line art.
-  const backdropClass = objectKey.endsWith(".png") ? "bg-gray-8" : "";
+  const backdropClass = objectKey.endsWith(".png") ? "bg-gray-10" : "";
   return (
     <View className={`flex-1 ${backdropClass}`}>
       <Image
