@@ -29,5 +29,5 @@ export const SPEECH_SAMPLE_RATE = 24_000;
 
 export const MAX_AAC_DURATION_MINUTES = 30;
 export const MAX_AAC_INPUT_BYTES = MAX_AAC_DURATION_MINUTES * 60 * SPEECH_SAMPLE_RATE * 2 + 1024;
-/** Covers the upload, the wait for a worker and the encoding. */
+/** Covers the wait for a worker and the encoding. In the app, it also covers the upload. */
 export const AAC_TIMEOUT_MS = 300_000;
