@@ -3,7 +3,6 @@ import { UserError } from "../../common/UserError";
 import type { ScriptCursor } from "../ReadingScript";
 import type { SpeechDriver, SpeechRun } from "../SpeechDriver";
 import type { AudioCache } from "./AudioCache";
-import { getCursorAtFraction, getFractionAtCursor } from "./chunkTiming";
 import { ChunkPlanner, type SpeechChunk } from "./speechChunks";
 
 /** A cached clip loads sooner than this, and shows no loading state. */
@@ -13,6 +12,35 @@ const FAILURE_MESSAGE = "Couldn't play this audio. Retry, or clear the saved aud
 interface Dependencies {
   audioCache: AudioCache;
   audioPlayer: AudioPlayer;
+}
+
+// The service reports no word times. These two inverse functions share a clip among its sentences
+// by estimated duration; a fraction runs from 0 at the start of the clip to 1 at its end.
+
+/** Keeps a round trip through seconds from landing on the previous character. */
+const ROUNDING_TOLERANCE_SECONDS = 0.001;
+
+function getFractionAtCursor(chunk: SpeechChunk, cursor: ScriptCursor): number {
+  const index = cursor.sentenceIndex - chunk.firstSentenceIndex;
+  const precedingSeconds = chunk.sentenceSeconds
+    .slice(0, index)
+    .reduce((sum, value) => sum + value, 0);
+  const sentenceFraction = cursor.offset / (chunk.sentences[index]?.text.length ?? 1);
+  const seconds = precedingSeconds + sentenceFraction * (chunk.sentenceSeconds[index] ?? 0);
+  return seconds / chunk.totalSeconds;
+}
+
+function getCursorAtFraction(chunk: SpeechChunk, fraction: number): ScriptCursor {
+  let seconds = fraction * chunk.totalSeconds + ROUNDING_TOLERANCE_SECONDS;
+  let index = 0;
+  for (const sentenceSeconds of chunk.sentenceSeconds.slice(0, -1)) {
+    if (seconds < sentenceSeconds) break;
+    seconds -= sentenceSeconds;
+    index += 1;
+  }
+  const length = chunk.sentences[index]?.text.length ?? 1;
+  const offset = Math.floor((seconds / (chunk.sentenceSeconds[index] ?? 1)) * length);
+  return { sentenceIndex: chunk.firstSentenceIndex + index, offset: Math.min(offset, length - 1) };
 }
 
 /** Plays one clip per chunk, and requests the next clip while the current one plays. */

@@ -9,7 +9,7 @@ import { ScrollScreen } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { useServices } from "@/lib/services";
 import { openProviderKeys } from "../aiNavigation";
-import { useAssignment } from "../hooks/useAssignment";
+import { useAssignment } from "../hooks/useAiTasks";
 import { describeDataUse, TASK_LABELS } from "../providerDescriptions";
 import { ModelSheet } from "./ModelSheet";
 import { ProviderPickerSheet } from "./ProviderPickerSheet";

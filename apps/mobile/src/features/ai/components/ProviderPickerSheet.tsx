@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
 import { useServices } from "@/lib/services";
-import { useAssignment } from "../hooks/useAssignment";
+import { useAssignment } from "../hooks/useAiTasks";
 import { TASK_LABELS } from "../providerDescriptions";
 
 export function ProviderPickerSheet({ task }: { task: AiTask }): ReactNode {

@@ -12,7 +12,7 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import type { ProjectProps } from "@/hooks/useProjects";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useAssignment } from "../hooks/useAssignment";
+import { useAssignment } from "../hooks/useAiTasks";
 import { ProgressRow } from "./ProgressRow";
 import { ProviderErrorRow } from "./ProviderErrorRow";
 

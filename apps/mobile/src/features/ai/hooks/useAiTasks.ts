@@ -2,9 +2,18 @@ import type { AiTask, TaskProvider } from "@joinery/core/ai/AiAssignments";
 import { ProviderError } from "@joinery/core/providers/ProviderError";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { reportActionError, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { useAssignment } from "./useAssignment";
+
+export function useAssignment(task: AiTask): { provider: TaskProvider; model: string | undefined } {
+  const { aiAssignments } = useServices();
+  return useStore(
+    aiAssignments.store,
+    useShallow(() => aiAssignments.getAssignment(task)),
+  );
+}
 
 interface GenerationCall {
   task: AiTask;

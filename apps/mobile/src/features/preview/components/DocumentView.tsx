@@ -6,8 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useReadAlong } from "@/features/speech/hooks/useReadAlong";
 import { BlockLayout } from "../BlockLayout";
 import { useDocumentScroll } from "../hooks/useDocumentScroll";
-import { usePinchZoom } from "../hooks/usePinchZoom";
-import { usePreviewAppearance } from "../hooks/usePreviewAppearance";
+import { usePinchZoom, usePreviewAppearance } from "../hooks/usePreviewAppearance";
 import { BlockView } from "./BlockView";
 
 const MAX_TEXT_WIDTH = 688;

@@ -1,10 +1,37 @@
-import { getFontSize, getLineSpacing } from "@joinery/core/preview/previewSettings";
-import { useMemo } from "react";
+import {
+  getFontSize,
+  getLineSpacing,
+  getPinchedFontStep,
+} from "@joinery/core/preview/previewSettings";
+import { selectionAsync } from "expo-haptics";
+import { useMemo, useRef } from "react";
+import { Gesture, type PinchGesture } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { useServices } from "@/lib/services";
 import { useTheme } from "@/theme/ThemeProvider";
 import { createMarkdownStyles, type MarkdownStyles } from "../createMarkdownStyles";
 import { MARKDOWN_THEMES, type ThemeColors } from "../markdownThemes";
+
+/** Returns a gesture that moves through the font sizes as the fingers spread or close. */
+export function usePinchZoom(): PinchGesture {
+  const { previewSettingsStore } = useServices();
+  const initialStepRef = useRef(1);
+  return useMemo(
+    () =>
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onStart(() => {
+          initialStepRef.current = previewSettingsStore.getState().fontStep;
+        })
+        .onUpdate(({ scale }) => {
+          const fontStep = getPinchedFontStep(initialStepRef.current, scale);
+          if (fontStep === previewSettingsStore.getState().fontStep) return;
+          previewSettingsStore.setState({ fontStep });
+          void selectionAsync();
+        }),
+    [previewSettingsStore],
+  );
+}
 
 export interface PreviewAppearance {
   fontSize: number;
