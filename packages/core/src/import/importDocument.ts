@@ -22,6 +22,8 @@ export interface ImportDocument {
   separator?: string;
   /** The numbers of the table rows in which a quote neither closes a cell nor is doubled. */
   strayQuoteRowNumbers?: number[];
+  /** The numbers of the table rows that have more cells than the header. */
+  extraCellRowNumbers?: number[];
 }
 
 export interface TextSelection {

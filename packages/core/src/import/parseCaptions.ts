@@ -1,3 +1,4 @@
+import { MAX_ITEM_TEXT_LENGTH } from "@joinery/shared/limits";
 import { decodeHTML, decodeHTMLStrict } from "entities/decode";
 import { UserError } from "../common/UserError";
 import type { ImportDocument } from "./importDocument";
@@ -41,7 +42,10 @@ async function extractCaptionLines(
     assertImportItemCount(texts.length);
     hasTiming ||= isTiming;
     if (isTiming || (line && isBlockStart)) isInCue = hasTiming && !syntax.isMetadataStart(line);
-    const captionLine = isInCue && line && !isTiming ? syntax.removeMarkup(line).trim() : "";
+    let captionLine = isInCue && !isTiming ? line : "";
+    // A longer line is refused, and removing its markup would not fit in a time slice.
+    if (captionLine && captionLine.length <= MAX_ITEM_TEXT_LENGTH)
+      captionLine = syntax.removeMarkup(captionLine).trim();
     if (captionLine) texts.push(captionLine);
     mayBeIdentifier = captionLine !== "" && syntax.isIdentifier(line, isBlockStart);
     isBlockStart = !line;

@@ -31,9 +31,10 @@ describe("planImport", () => {
   it.each([
     ["csv", 'Ink,"wet,"dry"\nOil,thick', "stray quotes in row 1."],
     ["csv", 'a,b\nc,"d"e\nf,"g"h', "stray quotes in row 2 and 1 other row."],
+    ["csv", "a,b\nc,d,e\nf,g", "more cells than columns in row 2"],
     ["json", '["a",]', "couldn't be read as JSON"],
   ])("warns about %s %j", async (format, input, expected) => {
-    expect((await planFile(format, input)).warning).toContain(expected);
+    expect((await planFile(format, input, { column: "b" })).warning).toContain(expected);
   });
 
   it("keeps a limit error in the form only when another choice can avoid it", async () => {

@@ -28,7 +28,7 @@ export interface ImportPlan {
   /** Empty when there is an `errorMessage`. */
   texts: readonly string[];
   skippedTexts: readonly string[];
-  warning: string | undefined;
+  warning: string;
   errorMessage?: string;
 }
 
@@ -50,18 +50,28 @@ export async function analyzeImportFile(
   };
 }
 
-function getWarning({
-  format,
-  isMalformed,
-  strayQuoteRowNumbers = [],
-}: AnalyzedDocument): string | undefined {
-  if (isMalformed)
-    return `This file couldn't be read as ${format === "json" ? "JSON" : "YAML"}, so each line becomes an item.`;
-  const [rowNumber] = strayQuoteRowNumbers;
-  if (rowNumber === undefined) return undefined;
-  const otherCount = strayQuoteRowNumbers.length - 1;
-  const rows = `row ${rowNumber}${otherCount > 0 ? ` and ${formatCount(otherCount, "other row")}` : ""}`;
-  return `There are stray quotes in ${rows}. They are kept as text.`;
+function formatRows([rowNumber, ...otherNumbers]: readonly number[]): string {
+  const suffix =
+    otherNumbers.length > 0 ? ` and ${formatCount(otherNumbers.length, "other row")}` : "";
+  return `row ${rowNumber}${suffix}`;
+}
+
+function getWarning(document: AnalyzedDocument, column: string | undefined): string {
+  const { format, isMalformed, strayQuoteRowNumbers, extraCellRowNumbers } = document;
+  const sentences: string[] = [];
+  if (isMalformed) {
+    const language = format === "json" ? "JSON" : "YAML";
+    sentences.push(`This file couldn't be read as ${language}, so each line becomes an item.`);
+  }
+  if (strayQuoteRowNumbers?.length)
+    sentences.push(
+      `There are stray quotes in ${formatRows(strayQuoteRowNumbers)}. They are kept as text.`,
+    );
+  if (extraCellRowNumbers?.length && column !== undefined)
+    sentences.push(
+      `There are more cells than columns in ${formatRows(extraCellRowNumbers)}, so text may be cut short there.`,
+    );
+  return sentences.join(" ");
 }
 
 export function planImport(document: AnalyzedDocument, choices: PlanChoices): ImportPlan {
@@ -72,7 +82,7 @@ export function planImport(document: AnalyzedDocument, choices: PlanChoices): Im
     column,
     fillsPlaceholders: choices.fillsPlaceholders ?? TEMPLATE_FORMATS.includes(document.format),
     skippedTexts: header?.texts ?? [],
-    warning: getWarning(document),
+    warning: getWarning(document, column),
   };
   if (header?.bodyTexts.length === 0)
     return { ...plan, texts: [], errorMessage: "Nothing is left to import. Turn off skipping." };

@@ -22,19 +22,19 @@ function formatRow(cells: readonly string[]): string {
   return (cells.includes("") ? cells.filter((cell) => cell !== "") : cells).join(", ");
 }
 
-/** The header is the first row that is as wide as most. The rows above it are titles. */
-function findHeaderIndex(rows: readonly TableRow[], separator: string): number {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const rowsByWidth = groupByKey(
-    sampleRows.filter(({ cells }) => cells.length > 1),
-    ({ cells, source }) => Math.min(cells.length, splitUnambiguously(source, separator).length),
-  );
-  const [commonest] = [...rowsByWidth].sort((a, b) => b[1].length - a[1].length);
-  const width = Math.max(2, commonest?.[0] ?? 0);
-  return Math.max(
-    0,
-    rows.findIndex(({ cells }) => cells.length >= width),
-  );
+/** Returns the cell count that most rows can have, with or without their ambiguous separators. */
+function countColumns(rows: readonly TableRow[], separator: string): number {
+  const cellCounts = rows.slice(0, SAMPLE_ROW_COUNT).flatMap(({ cells, source }) => {
+    const minimum = source.includes('"')
+      ? cells.length
+      : splitUnambiguously(source, separator).length;
+    const counts = [...new Set([Math.min(minimum, cells.length), cells.length])];
+    // An earlier count wins a tie: `a,1,2` has three cells, and `a;b; c` has two.
+    return (separator === "," ? counts.reverse() : counts).filter((count) => count > 1);
+  });
+  const groups = [...groupByKey(cellCounts, (count) => count).values()];
+  const maxLength = Math.max(...groups.map(({ length }) => length));
+  return groups.find(({ length }) => length === maxLength)?.[0] ?? 1;
 }
 
 /** A column with an empty or repeated header cell is named by its number. */
@@ -76,13 +76,20 @@ export async function parseTable(
     assertImportItemCount(rows.length - SAMPLE_ROW_COUNT);
   });
 
-  const headerRows = rows.splice(0, findHeaderIndex(rows, separator) + 1);
-  const headerTexts = headerRows.map(({ cells }) => formatRow(cells));
-  const columns = createColumns(headerRows.at(-1)?.cells ?? []);
+  // The header is the first row that is as wide as most. The rows above it are titles.
+  const columnCount = countColumns(rows, separator);
+  const headerIndex = rows.findIndex(({ cells }) => cells.length >= columnCount);
+  const headerRows = rows
+    .splice(0, headerIndex + 1)
+    .map((row) => fitCells(row, separator, columnCount));
+  const headerTexts = headerRows.map(formatRow);
+  const columns = createColumns(headerRows.at(-1) ?? []);
+  const extraCellRowNumbers: number[] = [];
   const bodyTexts: string[] = [];
   await scanner.scanValues(rows, (row) => {
     const cells = fitCells(row, separator, columns.length);
     bodyTexts.push(formatRow(cells));
+    if (cells.length > columns.length) extraCellRowNumbers.push(row.rowNumber);
     cells.forEach((cell, index) => {
       if (cell) columns[index]?.texts.push(cell);
     });
@@ -95,5 +102,6 @@ export async function parseTable(
     columnChoices: choices.map(({ name }) => name),
     separator,
     strayQuoteRowNumbers,
+    extraCellRowNumbers,
   };
 }

@@ -23,6 +23,7 @@ const UNAMBIGUOUS_PATTERNS = new Map([
   ["|", /\|(?! )(?![^{}[\]]{0,200}[}\]])/],
 ]);
 const QUOTED_CELL = /(^|[\t;|]|,(?= *")) *"[^"]*(?:""[^"]*)*" *(?=[\t;,|]|$)/gm;
+const QUOTED_CELL_MASK = "_";
 const SAMPLE_LENGTH = 100_000;
 const SAMPLE_LINE_LENGTH = 2_000;
 export const SAMPLE_ROW_COUNT = 100;
@@ -38,10 +39,10 @@ export function splitUnambiguously(row: string, separator: string): string[] {
  * rows below the titles.
  */
 function scoreSeparator(rows: readonly string[], separator: string): number {
-  // A separator that only ends its row, as in `best quality,` or `let a = 1;`, is text.
+  // A separator that only ends unquoted text, as in `best quality,` or `let a = 1;`, is text.
   const header = rows.find((row) => {
     const [firstCell, ...otherCells] = splitUnambiguously(row, separator);
-    return firstCell === "" || otherCells.some((cell) => cell !== "");
+    return otherCells.some((cell) => cell || !firstCell || firstCell === QUOTED_CELL_MASK);
   });
   if (header === undefined) return 0;
   const columnCount = header.split(separator).length;
@@ -65,7 +66,7 @@ export function recognizeSeparator(text: string): string {
   const rows = text
     .trimStart()
     .slice(0, SAMPLE_LENGTH)
-    .replace(QUOTED_CELL, "$1_")
+    .replace(QUOTED_CELL, `$1${QUOTED_CELL_MASK}`)
     .split(/\n+/, SAMPLE_ROW_COUNT)
     .map((row) => row.slice(0, SAMPLE_LINE_LENGTH))
     .filter((row) => row.trim() !== "");
