@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { RecoveryListScreen } from "./RecoveryListScreen";
 
 const RETENTION = `on this device for ${RETENTION_DAY_COUNT} days`;
-const CONFLICT_EXPLANATION = `When two devices change the same thing, the work that was replaced is kept ${RETENTION}.`;
+const CONFLICT_EXPLANATION = `Item text that lost to another device's change, and anything added to a deleted project, is kept ${RETENTION}.`;
 const VERSION_EXPLANATION = `An item's last ${MAX_VERSION_COUNT} texts are kept ${RETENTION}.`;
 
 export function RecentlyDeletedScreen(): ReactNode {
