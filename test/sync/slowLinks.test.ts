@@ -167,7 +167,12 @@ describe("media", () => {
       await addImage(phone, projectId);
       await addImage(phone, projectId);
       const response = createErrorResponse(status, "busy", { "retry-after": "120" });
-      phone.setInterceptor(({ method }) => (method === "PUT" ? response : undefined));
+      phone.setInterceptor(async ({ method }) => {
+        if (method !== "PUT") return undefined;
+        // This requests another media run before the refusal arrives.
+        await phone.sync.requestSync("resume");
+        return response;
+      });
       phone.syncTriggers.start();
       await advanceTime();
       expect(phone.getSyncState().mediaError).toContain("The server is busy right now.");

@@ -51,10 +51,9 @@ export class SyncService {
   private readonly recordTask = new CoalescingTask(() => this.syncRecords());
   private readonly mediaTask = new CoalescingTask(() => this.transferMedia());
   private readonly summaryTask = new CoalescingTask(() => this.publishQueueSummary());
-  private readonly pendingTriggers = new Set<SyncTrigger>();
+  private readonly pendingTriggers: SyncTrigger[] = [];
+  private readonly pendingMediaTriggers: SyncTrigger[] = [];
   private isFirstRun = true;
-  /** Every trigger except the frequent `scheduled` one asks the server which files it lacks. */
-  private isMediaCheckDue = false;
 
   constructor(private readonly dependencies: SyncServiceDependencies) {
     const { records, sessions, backoff, metadataStore, clock } = dependencies;
@@ -83,11 +82,12 @@ export class SyncService {
   }
 
   requestSync(trigger: SyncTrigger): Promise<void> {
-    this.pendingTriggers.add(trigger);
+    this.pendingTriggers.push(trigger);
     return this.recordTask.requestRun();
   }
 
-  retryTransfers(): void {
+  requestTransfers(trigger: SyncTrigger): void {
+    this.pendingMediaTriggers.push(trigger);
     void this.mediaTask.requestRun();
   }
 
@@ -118,20 +118,18 @@ export class SyncService {
 
   private async syncRecords(): Promise<void> {
     const { sessions, backoff } = this.dependencies;
-    const triggers = [...this.pendingTriggers];
-    this.pendingTriggers.clear();
-    this.isMediaCheckDue ||= triggers.some((trigger) => trigger !== "scheduled");
+    const triggers = this.pendingTriggers.splice(0);
     const session = sessions.getSession();
     if (session && triggers.some((trigger) => backoff.isTriggerAllowed(trigger)))
-      await this.runEngine(session, triggers.includes("manual"));
+      await this.runEngine(session, triggers);
     else await this.summaryTask.requestRun();
   }
 
-  private async runEngine(session: Session, isManual: boolean): Promise<void> {
+  private async runEngine(session: Session, triggers: readonly SyncTrigger[]): Promise<void> {
     const { backoff, metadataStore, clock, correctedClock, networkStatus } = this.dependencies;
     this.store.setState({ status: "syncing", pulledRecordCount: 0 });
     try {
-      if (isManual || this.isFirstRun) await this.retryRejections();
+      if (triggers.includes("manual") || this.isFirstRun) await this.retryRejections();
       const handleProgress = (progress: SyncProgress): void => this.recordProgress(progress);
       const run = new SyncRun(this.dependencies, session, handleProgress);
       // The counts precede the status, which would otherwise read "Up to date" for a moment.
@@ -143,8 +141,9 @@ export class SyncService {
         clockOffsetMs: correctedClock.offsetMs,
       });
       this.store.setState({ status: "idle", lastError: null });
-      if (this.mediaBackoff.isTriggerAllowed(isManual ? "manual" : "resume"))
-        void this.mediaTask.requestRun();
+      // A retry of the records must not bypass the media's own `Retry-After`.
+      for (const trigger of triggers)
+        this.requestTransfers(trigger === "retry" ? "resume" : trigger);
     } catch (error) {
       if (await this.handleSessionEnd(session, error)) return;
       this.dependencies.logger.warn("Record sync failed", error);
@@ -168,13 +167,17 @@ export class SyncService {
 
   private async transferMedia(): Promise<void> {
     const { sessions, mediaTransfers, networkStatus, logger } = this.dependencies;
+    const triggers = this.pendingMediaTriggers.splice(0);
     const session = sessions.getSession();
-    if (!session) return;
+    // The records have just synced, so a scheduled run waits only for `Retry-After` too.
+    const isAllowed = (trigger: SyncTrigger): boolean =>
+      this.mediaBackoff.isTriggerAllowed(trigger === "scheduled" ? "resume" : trigger);
+    if (!session || !triggers.some(isAllowed)) return;
     try {
-      if (this.isMediaCheckDue) {
-        this.isMediaCheckDue = false;
-        if (await mediaTransfers.enqueueMissingObjects(session)) void this.summaryTask.requestRun();
-      }
+      // Scheduled runs are frequent, so they omit this request.
+      const isCheckDue = triggers.some((trigger) => trigger !== "scheduled");
+      if (isCheckDue && (await mediaTransfers.enqueueMissingObjects(session)))
+        void this.summaryTask.requestRun();
       await mediaTransfers.transferQueuedObjects(session, () => {
         this.mediaBackoff.resetFailures();
         this.store.setState({ mediaError: null });

@@ -88,7 +88,7 @@ export function startSyncTriggers({
         restartTimer("write", WRITE_DEBOUNCE_MS, () => requestSync("scheduled"));
     }),
     scheduleRetries("retry", backoff, () => requestSync("retry")),
-    scheduleRetries("mediaRetry", sync.mediaBackoff, () => sync.retryTransfers()),
+    scheduleRetries("mediaRetry", sync.mediaBackoff, () => sync.requestTransfers("retry")),
   ];
   if (appLifecycle.isForeground()) handleForeground();
   restartTimer("maintenance", MAINTENANCE_DELAY_MS, runMaintenance);
