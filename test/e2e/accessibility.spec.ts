@@ -39,8 +39,16 @@ test("every route passes axe in both themes", async ({ app }) => {
 test("the project's sheets pass axe in both themes", async ({ app }) => {
   await app.launchWithProject(["Step %d, then rest"]);
   await grantPremium(app);
+  await app.tap("Copy output");
   const dialog = app.page.getByRole("dialog");
-  for (const buttonName of [/^Edit Step/, /^Delimiter/, "Color filter", "AI", "Project menu"]) {
+  for (const buttonName of [
+    /^Edit Step/,
+    /^Delimiter/,
+    "Color filter",
+    "AI",
+    "Project menu",
+    "History",
+  ]) {
     await app.tap(buttonName);
     const closeButton = dialog.getByRole("button", { name: /^(Done|Close)$/ });
     await closeButton.hover();

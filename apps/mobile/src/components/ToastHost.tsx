@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
-import { createContext, type ReactNode, use, useEffect, useLayoutEffect, useState } from "react";
+import { createContext, type ReactNode, use, useLayoutEffect, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View, type ViewStyle } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -58,7 +58,7 @@ const ToastInsetsContext = createContext<(insets: ToastInsets) => void>(() => un
 /** Returns the `onLayout` handler of a panel at `edge` of its screen, which toasts then avoid. */
 export function useToastInset(edge: keyof ToastInsets): (event: LayoutChangeEvent) => void {
   const setInsets = use(ToastInsetsContext);
-  useEffect(() => () => setInsets({}), [setInsets]);
+  useLayoutEffect(() => () => setInsets({}), [setInsets]);
   return ({ nativeEvent: { layout } }) =>
     setInsets({ [edge]: edge === "bottom" ? layout.height : layout.width });
 }

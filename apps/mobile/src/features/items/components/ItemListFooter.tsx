@@ -1,4 +1,5 @@
 import { formatCount } from "@joinery/core/common/formatCount";
+import { truncateText } from "@joinery/core/common/strings";
 import type { ProjectItem } from "@joinery/core/items/projectItem";
 import { countSelectedItems } from "@joinery/core/selections/ItemView";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -8,6 +9,8 @@ import { Button } from "@/components/Button";
 import { ActionRow } from "@/components/CardRow";
 import { Text } from "@/components/Text";
 import type { ItemViewProps } from "./ItemList";
+
+const MAX_QUOTE_LENGTH = 80;
 
 function countUnselectedItems(items: readonly ProjectItem[]): number {
   return items.length - countSelectedItems(items);
@@ -32,7 +35,13 @@ export function ItemListFooter({
   onShowAll,
 }: ItemListFooterProps): ReactNode {
   if (query !== "")
-    return <ActionRow icon={PlusIcon} label={`Add “${query}”`} onPress={() => onAddQuery(query)} />;
+    return (
+      <ActionRow
+        icon={PlusIcon}
+        label={`Add “${truncateText(query, MAX_QUOTE_LENGTH)}”`}
+        onPress={() => onAddQuery(query)}
+      />
+    );
   const hiddenCount = view.filter.isSelectedOnly
     ? countUnselectedItems(items) - countUnselectedItems(visibleItems)
     : 0;

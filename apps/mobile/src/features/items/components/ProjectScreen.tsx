@@ -1,4 +1,3 @@
-import { MAX_QUERY_LENGTH } from "@joinery/core/search/SearchService";
 import { countSelectedItems, ItemView } from "@joinery/core/selections/ItemView";
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
@@ -55,7 +54,6 @@ function FindField({ onQueryChange, children }: FindFieldProps): ReactNode {
           autoFocus
           selectTextOnFocus
           disableFullscreenUI
-          maxLength={MAX_QUERY_LENGTH}
           returnKeyType="search"
           onChangeText={onQueryChange}
         />

@@ -1,3 +1,4 @@
+import { RETENTION_DAY_COUNT } from "@joinery/core/recovery/RecoveryService";
 import { router, useGlobalSearchParams } from "expo-router";
 import { CopySimpleIcon } from "phosphor-react-native/src/icons/CopySimple";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
@@ -47,7 +48,7 @@ export function ProjectMenuSheet({
     openSheet(
       <ConfirmSheet
         title="Delete this project?"
-        message={`“${project.title}” and its items and images will be deleted from all your devices. You can restore it for 30 days from Recently deleted in Settings.`}
+        message={`“${project.title}” and its items and images will be deleted from all your devices. You can restore it for ${RETENTION_DAY_COUNT} days from Recently deleted in Settings.`}
         confirmLabel="Delete project"
         onConfirm={deleteProject}
       />,
