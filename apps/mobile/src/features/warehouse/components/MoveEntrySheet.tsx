@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
 import { ProjectPickerSheet } from "@/features/projects/components/ProjectPickerSheet";
+import { scrollToItem } from "@/lib/scrollTargetStore";
 import { useServices } from "@/lib/services";
 import { showToast } from "@/lib/toastStore";
 
@@ -13,12 +14,15 @@ export function MoveEntrySheet({ entry }: { entry: WarehouseEntry }): ReactNode 
   const { warehouse, projectCatalog } = useServices();
 
   async function moveEntry(targetProjectId: string | null): Promise<void> {
-    const { projectId } = await warehouse.moveEntry(entry.id, targetProjectId);
+    const { projectId, itemId } = await warehouse.moveEntry(entry.id, targetProjectId);
     const { title } = projectCatalog.getProject(projectId);
-    const href = `/projects/${projectId}${entry.kind === "image" ? "/images" : ""}`;
+    function openResult(): void {
+      if (itemId) scrollToItem(itemId);
+      router.navigate(`/projects/${projectId}${itemId ? "" : "/images"}`);
+    }
     showToast({
       message: `Moved to ${truncateText(title, MAX_TOAST_TITLE_LENGTH)}`,
-      action: { label: "Open", onPress: () => router.navigate(href) },
+      action: { label: "Open", onPress: openResult },
     });
   }
 
