@@ -16,6 +16,12 @@ describe("keys of JSON and YAML files", () => {
     },
     { format: "json", input: '["a", "", null, 2]', choices: ["Values"], expected: ["a", "2"] },
     {
+      format: "json",
+      input: String.raw`[1.10, "a \"2\" \\", 12345678901234567890, -1E+3, true]`,
+      choices: ["Values"],
+      expected: ["1.10", 'a "2" \\', "12345678901234567890", "-1E+3", "true"],
+    },
+    {
       format: "yaml",
       input: "warm: [red, no]\ncold:\n  - 007\n---\n- 1.50",
       choices: ["warm", "Values"],

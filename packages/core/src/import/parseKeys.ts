@@ -8,8 +8,26 @@ const LIST_COLUMN_NAME = "Values";
 const MAX_YAML_ALIAS_COUNT = 1_000;
 const VALUES_PER_STEP = 1_000;
 
-function parseData(text: string, format: DataFormat): unknown {
-  if (format === "json") return JSON.parse(text);
+/** Reads numbers as strings, since `JSON.parse` would turn `1.10` into `1.1` and round long ids. */
+async function parseJson(text: string, scanner: TextScanner): Promise<unknown> {
+  const parts: string[] = [];
+  let offset = 0;
+  let isInsideString = false;
+  let tokenCount = 0;
+  for (const { 0: token, 1: number, index } of text.matchAll(/\\.|"|(-?\d[\d.e+-]*)/gi)) {
+    if (token === '"') isInsideString = !isInsideString;
+    else if (number && !isInsideString) {
+      parts.push(text.slice(offset, index), number);
+      offset = index + number.length;
+    }
+    tokenCount += 1;
+    if (tokenCount % VALUES_PER_STEP === 0) await scanner.yieldIfDue();
+  }
+  parts.push(text.slice(offset));
+  return JSON.parse(parts.join('"'));
+}
+
+function parseYaml(text: string): unknown {
   const documents = loadAll(text, {
     // Scalars such as `007`, `1.50` and `no` stay as they are written.
     schema: FAILSAFE_SCHEMA.withTags(nullCoreTag, mergeTag),
@@ -90,7 +108,7 @@ export async function parseKeys(
 ): Promise<Omit<ImportDocument, "texts">> {
   let data: unknown;
   try {
-    data = parseData(text, format);
+    data = format === "json" ? await parseJson(text, scanner) : parseYaml(text);
   } catch {
     return { isMalformed: true };
   }
