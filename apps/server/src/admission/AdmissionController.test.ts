@@ -89,3 +89,18 @@ it("runs one operation per client and eight per network, and continues after a f
   await results;
   expect(startedClients.sort()).toEqual(["a0", "a8"]);
 });
+
+it("delays only the client whose operation blocked the event loop", async () => {
+  const { admitRequest } = createFixture();
+  await admitRequest("a").runExclusively(async () =>
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 200),
+  );
+  const events = [];
+  await Promise.all([
+    admitRequest("a").runExclusively(async () => events.push("same client")),
+    setImmediate().then(() => events.push("event loop")),
+    admitRequest("b").runExclusively(async () => events.push("other client")),
+  ]);
+
+  expect(events).toEqual(["other client", "event loop", "same client"]);
+});

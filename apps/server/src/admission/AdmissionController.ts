@@ -1,4 +1,5 @@
-import { setImmediate } from "node:timers/promises";
+import { performance } from "node:perf_hooks";
+import { setTimeout } from "node:timers/promises";
 import pLimit, { type LimitFunction } from "p-limit";
 import { createRateLimitError, HttpError } from "../common/HttpError";
 
@@ -17,6 +18,7 @@ export interface AdmissionLimits {
 
 const MEBIBYTE = 1024 * 1024;
 const RETRY_DELAY_SECONDS = 5;
+const TIMER_RESOLUTION_MS = 1;
 /** Less than the default size of the connection pool. */
 const MAX_NETWORK_CONCURRENCY = 8;
 
@@ -41,6 +43,8 @@ interface Scope {
   key: string;
   usage: ResourceAmounts;
   limitConcurrency: LimitFunction;
+  /** The earliest `performance.now()` at which a client's next exclusive operation starts. */
+  nextStartTime: number;
 }
 
 interface AdmissionState {
@@ -94,16 +98,23 @@ class RequestLease {
   }
 
   /**
-   * Serializes the client's CPU-bound and database work, so that it occupies one pooled connection
-   * at most. `operation` must not wait for the client's socket or call this method.
+   * Serializes the client's CPU-bound and database work, so that it occupies at most one pooled
+   * connection and half of the event loop. `operation` must not wait for the client's socket or call
+   * this method.
    */
   runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const { limitConcurrency } = this.getClient();
-    const isQueued = limitConcurrency.activeCount > 0;
-    return limitConcurrency(async () => {
-      // Queued operations would otherwise run as consecutive microtasks and starve the event loop.
-      if (isQueued) await setImmediate();
-      return this.network.limitConcurrency(operation);
+    const client = this.getClient();
+    return client.limitConcurrency(async () => {
+      const startTime = Math.max(client.nextStartTime, performance.now());
+      const delayMs = startTime - performance.now();
+      if (delayMs >= TIMER_RESOLUTION_MS) await setTimeout(delayMs);
+      const startUtilization = performance.eventLoopUtilization();
+      try {
+        return await this.network.limitConcurrency(operation);
+      } finally {
+        const activeMs = performance.eventLoopUtilization(startUtilization).active;
+        client.nextStartTime = startTime + 2 * activeMs;
+      }
     });
   }
 
@@ -153,7 +164,14 @@ class RequestLease {
 
   private getScope(key: string, concurrency: number): Scope {
     const scope = this.state.scopes.get(key);
-    return scope ?? { key, usage: createEmptyUsage(), limitConcurrency: pLimit(concurrency) };
+    return (
+      scope ?? {
+        key,
+        usage: createEmptyUsage(),
+        limitConcurrency: pLimit(concurrency),
+        nextStartTime: 0,
+      }
+    );
   }
 }
 

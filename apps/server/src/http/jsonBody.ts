@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers/promises";
 import { promisify } from "node:util";
 import { gunzip } from "node:zlib";
 import type { Context } from "hono";
@@ -9,7 +8,6 @@ import { createBodyOpener, getContentEncoding } from "./requestBody";
 
 const JSON_MEDIA_TYPE_PATTERN = /^application\/([\w.-]+\+)?json\s*(;|$)/i;
 const GUNZIP_CHUNK_BYTES = 256 * 1024;
-const SLOW_PARSE_THRESHOLD_MS = 20;
 
 export interface JsonBodyOptions<Body> {
   schema: z.ZodType<Body>;
@@ -30,18 +28,11 @@ async function decompressBody(bytes: Buffer, maxBytes: number): Promise<Buffer> 
   }
 }
 
-/** Pauses after a slow parse for its duration, so that a client uses at most half of the CPU time. */
-async function parseBody<Body>(bytes: Buffer, schema: z.ZodType<Body>): Promise<Body> {
-  const startTime = performance.now();
-  try {
-    const result = schema.safeParse(parseBoundedJson(bytes));
-    if (result.success) return result.data;
-    const [issue] = result.error.issues;
-    throw createInvalidRequestError(`${issue?.path.join(".") || "body"}: ${issue?.message}`);
-  } finally {
-    const durationMs = performance.now() - startTime;
-    if (durationMs > SLOW_PARSE_THRESHOLD_MS) await setTimeout(durationMs);
-  }
+function parseBody<Body>(bytes: Buffer, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(parseBoundedJson(bytes));
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw createInvalidRequestError(`${issue?.path.join(".") || "body"}: ${issue?.message}`);
 }
 
 /**
@@ -67,7 +58,7 @@ export async function processJsonBody<Body, Result>(
       bytes = await decompressBody(bytes, maxBytes);
       reserveBytes(bytes.length);
     }
-    return processBody(await parseBody(bytes, schema));
+    return processBody(parseBody(bytes, schema));
   });
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { ProviderId } from "@joinery/shared/providers/catalog";
 import { MAX_ANALYZED_IMAGE_BYTES } from "@joinery/shared/providers/limits";
 import {
@@ -10,7 +11,7 @@ import { type Context, Hono, type MiddlewareHandler } from "hono";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import type { RateLimiter } from "../admission/RateLimiter";
-import { readJsonBody } from "../http/jsonBody";
+import { processJsonBody, readJsonBody } from "../http/jsonBody";
 import { generateCompletion } from "./generateCompletion";
 import type { ProviderSettings } from "./providerSettings";
 import { synthesizeSpeech } from "./synthesizeSpeech";
@@ -25,12 +26,18 @@ const MAX_IMAGE_BODY_BYTES = MAX_TEXT_BODY_BYTES + Math.ceil((MAX_ANALYZED_IMAGE
 /** The received bytes, the parsed string, and the SDK's request as a string and as bytes. */
 const BODY_COPY_COUNT = 4;
 
-function readPayload<Payload>(
-  context: Context,
-  schema: z.ZodType<Payload>,
-  maxBytes = MAX_TEXT_BODY_BYTES,
-): Promise<Payload> {
-  return readJsonBody(context, { schema, maxBytes, copyCount: BODY_COPY_COUNT });
+const IMAGE_BODY_OPTIONS = {
+  schema: analyzeImageRequestSchema,
+  maxBytes: MAX_IMAGE_BODY_BYTES,
+  copyCount: BODY_COPY_COUNT,
+};
+
+function readPayload<Payload>(context: Context, schema: z.ZodType<Payload>): Promise<Payload> {
+  return readJsonBody(context, {
+    schema,
+    maxBytes: MAX_TEXT_BODY_BYTES,
+    copyCount: BODY_COPY_COUNT,
+  });
 }
 
 /** These routes need no session. Each has its own rate limit, so one feature cannot starve another. */
@@ -64,8 +71,13 @@ export function createProviderRoutes(
       return respondWithText(context, payload, generateCompletion);
     })
     .post("/providers/analyze-image", limitPerMinute("analyze-image", 30), async (context) => {
-      const payload = await readPayload(context, analyzeImageRequestSchema, MAX_IMAGE_BODY_BYTES);
-      return respondWithText(context, payload, generateCompletion);
+      const call = await processJsonBody(context, IMAGE_BODY_OPTIONS, async (payload) => {
+        const pendingResponse = respondWithText(context, payload, generateCompletion);
+        // The exclusive operation covers the SDK's encoding of the image, but not the provider's delay.
+        await Promise.race([pendingResponse, setImmediate()]);
+        return { pendingResponse };
+      });
+      return call.pendingResponse;
     })
     .post("/providers/speech", limitPerMinute("speech", 600), async (context) => {
       const payload = await readPayload(context, speechRequestSchema);
