@@ -1,3 +1,4 @@
+import { TimeSlicer } from "@joinery/shared/TimeSlicer";
 import { foldText } from "../common/foldText";
 import { parseSearchTerms } from "../common/searchTerms";
 import type { ProjectItem } from "../items/projectItem";
@@ -14,13 +15,22 @@ const EMPTY_FILTER: ItemFilter = { terms: [], colors: [], isSelectedOnly: false 
 /** Find matches every item at each keystroke, and folding is most of that cost. */
 const foldedTexts = new WeakMap<ProjectItem, string>();
 
-function matchTerms(item: ProjectItem, terms: readonly string[]): boolean {
+function getFoldedText(item: ProjectItem): string {
   let foldedText = foldedTexts.get(item);
   if (foldedText === undefined) {
     foldedText = foldText(item.text);
     foldedTexts.set(item, foldedText);
   }
-  return terms.every((term) => foldedText.includes(term));
+  return foldedText;
+}
+
+/** Call when Find opens, so that the first keystroke costs no more than the next. */
+export async function foldItemTexts(items: readonly ProjectItem[]): Promise<void> {
+  const slicer = new TimeSlicer();
+  for (const item of items) {
+    getFoldedText(item);
+    if (slicer.isDue()) await slicer.yieldIfDue();
+  }
 }
 
 /** Decides which rows of a project show. Each change of the filter creates a new view. */
@@ -68,7 +78,7 @@ export class ItemView {
         item.id === revealedId ||
         ((!isSelectedOnly || item.selected || this.retainedIds.has(item.id)) &&
           (colors.length === 0 || colors.includes(item.color)) &&
-          (terms.length === 0 || matchTerms(item, terms)));
+          terms.every((term) => getFoldedText(item).includes(term)));
       if (isVisible && isSelectedOnly) this.retainedIds.add(item.id);
       return isVisible;
     });

@@ -1,4 +1,4 @@
-import { countSelectedItems, ItemView } from "@joinery/core/selections/ItemView";
+import { countSelectedItems, foldItemTexts, ItemView } from "@joinery/core/selections/ItemView";
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
@@ -116,6 +116,11 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
     showView(view.applyQuery(nextQuery ?? ""), nextQuery);
   }
 
+  function openFind(): void {
+    changeQuery("");
+    void foldItemTexts(items ?? []);
+  }
+
   function toggleSelectedOnly(): void {
     showView(view.toggleSelectedOnly());
   }
@@ -166,7 +171,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
           !isFinding && (
             <>
               {headerToolbar}
-              <IconButton icon={MagnifyingGlassIcon} label="Find" onPress={() => changeQuery("")} />
+              <IconButton icon={MagnifyingGlassIcon} label="Find" onPress={openFind} />
               <AiMenuButton project={project} />
               <IconButton icon={DotsThreeIcon} label="Project menu" onPress={openMenu} />
             </>
