@@ -2,7 +2,12 @@ import { formatCount } from "@joinery/core/common/formatCount";
 import { UserError } from "@joinery/core/common/UserError";
 import { type HistoryEntry, MAX_HISTORY_ENTRY_COUNT } from "@joinery/core/history/HistoryService";
 import { EMPTY_SELECTION_MESSAGE } from "@joinery/core/output/outputSource";
-import type { NamedSelection, SelectionService } from "@joinery/core/selections/SelectionService";
+import {
+  DEFAULT_SELECTION_NAME,
+  type NamedSelection,
+  type SelectionService,
+} from "@joinery/core/selections/SelectionService";
+import { MAX_SELECTION_NAME_LENGTH } from "@joinery/shared/limits";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -16,6 +21,7 @@ import { Notice } from "@/components/Notice";
 import { Spinner } from "@/components/Spinner";
 import { ConfirmSheet } from "@/components/sheet/ConfirmSheet";
 import { MenuSheet } from "@/components/sheet/MenuSheet";
+import { NameSheet } from "@/components/sheet/NameSheet";
 import { Sheet } from "@/components/sheet/Sheet";
 import { closeSheet, openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
@@ -25,7 +31,6 @@ import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
 import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { requestSelectionName } from "./SelectionNameSheet";
 import { SelectionRow } from "./SelectionRow";
 
 async function tickItems(
@@ -39,10 +44,31 @@ async function tickItems(
   showUndoToast(`${formatCount(itemCount, "item")} ticked${missingNote}`, undo);
 }
 
+/** Replaces History, and returns to it. */
+function openNameSheet(
+  projectId: string,
+  saveName: (name: string) => Promise<void>,
+  currentName?: string,
+): void {
+  const showHistory = (): void => openHistory(projectId);
+  openSheet(
+    <NameSheet
+      title={currentName ? "Rename selection" : "Save selection"}
+      label="Name"
+      placeholder={DEFAULT_SELECTION_NAME}
+      maxLength={MAX_SELECTION_NAME_LENGTH}
+      initialName={currentName}
+      submitLabel="Save"
+      onSubmit={(name) => saveName(name).then(showHistory)}
+      onCloseRequest={showHistory}
+    />,
+  );
+}
+
 interface SectionProps<Row> {
   projectId: string;
   rows: readonly Row[];
-  onSave(itemIds: readonly string[]): Promise<void>;
+  onSave(itemIds: readonly string[]): void;
 }
 
 function SavedSelections({ projectId, rows, onSave }: SectionProps<NamedSelection>): ReactNode {
@@ -51,14 +77,17 @@ function SavedSelections({ projectId, rows, onSave }: SectionProps<NamedSelectio
   async function saveCurrentSelection(): Promise<void> {
     const itemIds = await selections.getSelectedIds(projectId);
     if (itemIds.length === 0) throw new UserError(EMPTY_SELECTION_MESSAGE);
-    await onSave(itemIds);
+    onSave(itemIds);
   }
 
   function openMenu(selection: NamedSelection): void {
-    async function renameSelection(): Promise<void> {
+    function renameSelection(): void {
       projectCatalog.assertProjectEditable(projectId);
-      const saveName = (name: string): Promise<void> => selections.renameSelection(selection, name);
-      if (await requestSelectionName(saveName, selection.name)) openHistory(projectId);
+      openNameSheet(
+        projectId,
+        (name) => selections.renameSelection(selection, name),
+        selection.name,
+      );
     }
     async function deleteSelection(): Promise<void> {
       openHistory(projectId);
@@ -170,10 +199,9 @@ function HistorySheet({ projectId }: { projectId: string }): ReactNode {
     tableNames: ["copy_history", "saved_selections", "items", "projects"],
   });
 
-  async function saveSelection(itemIds: readonly string[]): Promise<void> {
+  function saveSelection(itemIds: readonly string[]): void {
     projectCatalog.assertProjectEditable(projectId);
-    if (await requestSelectionName((name) => selections.saveSelection(projectId, name, itemIds)))
-      openHistory(projectId);
+    openNameSheet(projectId, (name) => selections.saveSelection(projectId, name, itemIds));
   }
 
   return (

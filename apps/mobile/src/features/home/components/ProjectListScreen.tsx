@@ -1,3 +1,5 @@
+import { DEFAULT_PROJECT_TITLE } from "@joinery/core/projects/ProjectService";
+import { MAX_TITLE_LENGTH } from "@joinery/shared/limits";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
@@ -11,6 +13,7 @@ import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { Pressable } from "@/components/Pressable";
 import { Screen } from "@/components/Screen";
+import { NameSheet } from "@/components/sheet/NameSheet";
 import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { UnsavedDraftsNotice } from "@/features/drafts/components/UnsavedDraftsNotice";
@@ -18,16 +21,24 @@ import { HiddenProjectsButton } from "@/features/lock/components/LockControls";
 import { openFromList } from "@/lib/navigation";
 import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { NewProjectSheet } from "./NewProjectSheet";
 import { ProjectList } from "./ProjectList";
 
 export function ProjectListScreen({ isVisible = true }: { isVisible?: boolean }): ReactNode {
-  const { projectCatalog } = useServices();
+  const { projects, projectCatalog } = useServices();
   const insets = useSafeAreaInsets();
 
   function startNewProject(): void {
     projectCatalog.assertCanCreateProject();
-    openSheet(<NewProjectSheet />);
+    openSheet(
+      <NameSheet
+        title="New project"
+        label="Title"
+        placeholder={DEFAULT_PROJECT_TITLE}
+        maxLength={MAX_TITLE_LENGTH}
+        submitLabel="Create project"
+        onSubmit={async (title) => openFromList(`/projects/${await projects.createProject(title)}`)}
+      />,
+    );
   }
 
   return (

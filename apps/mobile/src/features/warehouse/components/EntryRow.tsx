@@ -1,4 +1,6 @@
 import { truncateText } from "@joinery/core/common/strings";
+import type { UndoAction } from "@joinery/core/items/ItemService";
+import type { WarehouseService } from "@joinery/core/warehouse/WarehouseService";
 import type { WarehouseEntry } from "@joinery/core/warehouse/warehouseEntry";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { memo, type ReactNode } from "react";
@@ -11,13 +13,26 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
 import { StoredImage } from "@/features/images/components/StoredImage";
 import { formatRelativeTime } from "@/lib/formatRelativeTime";
-import { runAction } from "@/lib/runAction";
+import { runAction, showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
-import { deleteEntry } from "../deleteEntry";
+import { useToastStore } from "@/lib/toastStore";
 import { EntrySheet } from "./EntrySheet";
 import { MoveEntrySheet } from "./MoveEntrySheet";
 
 const MAX_NAME_LENGTH = 60;
+
+let lastDeletion: { toast: unknown; undoActions: UndoAction[] } | undefined;
+
+/** Consecutive deletions share one Undo, because no recovery list holds warehouse entries. */
+async function deleteEntry(warehouse: WarehouseService, entryId: string): Promise<void> {
+  const undoActions = [await warehouse.deleteEntry(entryId)];
+  if (lastDeletion?.toast === useToastStore.getState().toast)
+    undoActions.push(...lastDeletion.undoActions);
+  const message =
+    undoActions.length > 1 ? `${undoActions.length} entries deleted` : "Entry deleted";
+  showUndoToast(message, () => Promise.all(undoActions.map((undo) => undo())));
+  lastDeletion = { toast: useToastStore.getState().toast, undoActions };
+}
 
 interface EntryRowProps {
   entry: WarehouseEntry;
