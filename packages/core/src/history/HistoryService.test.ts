@@ -68,12 +68,13 @@ it("tells apart long texts that differ only at the end", async () => {
 it("shows where a variation differs from the adjacent entry", async () => {
   const app = await launchWithProject();
   const start = "red fox, snowy birch forest, ";
-  await app.addEntries([`${start}moonlight, 4k`, `${start}moonrise, 4k`, "heron"]);
+  await app.addEntries(["owl", `${start}moonlight, 4k`, `${start}moonrise, 4k`, "heron"]);
   const entries = await app.history.readEntries(app.projectId);
   expect(entries.map(({ variation }) => variation)).toEqual([
     undefined,
     "…moonrise, 4k",
     "…moonlight, 4k",
+    undefined,
   ]);
 });
 

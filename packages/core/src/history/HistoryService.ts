@@ -110,10 +110,9 @@ export class HistoryService {
       }))
       .map((entry, index, entries) => ({
         ...entry,
-        variation: findVariation(
-          entry.excerpt,
-          (entries[index + 1] ?? entries[index - 1])?.excerpt,
-        ),
+        variation:
+          findVariation(entry.excerpt, entries[index + 1]?.excerpt) ??
+          findVariation(entry.excerpt, entries[index - 1]?.excerpt),
       }));
   }
 

@@ -97,3 +97,14 @@ describe("a saved selection", () => {
     );
   });
 });
+
+it("gives a duplicated project saved selections of its own items", async () => {
+  const app = await launchWithProject();
+  await app.selections.saveSelection(app.projectId, "Winter", app.getIds("ac"));
+  const copyId = await app.projects.duplicateProject(app.projectId);
+  const [{ name, itemIds }] = await app.selections.readSavedSelections(copyId);
+  const texts = await app.itemCache.runWithItems(copyId, (items) =>
+    items.filter(({ id }) => itemIds.includes(id)).map(({ text }) => text),
+  );
+  expect([name, texts]).toEqual(["Winter", ["a", "c"]]);
+});

@@ -52,7 +52,6 @@ function FindField({ onQueryChange, children }: FindFieldProps): ReactNode {
           isLabelHidden
           icon={MagnifyingGlassIcon}
           autoFocus
-          selectTextOnFocus
           disableFullscreenUI
           returnKeyType="search"
           onChangeText={onQueryChange}
