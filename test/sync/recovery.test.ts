@@ -1,4 +1,5 @@
 import { discardTombstones } from "@joinery/core/recovery/discardTombstones";
+import { resetSyncProgress } from "@joinery/core/sync/syncCursor";
 import { describe, expect, it } from "vitest";
 import {
   CONFLICTS,
@@ -230,6 +231,20 @@ describe("Replaced by sync", () => {
       }
     },
   );
+
+  it("does not list again what was deleted for good when everything is pulled again", async () => {
+    const { phone, tablet, projectId } = await createSyncedDevices();
+    await phone.projects.deleteProject(projectId);
+    await tablet.items.addItems(projectId, ["added"]);
+    await syncInOrder(phone, tablet);
+    const [{ id }] = await tablet.recovery.listEntries(CONFLICTS);
+    await tablet.recovery.deleteEntries([id]);
+    await tablet.database.runTransaction(resetSyncProgress);
+    await syncInOrder(tablet);
+    expect(await tablet.recovery.listEntries(DELETIONS)).toMatchObject([
+      { recordCounts: { item: 1 } },
+    ]);
+  });
 
   it("lists a write that commits just after sync deleted its project", async () => {
     const { phone, tablet, projectId } = await createSyncedDevices([]);

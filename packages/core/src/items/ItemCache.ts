@@ -27,6 +27,27 @@ function areItemsEqual(first: ProjectItem, second: ProjectItem): boolean {
   );
 }
 
+/** Hermes sorts in n log n even when the input is ordered, as most inserted items are. */
+function insertSorted(
+  sortedItems: readonly ProjectItem[],
+  insertedItems: ProjectItem[],
+): ProjectItem[] {
+  if (insertedItems.some((item, index) => compareItems(insertedItems[index - 1] ?? item, item) > 0))
+    insertedItems.sort(compareItems);
+  const items: ProjectItem[] = [];
+  let index = 0;
+  for (const insertedItem of insertedItems) {
+    for (
+      let item = sortedItems[index];
+      item && compareItems(item, insertedItem) < 0;
+      item = sortedItems[++index]
+    )
+      items.push(item);
+    items.push(insertedItem);
+  }
+  return items.concat(sortedItems.slice(index));
+}
+
 /** Holds the sorted items of open projects: the committed rows with uncommitted writes applied. */
 export class ItemCache {
   readonly store = createStore<Record<string, readonly ProjectItem[] | undefined>>(() => ({}));
@@ -123,29 +144,24 @@ export class ItemCache {
     const previousItems = this.store.getState()[projectId];
     if (!entry || !previousItems) return;
     const remainingIds = new Set(changedIds);
-    const items: ProjectItem[] = [];
-    let needsSort = false;
+    const stationaryItems: ProjectItem[] = [];
+    const insertedItems: ProjectItem[] = [];
     for (const previous of previousItems) {
       const current = remainingIds.delete(previous.id)
         ? entry.overlay.resolveValue(previous.id)
         : previous;
       if (!current) continue;
-      items.push(areItemsEqual(previous, current) ? previous : current);
-      needsSort ||= current.position !== previous.position;
+      if (current.position !== previous.position) insertedItems.push(current);
+      else stationaryItems.push(areItemsEqual(previous, current) ? previous : current);
     }
     for (const id of remainingIds) {
       const addedItem = entry.overlay.resolveValue(id);
-      if (!addedItem) continue;
-      items.push(addedItem);
-      needsSort = true;
+      if (addedItem) insertedItems.push(addedItem);
     }
-    if (
+    const items = insertSorted(stationaryItems, insertedItems);
+    const isUnchanged =
       items.length === previousItems.length &&
-      items.every((item, index) => item === previousItems[index])
-    )
-      return;
-    this.store.setState({
-      [projectId]: needsSort ? items.sort(compareItems) : items,
-    });
+      items.every((item, index) => item === previousItems[index]);
+    if (!isUnchanged) this.store.setState({ [projectId]: items });
   }
 }

@@ -60,3 +60,10 @@ it("deletes a project as queued tombstones that hold no text", async () => {
   ).toEqual(Array(3).fill([1, ""]));
   expect(await app.sqlDatabase.executeStatement("SELECT count(*) FROM sync_queue")).toEqual([[3]]);
 });
+
+it("rejects a rename that commits after the project's deletion", async () => {
+  const { projects } = await launchTestApp();
+  const projectId = await projects.createProject("Old");
+  void projects.deleteProject(projectId);
+  await expect(projects.renameProject(projectId, "New")).rejects.toThrow("no longer available");
+});

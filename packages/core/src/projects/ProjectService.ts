@@ -158,8 +158,10 @@ export class ProjectService {
     projectCatalog.getProject(id);
     const write = { entityType: "project", id, operation: "update", fields } as const;
     const settleUpdate = projectCatalog.applyPendingUpdate(id, fields);
-    await database
+    const savedRecords = await database
       .runTransaction((transaction) => recordWriter.saveRecords(transaction, [write]))
       .finally(settleUpdate);
+    // Throws if the write was skipped because sync deleted the project just before it.
+    if (savedRecords.length === 0) projectCatalog.getProject(id);
   }
 }

@@ -65,7 +65,9 @@ async function updateBatch(
 ): Promise<void> {
   const projectDeletions = await readProjectDeletions(transaction, batch);
   const changes = batch.filter(
-    (change) => isRelevant(change) || projectDeletions.has(getLiveParentId(change.current)),
+    (change) =>
+      isRelevant(change) ||
+      (change.previous !== change.current && projectDeletions.has(getLiveParentId(change.current))),
   );
   if (changes.length === 0) return;
   const changedRecords = changes.map(({ current }) => current);
