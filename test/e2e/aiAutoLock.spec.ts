@@ -8,7 +8,7 @@ import {
   unlockProjects,
 } from "./support/lockActions";
 import { drawPhoto } from "./support/photos";
-import { addProviderKeys, setProviderControls } from "./support/providerFixtures";
+import { addProviderKeys } from "./support/providerFixtures";
 
 test("a photo, a system translation and an audio export continue after an auto-lock", async ({
   app,
@@ -48,13 +48,19 @@ test("a photo, a system translation and an audio export continue after an auto-l
   await app.tap("Preview");
   await app.tap("Voice System");
   await app.tap("Export audio");
-  await setProviderControls(app, { latencyMs: 20_000 });
+  await page.evaluate(() => {
+    const { voiceSynth } = joinery.services;
+    const { synthesizeSpeech } = voiceSynth;
+    globalThis.synthesis = Promise.withResolvers();
+    voiceSynth.synthesizeSpeech = (request) =>
+      globalThis.synthesis.promise.then(() => synthesizeSpeech(request));
+  });
   await app.tap(/^WAV/);
   await expect(app.getText("Creating audio")).toBeVisible();
   // A jump of 60 s would also time out the request.
   await page.evaluate(() => joinery.services.lock.lockNow());
   await expect(page.getByRole("dialog")).toBeHidden();
-  await page.clock.fastForward(20_000);
+  await page.evaluate(() => globalThis.synthesis.resolve());
   const downloadPromise = page.waitForEvent("download");
   await enterPasscode(app, TEST_PASSCODE);
   expect((await downloadPromise).suggestedFilename()).toBe("Test.wav");

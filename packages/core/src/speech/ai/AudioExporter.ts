@@ -63,15 +63,17 @@ export class AudioExporter {
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Exports the text that the project or item of `previewDocument` has now. */
-  async exportCurrentAudio(
+  exportCurrentAudio(
     previewDocument: PreviewDocument,
     format: ExportFormat,
     options?: ExportOptions,
   ): Promise<void> {
-    const context = await this.dependencies.output.loadContext(previewDocument.projectId);
-    const currentDocument = createPreviewDocument(context, previewDocument);
-    if (!currentDocument) throw new UserError("There is no text left to export.");
-    await this.exportAudio(currentDocument, format, options);
+    return runResumableStep(async () => {
+      const context = await this.dependencies.output.loadContext(previewDocument.projectId);
+      const currentDocument = createPreviewDocument(context, previewDocument);
+      if (!currentDocument) throw new UserError("There is no text left to export.");
+      await this.exportAudio(currentDocument, format, options);
+    });
   }
 
   /** Opens the share sheet, unless `options.signal` aborts first. Finished clips stay cached. */
