@@ -1,6 +1,7 @@
 import { UserError } from "@joinery/core/common/UserError";
 import type { MarkdownNode } from "@joinery/core/preview/markdown/markdownNode";
 import type { ReactNode } from "react";
+import type { TextStyle } from "react-native";
 import { Linking, StyleSheet, Text, View } from "react-native";
 import { runAction } from "@/lib/runAction";
 import { MarkdownImage } from "./components/MarkdownImage";
@@ -17,7 +18,7 @@ type RenderRule = (
 ) => ReactNode;
 
 /** Each weight and slant is its own font file, and iOS synthesizes neither. */
-function getFontFamily(parents: readonly MarkdownNode[], styles: MarkdownStyles): string {
+function getFontStyle(parents: readonly MarkdownNode[], styles: MarkdownStyles): TextStyle {
   const types = parents.map(({ type }) => type);
   const inheritedFamily = types
     .map((type) => (styles[`${type}_text`] ?? styles[type])?.fontFamily)
@@ -25,7 +26,11 @@ function getFontFamily(parents: readonly MarkdownNode[], styles: MarkdownStyles)
   const [typeface, face] = String(inheritedFamily).split("-");
   const weight = face === "SemiBold" || types.includes("strong") ? "SemiBold" : "";
   const slant = types.includes("em") ? "Italic" : "";
-  return `${typeface}-${weight + slant || "Regular"}`;
+  return {
+    fontFamily: `${typeface}-${weight + slant || "Regular"}`,
+    // It applies to the fallback fonts of other scripts. From 700, Android would drop the family.
+    fontWeight: weight ? "600" : "400",
+  };
 }
 
 async function openLink(url: string): Promise<void> {
@@ -60,7 +65,7 @@ export const MARKDOWN_RULES: Record<string, RenderRule> = {
     </Text>
   ),
   text: ({ key, content, attributes }, _children, parents, styles) => (
-    <Text key={key} style={{ fontFamily: getFontFamily(parents, styles) }}>
+    <Text key={key} style={getFontStyle(parents, styles)}>
       <ReadableText
         text={content}
         blockOffset={attributes.offset}
