@@ -5,7 +5,7 @@ import { useTheme } from "@/theme/ThemeProvider";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 
-/** Keeps text as typed. On iOS, turning off spell checking also turns off smart quotes and dashes. */
+/** Keeps text as typed. On iOS, modules/verbatim-input extends `smartInsertDelete` to quotes and dashes. */
 export const VERBATIM_INPUT_PROPS = {
   autoCapitalize: "none",
   autoCorrect: false,
