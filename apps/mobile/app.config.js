@@ -27,6 +27,8 @@ module.exports = {
       "android.permission.SYSTEM_ALERT_WINDOW",
       // expo-screen-capture requests it to detect screenshots, and Google Play restricts it.
       "android.permission.READ_MEDIA_IMAGES",
+      // expo-image-picker requests it, and the app opens only the photo library.
+      "android.permission.CAMERA",
     ],
     adaptiveIcon: {
       foregroundImage: resolveAsset("adaptive-icon.png"),
@@ -36,8 +38,12 @@ module.exports = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // iOS 27 asserts at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    require.resolve("./plugins/withBackgroundLaunch"),
     "expo-sqlite",
-    "expo-localization",
+    // The interface is English, and a mirrored list has its drag handles outside the gesture area.
+    ["expo-localization", { supportsRTL: false }],
     "expo-background-task",
     [
       "expo-local-authentication",
@@ -59,7 +65,8 @@ module.exports = {
       {
         photosPermission:
           "Joinery adds the photos you choose to a project, or turns them into text.",
-        cameraPermission: false,
+        // The App Store rejects a binary that references the camera API without this string.
+        cameraPermission: "Joinery uses the camera only if you take a photo for a project.",
         microphonePermission: false,
       },
     ],

@@ -1,13 +1,17 @@
-import { execFileSync } from "node:child_process";
+import { execSync } from "node:child_process";
 import { expect, it } from "vitest";
 
-const { ios, android } = JSON.parse(
-  execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
-    cwd: import.meta.dirname,
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    encoding: "utf8",
-  }),
-)._internal.modResults;
+function readCommandJson(command: string) {
+  return JSON.parse(
+    execSync(`npx ${command} --json`, {
+      cwd: import.meta.dirname,
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      encoding: "utf8",
+    }),
+  );
+}
+
+const { ios, android } = readCommandJson("expo config --type introspect")._internal.modResults;
 const { manifest } = android.manifest;
 
 function listAndroidPermissions(nodeAction?: "remove") {
@@ -15,6 +19,28 @@ function listAndroidPermissions(nodeAction?: "remove") {
     .filter(({ $ }) => $["tools:node"] === nodeAction)
     .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
 }
+
+it("adopts the scene life cycle, with one scene", () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    },
+  });
+});
+
+it("declares no right-to-left layout", () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: "ExpoLocalization_supportsRTL" }),
+    _: "false",
+  });
+});
+
+it.each(["NSCameraUsageDescription", "NSFaceIDUsageDescription", "NSPhotoLibraryUsageDescription"])(
+  "supplies its own %s",
+  (key) => expect(ios.infoPlist[key]).toMatch(/^Joinery /),
+);
 
 it("lets audio and sync run in the background on iOS", () => {
   expect(ios.infoPlist.UIBackgroundModes.toSorted()).toEqual(["audio", "fetch", "processing"]);
@@ -32,7 +58,6 @@ it("plays audio in a foreground service on Android", () => {
 
 it("requests neither the microphone nor the camera", () => {
   expect(ios.infoPlist).not.toHaveProperty("NSMicrophoneUsageDescription");
-  expect(ios.infoPlist).not.toHaveProperty("NSCameraUsageDescription");
   expect(listAndroidPermissions()).not.toContain("RECORD_AUDIO");
   // A removal also overrides the manifests of libraries.
   expect(listAndroidPermissions("remove")).toEqual(
@@ -49,4 +74,19 @@ it("lets Android back up and transfer all app data", () => {
   expect(attributes["android:allowBackup"]).toBe("true");
   expect(attributes).not.toHaveProperty("android:fullBackupContent");
   expect(attributes).not.toHaveProperty("android:dataExtractionRules");
+});
+
+it("builds the patched expo-speech from source on Android, in place of its prebuilt library", () => {
+  const { configuration } = readCommandJson("expo-modules-autolinking resolve --platform android");
+  expect(configuration.buildFromSource).toEqual(["expo-speech"]);
+});
+
+it("links the local modules on iOS", () => {
+  const { modules } = readCommandJson("expo-modules-autolinking resolve --platform apple");
+  expect(modules.flatMap(({ pods }) => pods.map(({ podName }) => podName))).toEqual(
+    expect.arrayContaining(["StoreBilling", "VerbatimInput"]),
+  );
+  expect(modules.flatMap(({ appDelegateSubscribers }) => appDelegateSubscribers)).toContain(
+    "VerbatimInputSubscriber",
+  );
 });
