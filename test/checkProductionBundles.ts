@@ -1,9 +1,11 @@
-// Fails when a bundle written by `npm run build` contains a module from dev/, test/ or bench/.
+// Fails when a bundle written by `npm run build` contains a module from dev/, test/ or bench/,
+// or when a phone bundle exceeds `MAX_BUNDLE_BYTES`.
 import assert from "node:assert/strict";
-import { globSync, readFileSync } from "node:fs";
+import { globSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
 const rootDirectory = join(import.meta.dirname, "..");
+const MAX_BUNDLE_BYTES = 8_000_000;
 const DEVELOPMENT_MODULE = /^\/?(dev|test|bench)\/|@joinery\/(dev-|test|bench)|\.test\.tsx?$/;
 
 function readJson(path: string) {
@@ -33,4 +35,7 @@ for (const platform of ["ios", "android"]) {
   const [sourceMapPath] = globSync(pattern, { cwd: rootDirectory });
   assert.ok(sourceMapPath, `No source map matches ${pattern}`);
   checkBundle(platform, readJson(sourceMapPath).sources, "/apps/mobile/index.ts");
+  const { size } = statSync(join(rootDirectory, sourceMapPath.replace(/\.map$/, "")));
+  console.log(`${platform}: ${size} bytes of bytecode`);
+  assert.ok(size <= MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
 }
