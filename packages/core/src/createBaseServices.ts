@@ -13,7 +13,7 @@ import type { BodyCompressor } from "@joinery/platform/requestBody";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
 import type { SqlDatabase } from "@joinery/platform/sqlDatabase";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { createLogger } from "./common/createLogger";
+
 import { EventEmitter } from "./common/EventEmitter";
 import { UserError } from "./common/UserError";
 import { Database } from "./database/Database";
@@ -146,12 +146,7 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
   const items = new ItemService({ ...services, appendOffset });
   const drafts = new DraftService({ ...dependencies, ...services, projects, items });
   const history = new HistoryService({ ...dependencies, ...services });
-  const output = new OutputService({ ...dependencies, ...services });
-  const logger = createLogger(dependencies.logSink, "history");
-  // The copy itself has succeeded, so a failure here is not reported to the user.
-  output.copies.subscribe((copy) =>
-    history.addEntry(copy).catch((error) => logger.warn("Adding an entry failed", error)),
-  );
+  const output = new OutputService({ ...dependencies, ...services, history });
   return {
     ...services,
     projects,
