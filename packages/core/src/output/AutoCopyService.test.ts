@@ -113,12 +113,11 @@ it("copies once when a changed editor closes, and not for an unchanged one", asy
 });
 
 it("draws new random values before copying, and keeps them on display", async () => {
-  const { items, output, projectId, itemIds, readCopiedTexts } = await launchWithAutoCopy([
+  const { items, output, history, projectId, itemIds, readCopiedTexts } = await launchWithAutoCopy([
     "fog",
     "--seed %R %U",
   ]);
-  const listener = vi.fn();
-  output.copies.subscribe(listener);
+  const listener = vi.spyOn(history, "addEntry");
   const previousOutput = await output.getOutput(projectId);
   await items.setItemsSelected(projectId, [itemIds[0]], false);
   const [template] = await readCopiedTexts();

@@ -3,6 +3,7 @@ import {
   grantPremium,
   launchTestApp,
 } from "@joinery/test/support/createTestDevice";
+import { failCommits } from "@joinery/test/support/failCommits";
 import { describe, expect, it, vi } from "vitest";
 import { assembleOutput, resolveItemText } from "./assembleOutput";
 import { summarizeOutput } from "./summarizeOutput";
@@ -293,14 +294,13 @@ describe("a system share sheet", () => {
   });
 });
 
-it("reports a copy as a template that asks for its inputs again", async () => {
+it("records a copy as a template that asks for its inputs again", async () => {
   const { app, projectId, getItems, copyOutput, createFillIn } = await launchWithProject([
     "%U %%d 50%%%{Name}",
     "%{clipboard} %{d}st",
   ]);
   await app.projects.setDelimiter(projectId, " %D %");
-  const listener = vi.fn();
-  app.output.copies.subscribe(listener);
+  const listener = vi.spyOn(app.history, "addEntry");
   await app.clipboard.setText("first");
   await copyOutput({ requestFieldValues: createFillIn({ name: "Robin" }) });
   const uuid = app.copiedTexts[1].slice(0, 36);
@@ -312,4 +312,11 @@ it("reports a copy as a template that asks for its inputs again", async () => {
   expect(app.copiedTexts.at(-1)).toBe(`${uuid} %d 50%Sam %D %second 2st`);
   const itemIds = getItems().map(({ id }) => id);
   expect(listener.mock.calls).toEqual([[{ projectId, itemIds, template, isAutomatic: false }]]);
+});
+
+it("copies although the history cannot be written", async () => {
+  const { app, copyOutput } = await launchWithProject(["A"]);
+  failCommits(app);
+  expect(await copyOutput()).toBe(true);
+  expect(app.copiedTexts).toEqual(["A"]);
 });

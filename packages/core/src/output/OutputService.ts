@@ -4,11 +4,13 @@ import type { ClipboardReader } from "@joinery/platform/clipboardReader";
 import type { Clock } from "@joinery/platform/clock";
 import type { Cryptography } from "@joinery/platform/cryptography";
 import type { Localization } from "@joinery/platform/localization";
+import type { LogSink } from "@joinery/platform/logSink";
 import type { ShareSheet } from "@joinery/platform/shareSheet";
 import { v4 as createRandomUuid } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { EventEmitter } from "../common/EventEmitter";
+import { createLogger } from "../common/createLogger";
 import { UserError } from "../common/UserError";
+import type { HistoryService } from "../history/HistoryService";
 import type { ItemCache } from "../items/ItemCache";
 import type { ProjectItem } from "../items/projectItem";
 import type { PlanPolicy } from "../plans/PlanPolicy";
@@ -40,14 +42,6 @@ interface OutputValues {
   previewClipboard: { projectId: string; text: string } | undefined;
 }
 
-export interface CopyEvent {
-  projectId: string;
-  itemIds: string[];
-  /** The output with its fields and `%{clipboard}` unresolved. */
-  template: string;
-  isAutomatic: boolean;
-}
-
 export interface SendOptions {
   /** Sends what the preview shows, and asks only for the values that it lacks. */
   isPreviewed?: boolean;
@@ -66,6 +60,8 @@ interface OutputServiceDependencies {
   projectCatalog: ProjectCatalog;
   itemCache: ItemCache;
   cryptography: Cryptography;
+  history: HistoryService;
+  logSink: LogSink;
 }
 
 function createRandomValues(): Pick<OutputValues, "randomNumbers" | "uuids"> {
@@ -85,8 +81,6 @@ function getOrGenerate<Value>(
 /** The one place that builds an `OutputContext`, and that sends text out of the app. */
 export class OutputService {
   readonly store: StoreApi<OutputValues>;
-  /** Emits after each successful copy or share of a project's output. */
-  readonly copies = new EventEmitter<CopyEvent>();
   private readonly clipboardInput: ClipboardInput;
 
   constructor(private readonly dependencies: OutputServiceDependencies) {
@@ -234,7 +228,7 @@ export class OutputService {
       ...this.createInitialValues(),
       ...(isPreviewed && { previewClipboard: this.store.getState().previewClipboard }),
     });
-    if (!getSourceItem(source)) this.emitCopy(projectId, context, false);
+    if (!getSourceItem(source)) await this.addHistoryEntry(projectId, context, false);
     return true;
   }
 
@@ -266,7 +260,7 @@ export class OutputService {
       this.store.setState(values);
       await this.copyUncountedText(text);
       this.clipboardInput.recordOutput(projectId, text);
-      this.emitCopy(projectId, context, true);
+      await this.addHistoryEntry(projectId, context, true);
       return true;
     });
   }
@@ -291,9 +285,17 @@ export class OutputService {
       : planPolicy.runCountedCopy(() => this.copyUncountedText(text).then(() => true));
   }
 
-  private emitCopy(projectId: string, context: OutputContext, isAutomatic: boolean): void {
+  /** The text has been sent, so a failure here is not reported to the user. */
+  private addHistoryEntry(
+    projectId: string,
+    context: OutputContext,
+    isAutomatic: boolean,
+  ): Promise<void> {
+    const { history, logSink } = this.dependencies;
     const itemIds = getSelectedItems(context.items).map(({ id }) => id);
-    this.copies.emit({ projectId, itemIds, template: createHistoryTemplate(context), isAutomatic });
+    return history
+      .addEntry({ projectId, itemIds, template: createHistoryTemplate(context), isAutomatic })
+      .catch((error) => createLogger(logSink, "history").warn("Adding an entry failed", error));
   }
 
   private createInitialValues(): OutputValues {
