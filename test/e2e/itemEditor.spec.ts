@@ -45,7 +45,7 @@ test("a placeholder chip inserts at the cursor and the result is shown", async (
   for (const _character of "done") await app.getField("Item text").press("ArrowLeft");
   await app.tap("Insert %d Item number");
   await app.page.keyboard.type(" ");
-  await expect(app.getField("Item text")).toHaveValue("Step %d done");
+  await expect(app.getField("Item text")).toHaveValue("Step %{d} done");
   await expect(app.getText("Result: Step 2 done")).toBeVisible();
 });
 

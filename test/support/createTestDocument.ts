@@ -1,5 +1,6 @@
 import { createPreviewDocument } from "@joinery/core/preview/createPreviewDocument";
 import type { PreviewDocument } from "@joinery/core/preview/previewDocument";
+import { createTestContext } from "./resolveTemplate";
 
 type Options = Partial<Pick<PreviewDocument, "projectId" | "itemId" | "isMarkdown" | "style">> & {
   delimiter?: string;
@@ -16,22 +17,7 @@ export function createTestDocument(
     style = "A",
   }: Options = {},
 ) {
-  const items = [texts].flat().map((text, index) => ({
-    id: String(index),
-    projectId,
-    text,
-    color: index % 8,
-    selected: true,
-    position: index,
-  }));
-  const context = {
-    project: { title: "Test", delimiter },
-    items,
-    now: new Date(0),
-    locale: "en-US",
-    generateRandomNumber: () => 0,
-    generateUuid: () => "uuid",
-  };
+  const context = createTestContext([texts].flat(), { project: { title: "Test", delimiter } });
   const previewDocument = createPreviewDocument(context, { projectId, itemId, isMarkdown, style });
   if (!previewDocument) throw new Error(`No item to preview: itemId=${itemId}`);
   return previewDocument;

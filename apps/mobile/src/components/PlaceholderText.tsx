@@ -12,7 +12,7 @@ export function PlaceholderBadge({ token }: { token: string }): ReactNode {
     <Text
       variant="mono"
       tone="primary"
-      className="rounded-md bg-accent-3 px-1 web:!inline-block web:max-w-full"
+      className="rounded-md bg-accent-3 px-1 web:!inline-block web:max-w-full web:[line-break:anywhere]"
     >
       {label}
     </Text>

@@ -16,7 +16,7 @@ export interface TextEdit {
 }
 
 /** An http(s) URL. It ends at white space, at a quote or angle bracket, or at CJK punctuation. */
-export const URL_PATTERN = /https?:\/\/[^\s<>"`\u3000-\u303f\uff01-\uff0f]+/gi;
+const URL_PATTERN = /https?:\/\/[^\s<>"`\u3000-\u303f\uff01-\uff0f]+/gi;
 
 const LETTERS_AND_ACCENTS = `\\u0300-\\u036f${LATIN_LETTERS}`;
 /** `%TEMP%`, `%ProgramFiles(x86)%` or the `%Cotton` of `60%Cotton`. */

@@ -36,9 +36,7 @@ export function AutoCopyLabel({ projectId, hasInputs, className }: AutoCopyLabel
 
   if (!isActive) return null;
   const isCopied = recentCopyCount > 0 && !hasInputs;
-  const statusLabel = hasInputs
-    ? "Auto-copy is paused: this output needs filling in"
-    : "Auto-copy is on";
+  const statusLabel = hasInputs ? "Auto-copy is paused. Tap Copy to fill in." : "Auto-copy is on";
   return (
     <Text variant="captionMedium" tone={isCopied ? "primary" : "secondary"} className={className}>
       {isCopied ? "Copied automatically" : statusLabel}
