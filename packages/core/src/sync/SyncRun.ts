@@ -54,16 +54,21 @@ export class SyncRun {
 
   async syncRecords(): Promise<void> {
     const cursor = await this.database.runQuery(readCursor);
-    let request: PendingRequest | null = this.startRequest(cursor, []);
+    const firstPull = this.startRequest(cursor, []);
     // A first pull is likely to be large, and the thread is idle until its first page arrives.
     if (cursor === null) setTimeout(compileRecordSchema);
-    while (request) request = await this.completeRequest(request);
+    // The first pull usually returns nothing, so a push can follow it without waiting for a read.
+    let request = await this.completeRequest(firstPull, true);
+    while (request) request = await this.completeRequest(request, request.batch.length > 0);
   }
 
   /** Commits the response to `request`. Returns the next request, or null when the run is over. */
-  private async completeRequest(request: PendingRequest): Promise<PendingRequest | null> {
+  private async completeRequest(
+    request: PendingRequest,
+    shouldPrefetch: boolean,
+  ): Promise<PendingRequest | null> {
     const lastSequence = request.batch.at(-1)?.sequence ?? this.lastAnsweredSequence;
-    const prefetchedBatch = request.batch.length > 0 ? await this.readBatch(lastSequence) : [];
+    const prefetchedBatch = shouldPrefetch ? await this.readBatch(lastSequence) : [];
     let response: SyncResponse;
     try {
       response = await request.responsePromise;
