@@ -64,15 +64,17 @@ test("style A is the pasted text, style B has cards, and both send the text show
   await app.page.clock.setSystemTime(Date.now() + 5 * 60_000);
   await app.tap("Copy");
   await app.expectClipboard(shownText);
+  await expect(getDocument(app)).not.toContainText(shownText.slice(-36));
+  const refreshedText = await getDocument(app).innerText();
 
   await app.getRadio(/^Style B/).click();
-  const [firstText, secondText] = shownText.split(" | ");
+  const [firstText, secondText] = refreshedText.split(" | ");
   await expect(app.page.getByTestId("block")).toHaveText([
     `1${firstText}`,
     `2 · Blue${secondText}`,
   ]);
   await app.tap("Share");
-  await expect(app.page.getByRole("dialog")).toContainText(shownText);
+  await expect(app.page.getByRole("dialog")).toContainText(refreshedText);
   await app.tap("Cancel");
 
   await app.tap("Fullscreen");
