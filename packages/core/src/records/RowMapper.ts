@@ -12,15 +12,11 @@ import { ENTITY_REGISTRY } from "./entityRegistry";
 /** `insert` is for rows known to be new. It is faster, because it needs no statement journal. */
 export type WriteMode = "insert" | "upsert";
 
-function serializeFieldTimestamps(record: SyncRecord): string | null {
-  let timestamps: Record<string, unknown> | undefined;
-  for (const { timestampName } of ENTITIES[record.entityType].timestampedFields) {
-    const timestamp = getFieldValue(record, timestampName);
-    if (timestamp === undefined) continue;
-    timestamps ??= {};
-    timestamps[timestampName] = timestamp;
-  }
-  return timestamps ? JSON.stringify(timestamps) : null;
+function serializeFieldTimestamps(record: SyncRecord): string {
+  const timestamps: Record<string, unknown> = {};
+  for (const { timestampName } of ENTITIES[record.entityType].timestampedFields)
+    timestamps[timestampName] = getFieldValue(record, timestampName);
+  return JSON.stringify(timestamps);
 }
 
 /**
@@ -34,6 +30,7 @@ export class RowMapper<Type extends EntityType> {
   private readonly derivedValueGetters: ((record: RecordOf<Type>) => SqlValue)[];
   /** The columns of the record's fields, then `field_timestamps`, then the derived ones. */
   private readonly columnNames: string[];
+  private readonly writeStatements: Record<WriteMode, string[]> = { insert: [], upsert: [] };
 
   constructor(private readonly entityType: Type) {
     const { table, derivedColumns = {} } = ENTITY_REGISTRY[entityType];
@@ -71,19 +68,29 @@ export class RowMapper<Type extends EntityType> {
   createParameters(records: readonly RecordOf<Type>[]): SqlValue[] {
     const parameters: SqlValue[] = [];
     for (const record of records) {
+      // Counting properties is faster than looking up timestamps that a new record lacks.
+      let timestampCount = Object.keys(record).length - 1;
       for (const { field, dataType } of this.fieldColumns) {
-        const value = getFieldValue(record, field);
+        const value = record[field as keyof typeof record];
+        if (value !== undefined) timestampCount -= 1;
         if (value === undefined) parameters.push(null);
         else if (dataType === "json") parameters.push(JSON.stringify(value));
         else parameters.push(dataType === "boolean" ? Number(value) : (value as SqlValue));
       }
-      parameters.push(serializeFieldTimestamps(record));
+      parameters.push(timestampCount > 0 ? serializeFieldTimestamps(record) : null);
       for (const getValue of this.derivedValueGetters) parameters.push(getValue(record));
     }
     return parameters;
   }
 
+  /** Returns the same string each time, which a statement cache finds without hashing it again. */
   createWriteStatement(mode: WriteMode, rowCount: number): string {
+    const statements = this.writeStatements[mode];
+    statements[rowCount] ??= this.buildWriteStatement(mode, rowCount);
+    return statements[rowCount];
+  }
+
+  private buildWriteStatement(mode: WriteMode, rowCount: number): string {
     const { tableName, columnNames } = this;
     const rowMarkers = `(${columnNames.map(() => "?").join()})`;
     const target = `INTO ${tableName} (${columnNames.join()}) VALUES ${Array(rowCount).fill(rowMarkers).join()}`;
