@@ -1,4 +1,4 @@
-import type { EntityType, SyncRecord } from "@joinery/shared/records";
+import { type EntityType, getProjectId } from "@joinery/shared/records";
 import type { Connection } from "../database/Database";
 import { countTransfers } from "../records/mediaQueue";
 import type { RecordRepository } from "../records/RecordRepository";
@@ -36,11 +36,6 @@ export const EMPTY_QUEUE_SUMMARY: QueueSummary = {
   unreadableCount: 0,
   rejectedRecords: [],
 };
-
-function getProjectId(record: SyncRecord): string | null {
-  if (record.entityType === "project") return record.id;
-  return "projectId" in record ? record.projectId : null;
-}
 
 export async function readQueueSummary(
   connection: Connection,
