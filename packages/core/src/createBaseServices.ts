@@ -25,6 +25,7 @@ import { ItemCache } from "./items/ItemCache";
 import { ItemService } from "./items/ItemService";
 import { loadAppendOffset } from "./items/planPositions";
 import { OutputService } from "./output/OutputService";
+import { measureItem } from "./output/summarizeOutput";
 import { createPlanPolicy, type PlanPolicy } from "./plans/PlanPolicy";
 import { type LockState, ProjectCatalog } from "./projects/ProjectCatalog";
 import { ProjectService } from "./projects/ProjectService";
@@ -138,7 +139,7 @@ async function openBaseServices(dependencies: BaseDependencies): Promise<BaseSer
     lockStore,
     planPolicy,
     projectCatalog,
-    itemCache: new ItemCache(database, records),
+    itemCache: new ItemCache(database, records, measureItem),
 
     mediaDownloads: new EventEmitter<string>(),
   };

@@ -11,6 +11,8 @@ export interface Connection extends SqlDatabase {
 }
 
 export interface Transaction extends Connection {
+  /** Runs `callback` after the last write. Its rejection rolls the transaction back. */
+  runBeforeCommit(callback: () => Promise<void>): void;
   /** Runs `callback` after a successful commit and before any other database access. */
   runAfterCommit(callback: () => void): void;
   /** Collects `CommitEvent.projectIds`. */
@@ -68,7 +70,8 @@ export class Database {
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       const { connection } = this;
-      const callbacks: (() => void)[] = [];
+      const beforeCommitCallbacks: (() => Promise<void>)[] = [];
+      const afterCommitCallbacks: (() => void)[] = [];
       const projectIds = new Set<string>();
       this.writtenTableNames = new Set();
       let result: Result;
@@ -77,8 +80,10 @@ export class Database {
         result = await operation({
           ...connection,
           projectIds,
-          runAfterCommit: (callback) => callbacks.push(callback),
+          runBeforeCommit: (callback) => beforeCommitCallbacks.push(callback),
+          runAfterCommit: (callback) => afterCommitCallbacks.push(callback),
         });
+        for (const callback of beforeCommitCallbacks) await callback();
         await connection.executeStatement("COMMIT");
       } catch (error) {
         // SQLite has already rolled back after errors such as SQLITE_FULL, so ROLLBACK may fail.
@@ -87,7 +92,7 @@ export class Database {
           ? error
           : new UserError(WRITE_FAILURE_MESSAGE, { cause: error });
       }
-      for (const callback of callbacks) callback();
+      for (const callback of afterCommitCallbacks) callback();
       this.commits.emit({ tableNames: this.writtenTableNames, projectIds });
       return result;
     });
