@@ -95,6 +95,25 @@ it.each([
   expect(await app.output.getOutput(projectId)).toBe(input);
 });
 
+it("reports the progress of a long split, and rolls it back with its delimiter on abort", async () => {
+  const text = "a,".repeat(2_000);
+  const { app, draft, projectId, getTexts } = await openDraft([text]);
+  const controller = new AbortController();
+  const fractions: number[] = [];
+  function onProgress(fraction: number) {
+    fractions.push(fraction);
+    if (fraction === 0.5) controller.abort();
+  }
+  const options = { signal: controller.signal, onProgress };
+  await expect(draft.splitItem("commas", options)).rejects.toThrow();
+  expect(fractions).toEqual([0, 0.25, 0.5]);
+  expect(getTexts()).toEqual([text]);
+  expect(app.projectCatalog.getProject(projectId).delimiter).toBe("\\n");
+  draft.setText("edited");
+  await draft.save();
+  expect(getTexts()).toEqual(["edited"]);
+});
+
 it("keeps the delimiter of a project that has other items", async () => {
   const { app, draft, projectId } = await openDraft(["a,b", "c"]);
   await draft.splitItem("commas");
