@@ -1,6 +1,7 @@
 import type { Project, RecordOf } from "@joinery/shared/records";
 import { getTableName } from "drizzle-orm";
 import type { Connection } from "../database/Database";
+import { PAGE_CONDITION, readRowIdPages } from "../database/readRowIdPages";
 import { ENTITY_REGISTRY } from "../records/entityRegistry";
 import type { RecordRepository } from "../records/RecordRepository";
 import { BACKUP_ENTITY_TYPES, type BackupEntityType, type RecordCounts } from "./backupFormat";
@@ -12,10 +13,7 @@ export interface BackupScope {
   storedObjectKeys: readonly string[];
 }
 
-/** Pages are bounded in characters, because one item holds up to 100,000. */
 const PAGE_LENGTH = 100_000;
-const FIXED_ROW_LENGTH = 250;
-/** The one column of an entity whose length has no small limit. */
 const LONG_COLUMNS: Partial<Record<BackupEntityType, string>> = {
   item: "text",
   savedSelection: "item_ids",
@@ -66,19 +64,17 @@ export class BackupSource {
     handlePage: (page: RecordOf<Type>[]) => Promise<void>,
     projectIds = this.projectIds,
   ): Promise<void> {
-    const { clause, parameters } = this.selectRows(entityType, projectIds);
     const order = `ORDER BY ${entityType === "item" ? "project_id, position, id" : "rowid"}`;
-    const rowLength = `${FIXED_ROW_LENGTH} + length(${LONG_COLUMNS[entityType] ?? "id"})`;
-    const pages = await this.connection.executeStatement(
-      `SELECT json_group_array(row_id) FROM (
-        SELECT rowid AS row_id, sum(${rowLength}) OVER (${order}) / ${PAGE_LENGTH} AS page ${clause}
-      ) GROUP BY page ORDER BY page`,
-      parameters,
-    );
-    const condition = `rowid ${IN_JSON_ARRAY} ${order}`;
+    const pages = await readRowIdPages(this.connection, {
+      ...this.selectRows(entityType, projectIds),
+      order,
+      longColumn: LONG_COLUMNS[entityType] ?? "id",
+      pageLength: PAGE_LENGTH,
+    });
+    const condition = `${PAGE_CONDITION} ${order}`;
     for (const rowIds of pages)
       await handlePage(
-        await this.records.findRecords(this.connection, entityType, condition, rowIds),
+        await this.records.findRecords(this.connection, entityType, condition, [rowIds]),
       );
   }
 

@@ -1,16 +1,22 @@
 import type { SyncRecord } from "@joinery/shared/records";
 import { createStore } from "zustand/vanilla";
-import type { Database } from "../database/Database";
+import type { Connection, Database, Transaction } from "../database/Database";
 import type { RecordWrite } from "../records/applyWrite";
 import { OptimisticOverlay } from "../records/OptimisticOverlay";
 import type { RecordRepository } from "../records/RecordRepository";
-import { readProjectItems } from "./itemQueries";
-import { compareItems, type ProjectItem } from "./projectItem";
+import { applyItemChanges, type ItemChange } from "./applyItemChanges";
+import { scanProjectItems } from "./itemQueries";
+import type { ProjectItem } from "./projectItem";
+
+/** More changes do not fit in one task. They show at their commit, by a reload of the project. */
+export const MAX_INCREMENTAL_CHANGE_COUNT = 5_000;
 
 interface CacheEntry {
   referenceCount: number;
   loadPromise: Promise<void>;
   overlay: OptimisticOverlay<"item", ProjectItem>;
+  /** The items in `store`, by id. */
+  publishedItems: Map<string, ProjectItem>;
 }
 
 export interface ProjectHandle {
@@ -27,27 +33,6 @@ function areItemsEqual(first: ProjectItem, second: ProjectItem): boolean {
   );
 }
 
-/** Hermes sorts in n log n even when the input is ordered, as most inserted items are. */
-function insertSorted(
-  sortedItems: readonly ProjectItem[],
-  insertedItems: ProjectItem[],
-): ProjectItem[] {
-  if (insertedItems.some((item, index) => compareItems(insertedItems[index - 1] ?? item, item) > 0))
-    insertedItems.sort(compareItems);
-  const items: ProjectItem[] = [];
-  let index = 0;
-  for (const insertedItem of insertedItems) {
-    for (
-      let item = sortedItems[index];
-      item && compareItems(item, insertedItem) < 0;
-      item = sortedItems[++index]
-    )
-      items.push(item);
-    items.push(insertedItem);
-  }
-  return items.concat(sortedItems.slice(index));
-}
-
 /** Holds the sorted items of open projects: the committed rows with uncommitted writes applied. */
 export class ItemCache {
   readonly store = createStore<Record<string, readonly ProjectItem[] | undefined>>(() => ({}));
@@ -57,8 +42,10 @@ export class ItemCache {
   constructor(
     private readonly database: Database,
     records: RecordRepository,
+    /** Runs for each item while its page loads, so that subscribers need not do that work in one task. */
+    private readonly prepareItem: (item: ProjectItem) => void,
   ) {
-    records.changes.subscribe((event) => this.applyCommittedRecords(event.records));
+    records.addCommitHook((transaction, event) => this.prepareCommit(transaction, event.records));
   }
 
   /** Keeps the project's items in `store` until every handle is released. */
@@ -104,24 +91,66 @@ export class ItemCache {
 
   /** Shows `writes` at once. Call the returned function when their transaction has settled. */
   applyPendingWrites(projectId: string, writes: readonly RecordWrite<"item">[]): () => void {
-    return this.entries.get(projectId)?.overlay.applyPendingWrites(writes) ?? (() => undefined);
+    const entry = this.entries.get(projectId);
+    if (!entry || writes.length > MAX_INCREMENTAL_CHANGE_COUNT) return () => undefined;
+    return entry.overlay.applyPendingWrites(writes);
   }
 
   private createEntry(projectId: string): CacheEntry {
     // The result is applied inside the query, so that no commit falls between the read and the store.
     const loadPromise = this.database.runQuery(async (connection) => {
-      const items = await readProjectItems(connection, projectId);
-      if (this.entries.get(projectId) !== entry) return;
-      for (const item of items) entry.overlay.committedValues.set(item.id, item);
-      this.store.setState({ [projectId]: items });
+      const publishSnapshot = await this.readSnapshot(connection, projectId, entry);
+      publishSnapshot();
     });
     const entry: CacheEntry = {
       referenceCount: 0,
       loadPromise,
       overlay: new OptimisticOverlay((changedIds) => this.publishItems(projectId, changedIds)),
+      publishedItems: new Map(),
     };
     this.entries.set(projectId, entry);
     return entry;
+  }
+
+  /** Returns the function that makes the read rows the committed ones. */
+  private async readSnapshot(
+    connection: Connection,
+    projectId: string,
+    entry: CacheEntry,
+  ): Promise<() => void> {
+    const items: ProjectItem[] = [];
+    const committedItems = new Map<string, ProjectItem>();
+    const publishedItems = new Map<string, ProjectItem>();
+    await scanProjectItems(connection, projectId, (storedItem) => {
+      const previous = entry.publishedItems.get(storedItem.id);
+      const item = previous && areItemsEqual(previous, storedItem) ? previous : storedItem;
+      this.prepareItem(item);
+      items.push(item);
+      committedItems.set(item.id, item);
+      publishedItems.set(item.id, item);
+    });
+    return () => {
+      if (this.entries.get(projectId) !== entry) return;
+      entry.overlay.committedValues = committedItems;
+      entry.publishedItems = publishedItems;
+      this.publishItems(projectId, entry.overlay.getPendingIds(), items);
+    };
+  }
+
+  private async prepareCommit(
+    transaction: Transaction,
+    records: readonly SyncRecord[],
+  ): Promise<() => void> {
+    if (records.length <= MAX_INCREMENTAL_CHANGE_COUNT)
+      return () => this.applyCommittedRecords(records);
+    const publishers: (() => void)[] = [];
+    for (const projectId of transaction.projectIds) {
+      const entry = this.entries.get(projectId);
+      if (entry) publishers.push(await this.readSnapshot(transaction, projectId, entry));
+    }
+    return () => {
+      for (const publishSnapshot of publishers) publishSnapshot();
+    };
   }
 
   private applyCommittedRecords(records: readonly SyncRecord[]): void {
@@ -139,29 +168,23 @@ export class ItemCache {
   }
 
   /** Recomputes the items in `changedIds`. Unchanged items, and an unchanged list, keep their identity. */
-  private publishItems(projectId: string, changedIds: Iterable<string>): void {
+  private publishItems(
+    projectId: string,
+    changedIds: Iterable<string>,
+    baseItems = this.store.getState()[projectId],
+  ): void {
     const entry = this.entries.get(projectId);
-    const previousItems = this.store.getState()[projectId];
-    if (!entry || !previousItems) return;
-    const remainingIds = new Set(changedIds);
-    const stationaryItems: ProjectItem[] = [];
-    const insertedItems: ProjectItem[] = [];
-    for (const previous of previousItems) {
-      const current = remainingIds.delete(previous.id)
-        ? entry.overlay.resolveValue(previous.id)
-        : previous;
-      if (!current) continue;
-      if (current.position !== previous.position) insertedItems.push(current);
-      else stationaryItems.push(areItemsEqual(previous, current) ? previous : current);
+    if (!entry || !baseItems) return;
+    const changes: ItemChange[] = [];
+    for (const id of changedIds) {
+      const previous = entry.publishedItems.get(id);
+      const current = entry.overlay.resolveValue(id);
+      if (previous && current ? areItemsEqual(previous, current) : previous === current) continue;
+      changes.push({ previous, current });
+      if (current) entry.publishedItems.set(id, current);
+      else entry.publishedItems.delete(id);
     }
-    for (const id of remainingIds) {
-      const addedItem = entry.overlay.resolveValue(id);
-      if (addedItem) insertedItems.push(addedItem);
-    }
-    const items = insertSorted(stationaryItems, insertedItems);
-    const isUnchanged =
-      items.length === previousItems.length &&
-      items.every((item, index) => item === previousItems[index]);
-    if (!isUnchanged) this.store.setState({ [projectId]: items });
+    const items = changes.length > 0 ? applyItemChanges(baseItems, changes) : baseItems;
+    if (items !== this.store.getState()[projectId]) this.store.setState({ [projectId]: items });
   }
 }

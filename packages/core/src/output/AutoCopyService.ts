@@ -68,15 +68,13 @@ export class AutoCopyService {
   }
 
   private findAffectedProjectIds(records: readonly SyncRecord[]): string[] {
-    const openIds = this.dependencies.itemCache.getOpenProjectIds();
-    if (openIds.length === 0) return [];
-    const projectIds = new Set(records.map(getProjectId));
-    const recordIds = new Set(records.map(({ id }) => id));
-    // A moved item's record names only the project that it entered.
-    const isAffected = (projectId: string): boolean | undefined =>
-      projectIds.has(projectId) ||
-      this.baselinesByProjectId.get(projectId)?.items.some(({ id }) => recordIds.has(id));
-    return openIds.filter(isAffected);
+    return this.dependencies.itemCache.getOpenProjectIds().filter((projectId) => {
+      if (records.some((record) => getProjectId(record) === projectId)) return true;
+      // A moved item's record names only the project that it entered.
+      const movedRecords = records.filter((record) => "projectIdUpdatedAt" in record);
+      const movedIds = new Set(movedRecords.map(({ id }) => id));
+      return this.baselinesByProjectId.get(projectId)?.items.some(({ id }) => movedIds.has(id));
+    });
   }
 
   private copyChangedProject(): void {

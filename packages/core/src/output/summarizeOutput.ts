@@ -27,7 +27,9 @@ const RANDOM_VALUE_LENGTHS = { "%R": 4, "%U": 36 };
 /** `ItemCache` keeps the identity of unchanged items, so a tick measures one item. */
 const metricsCache = new WeakMap<ProjectItem, ItemMetrics>();
 
-function measureItem(item: ProjectItem): ItemMetrics {
+export function measureItem(item: ProjectItem): ItemMetrics {
+  const cachedMetrics = metricsCache.get(item);
+  if (cachedMetrics) return cachedMetrics;
   const metrics: ItemMetrics = {
     fixedCharacterCount: countCharacters(item.text),
     itemNumberCount: 0,
@@ -77,7 +79,7 @@ export function summarizeOutput(context: OutputContext, maxExcerptLength: number
     if (!item.selected) continue;
     selectedCount += 1;
     if (selectedCount % 10 === 0) digitCount = String(selectedCount).length;
-    const metrics = metricsCache.get(item) ?? measureItem(item);
+    const metrics = measureItem(item);
     characterCount += metrics.fixedCharacterCount + metrics.itemNumberCount * digitCount;
     for (const placeholder of metrics.sharedPlaceholders) {
       const usage = usagesByToken.get(placeholder.token);

@@ -4,7 +4,7 @@ import type { RecordWrite } from "./applyWrite";
 
 /** Committed values by id, and the writes to them whose transactions have not settled. */
 export class OptimisticOverlay<Type extends EntityType, Value extends { id: string }> {
-  readonly committedValues = new Map<string, Value>();
+  committedValues = new Map<string, Value>();
   /** Oldest first. */
   private readonly pendingBatches = new Set<Map<string, RecordWrite<Type>[]>>();
 
@@ -19,6 +19,10 @@ export class OptimisticOverlay<Type extends EntityType, Value extends { id: stri
       this.pendingBatches.delete(batch);
       this.publishValues(batch.keys());
     };
+  }
+
+  getPendingIds(): string[] {
+    return [...this.pendingBatches].flatMap((batch) => [...batch.keys()]);
   }
 
   resolveValue(id: string): Value | undefined {

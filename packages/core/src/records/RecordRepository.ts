@@ -21,6 +21,9 @@ export interface RecordChangeEvent {
 
 type PendingEvent = RecordChangeEvent & { records: SyncRecord[] };
 
+/** Runs at the end of the transaction. The function that it returns runs after the commit. */
+type CommitHook = (transaction: Transaction, event: RecordChangeEvent) => Promise<() => void>;
+
 const ROWS_PER_STATEMENT = 100;
 /** Bounds the work between two SQL statements, each of which ends the JavaScript task. */
 export const RECORDS_PER_BATCH = 500;
@@ -37,6 +40,12 @@ export class RecordRepository {
   /** Emits after each commit that wrote records. */
   readonly changes = new EventEmitter<RecordChangeEvent>();
   private readonly pendingEvents = new WeakMap<Transaction, PendingEvent>();
+  private readonly commitHooks: CommitHook[] = [];
+
+  /** For a subscriber that must query before it can follow an event. It precedes those of `changes`. */
+  addCommitHook(hook: CommitHook): void {
+    this.commitHooks.push(hook);
+  }
 
   /** `condition` is a constant SQL expression whose `?` markers take `parameters`. */
   async findRecords<Type extends EntityType>(
@@ -153,12 +162,23 @@ export class RecordRepository {
     const pendingEvent = this.pendingEvents.get(transaction);
     const event: PendingEvent =
       pendingEvent?.origin === origin ? pendingEvent : { records: [], origin };
-    if (event !== pendingEvent) transaction.runAfterCommit(() => this.changes.emit(event));
+    if (event !== pendingEvent) this.scheduleEvent(transaction, event);
     this.pendingEvents.set(transaction, event);
     for (const record of records) {
       addProjectId(transaction, record);
       event.records.push(record);
     }
+  }
+
+  private scheduleEvent(transaction: Transaction, event: RecordChangeEvent): void {
+    const callbacks: (() => void)[] = [];
+    transaction.runBeforeCommit(async () => {
+      for (const runHook of this.commitHooks) callbacks.push(await runHook(transaction, event));
+    });
+    transaction.runAfterCommit(() => {
+      for (const callback of callbacks) callback();
+      this.changes.emit(event);
+    });
   }
 }
 

@@ -10,7 +10,6 @@ import { splitIntoBatches } from "../common/collections";
 import type { Transaction } from "../database/Database";
 import { applyWrite, getNextTimestamp, type RecordWrite } from "./applyWrite";
 import type { CorrectedClock } from "./CorrectedClock";
-import { groupByEntityType } from "./entityRegistry";
 import { enqueueTransfers } from "./mediaQueue";
 import { getAddedObjectKeys } from "./mediaReferences";
 import { getTextTimestamp } from "./planRecoveryEntries";
@@ -30,6 +29,10 @@ export interface SaveOptions {
   sessionText?: string;
   /** Limits what `records.changes` reports, since that stays in memory until the commit. */
   selectReportedRecords?(records: SyncRecord[]): SyncRecord[];
+}
+
+function getRecordKey({ entityType, id }: RecordWrite): string {
+  return `${entityType}/${id}`;
 }
 
 function isTextEdit(saved: SavedRecord): saved is { previous: Item; current: Item } {
@@ -65,42 +68,43 @@ export class RecordWriter {
     const { records } = this;
     const timestamp = this.correctedClock.getTimestamp();
     const sessionText = options.sessionText && removeUnstorableCharacters(options.sessionText);
-    const storedRecords = new Map<EntityType, Map<string, SyncRecord>>();
-    for (const [entityType, group] of groupByEntityType(writes))
-      storedRecords.set(entityType, await records.findRecordMap(transaction, entityType, group));
+    const batches = splitIntoBatches(writes, RECORDS_PER_BATCH);
+    const storedRecords = new Map<string, SyncRecord>();
     // Other devices recognize the deletions of one action by their common timestamp.
     let deletedAt = timestamp;
-    for (const { entityType, id, operation } of writes) {
-      const previous = operation === "delete" && storedRecords.get(entityType)?.get(id);
-      if (previous && previous.updatedAt >= deletedAt)
-        deletedAt = getNextTimestamp(previous, deletedAt);
+    for (const batch of batches) {
+      for (const [write, previous] of await records.joinRecords(transaction, batch)) {
+        storedRecords.set(getRecordKey(write), previous);
+        if (write.operation === "delete" && previous.updatedAt >= deletedAt)
+          deletedAt = getNextTimestamp(previous, deletedAt);
+      }
     }
 
     const savedRecords: SavedRecord[] = [];
-    for (const batch of splitIntoBatches(writes, RECORDS_PER_BATCH)) {
+    for (const batch of batches) {
       const savedBatch = batch.flatMap((write) => {
-        const recordsById = storedRecords.get(write.entityType);
-        const previous = recordsById?.get(write.id);
+        const key = getRecordKey(write);
+        const previous = storedRecords.get(key);
         const current = applyWrite(
           write,
           previous,
           write.operation === "delete" ? deletedAt : timestamp,
         );
         if (!current) return [];
-        recordsById?.set(write.id, current);
+        storedRecords.set(key, current);
         return { previous, current, sessionText };
       });
       await this.storeBatch(transaction, savedBatch);
       savedRecords.push(...savedBatch);
+      const changedRecords = savedBatch.map(({ current }) => current);
+      const reportedRecords = options.selectReportedRecords?.(changedRecords) ?? changedRecords;
+      records.emitAfterCommit(transaction, { records: reportedRecords, origin: "local" });
     }
     const actionId = `${savedRecords[0]?.current.id}/${deletedAt}`;
     await updateRecoveryEntries(
       { transaction, records, origin: "local", timestamp, actionId },
       savedRecords,
     );
-    const changedRecords = savedRecords.map(({ current }) => current);
-    const reportedRecords = options.selectReportedRecords?.(changedRecords) ?? changedRecords;
-    records.emitAfterCommit(transaction, { records: reportedRecords, origin: "local" });
     return savedRecords as SavedRecord<Write["entityType"]>[];
   }
 
