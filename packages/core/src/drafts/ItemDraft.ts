@@ -1,4 +1,5 @@
 import { MAX_DELIMITER_LENGTH } from "@joinery/shared/limits";
+import type { TaskOptions } from "../common/SlicedTask";
 import { getUserMessage } from "../common/UserError";
 import type { ItemContent, UndoAction } from "../items/ItemService";
 import { assertItemTextLength } from "../items/projectItem";
@@ -55,7 +56,7 @@ export class ItemDraft extends Draft {
   }
 
   /** Replaces the item with its parts. Resolves to null when it has been split already. */
-  splitItem(mode: SplitMode): Promise<UndoAction | null> {
+  splitItem(mode: SplitMode, options?: TaskOptions): Promise<UndoAction | null> {
     const { items, itemCache } = this.dependencies;
     return this.mutex.runExclusive(async () => {
       if (this.isFinished) return null;
@@ -64,11 +65,13 @@ export class ItemDraft extends Draft {
       const { texts, delimiter } = SPLITTERS[mode](text);
       const projectItems = await itemCache.runWithItems(projectId, (loadedItems) => loadedItems);
       const undoDelimiter = projectItems.length === 1 && (await this.adoptDelimiter(delimiter));
-      const { undo } = await items.addItems(projectId, texts, {
-        color,
-        selected: projectItems.find(({ id }) => id === itemId)?.selected,
-        replacedItemId: itemId,
-      });
+      const selected = projectItems.find(({ id }) => id === itemId)?.selected;
+      const { undo } = await items
+        .addItems(projectId, texts, { ...options, color, selected, replacedItemId: itemId })
+        .catch(async (error) => {
+          if (undoDelimiter) await undoDelimiter();
+          throw error;
+        });
       this.isFinished = true;
       this.store.setState({ saveError: undefined });
       return undoDelimiter ? () => undo().then(undoDelimiter) : undo;

@@ -1,3 +1,4 @@
+import type { TaskOptions } from "../common/SlicedTask";
 import type { Database, Transaction } from "../database/Database";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { RecordWriter, SavedRecord, SaveOptions } from "../records/RecordWriter";
@@ -21,7 +22,7 @@ export type ItemReference = Pick<ProjectItem, "id" | "projectId">;
 export type ItemContent = Pick<ProjectItem, "text" | "color">;
 export type UndoAction = () => Promise<void>;
 
-interface InsertOptions {
+interface InsertOptions extends TaskOptions {
   color?: number;
   selected?: boolean;
   /** Inserts after this item instead of at the end. */
@@ -47,7 +48,7 @@ export class ItemService {
   addItems(
     projectId: string,
     texts: readonly string[],
-    { replacedItemId, afterItemId = replacedItemId, color, selected }: InsertOptions = {},
+    { replacedItemId, afterItemId = replacedItemId, color, selected, ...task }: InsertOptions = {},
   ): Promise<{ itemIds: string[]; undo: UndoAction }> {
     const { itemCache, appendOffset, generateId } = this.dependencies;
     return itemCache.runWithItems(projectId, async (items) => {
@@ -56,13 +57,14 @@ export class ItemService {
       const insertCount = Math.max(texts.length - replacedIds.length, 0);
       const plan = planPositions(items, anchorIndex + 1 || items.length, insertCount, appendOffset);
       const itemIds: string[] = [];
-      const batches = generateWriteBatches(texts, (text) => {
+      function createWrite(text: string): ItemWrite {
         const offset = itemIds.length - replacedIds.length;
         const id = replacedIds[itemIds.length] ?? generateId();
         itemIds.push(id);
         if (offset < 0) return createUpdate(id, { text });
         return createInsert(id, projectId, plan.getPosition(offset), { text, color, selected });
-      });
+      }
+      const batches = generateWriteBatches(texts, createWrite, task);
       const writes = createRenumberWrites(plan).concat(batches.next().value ?? []);
       const savedRecords = await this.commitWrites(projectId, writes, { laterBatches: batches });
       return { itemIds, undo: this.createUndoAction(projectId, savedRecords, ["text"]) };

@@ -1,4 +1,5 @@
-import { splitIntoBatches } from "../common/collections";
+import { AbortError } from "@joinery/shared/runAbortable";
+import type { TaskOptions } from "../common/SlicedTask";
 import type { RecordFields, RecordWrite } from "../records/applyWrite";
 import { RECORDS_PER_BATCH } from "../records/RecordRepository";
 import type { SavedRecord } from "../records/RecordWriter";
@@ -38,8 +39,13 @@ export function createRenumberWrites(plan: PositionPlan): ItemWrite[] {
 export function* generateWriteBatches(
   texts: readonly string[],
   createWrite: (text: string) => ItemWrite,
+  { signal, onProgress }: TaskOptions,
 ): Generator<ItemWrite[], undefined> {
-  for (const batch of splitIntoBatches(texts, RECORDS_PER_BATCH)) yield batch.map(createWrite);
+  for (let start = 0; start < texts.length; start += RECORDS_PER_BATCH) {
+    if (signal?.aborted) throw new AbortError("canceled");
+    onProgress?.(start / texts.length);
+    yield texts.slice(start, start + RECORDS_PER_BATCH).map(createWrite);
+  }
 }
 
 /** Returns the writes that delete the created `savedRecords` and revert `fieldNames` of the others. */

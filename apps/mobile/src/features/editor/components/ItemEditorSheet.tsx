@@ -1,5 +1,7 @@
+import { formatCount } from "@joinery/core/common/formatCount";
 import { analyzeItemText } from "@joinery/core/editor/analyzeItemText";
 import type { ItemEditor, TextRange } from "@joinery/core/editor/ItemEditor";
+import type { SplitOption } from "@joinery/core/items/splitText";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import {
   type ReactNode,
@@ -17,11 +19,15 @@ import { useStore } from "zustand";
 import { ColorSwatches } from "@/components/ColorSwatches";
 import { Pill } from "@/components/Pill";
 import { Sheet } from "@/components/sheet/Sheet";
+import { closeSheet, useSheetStore } from "@/components/sheet/sheetStore";
+import { TaskProgress } from "@/components/TaskProgress";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
 import { DraftErrorNotice } from "@/features/drafts/components/DraftErrorNotice";
 import { useDraftSheet } from "@/features/drafts/hooks/useDraftSheet";
 import { useOutputContext } from "@/features/output/hooks/useLiveOutput";
 import { type ProjectProps, useProjectItems } from "@/hooks/useProjects";
+import { useTask } from "@/hooks/useTask";
+import { runAction, showUndoToast } from "@/lib/runAction";
 import { scrollToItem } from "@/lib/scrollTargetStore";
 import { PlaceholderChips } from "./PlaceholderChips";
 import { TextSuggestions } from "./TextSuggestions";
@@ -89,11 +95,25 @@ export function ItemEditorSheet({
     void editor.startNextItem();
   }
 
+  const { task, runTask } = useTask();
+  // A short split reports no progress, so its controls do not flicker.
+  const isSplitting = task !== undefined && task.fraction > 0;
+  async function splitDraft({ mode, partCount }: SplitOption): Promise<void> {
+    if (task) return;
+    const { contentKey } = useSheetStore.getState();
+    const undo = await runTask((options) => draft.splitItem(mode, options));
+    if (!undo) return;
+    if (useSheetStore.getState().contentKey === contentKey) closeSheet();
+    showUndoToast(`Split into ${formatCount(partCount, "item")}`, undo);
+  }
+
   const headerProps = form
     ? { title: form.title, closeLabel: "Cancel", onCloseRequest: closeForm }
     : {
         title: isNewItem ? "New item" : "Edit item",
-        actions: isNewItem && <Pill icon={PlusIcon} label="Add another" onPress={startNextItem} />,
+        actions: isNewItem && !isSplitting && (
+          <Pill icon={PlusIcon} label="Add another" onPress={startNextItem} />
+        ),
         onCloseRequest: finishEditing,
       };
   return (
@@ -105,6 +125,7 @@ export function ItemEditorSheet({
         placeholder="Type or paste text"
         autoFocus
         multiline
+        readOnly={isSplitting}
         {...VERBATIM_INPUT_PROPS}
         selection={appliedSelection === requestedSelection ? undefined : requestedSelection}
         onSelectionChange={({ nativeEvent }) => editor.setSelection(nativeEvent.selection)}
@@ -118,11 +139,17 @@ export function ItemEditorSheet({
         className="-mt-3 gap-3 pt-3"
       >
         <DraftErrorNotice draft={draft} />
-        {form ? (
+        {isSplitting ? (
+          <TaskProgress label="Splitting the item" {...task} />
+        ) : form ? (
           <form.Form context={context} onInsert={insertToken} />
         ) : (
           <View className="-mt-1.5">
-            <TextSuggestions editor={editor} analysis={analysis} />
+            <TextSuggestions
+              editor={editor}
+              analysis={analysis}
+              onSplit={(option) => runAction(() => splitDraft(option))}
+            />
             <PlaceholderChips onInsert={insertToken} onFormRequest={setFormName} />
             <ColorSwatches
               selectedColors={[color]}

@@ -1,4 +1,3 @@
-import { formatCount } from "@joinery/core/common/formatCount";
 import { truncateText } from "@joinery/core/common/strings";
 import type { TextAnalysis } from "@joinery/core/editor/analyzeItemText";
 import type { ItemEditor } from "@joinery/core/editor/ItemEditor";
@@ -10,26 +9,18 @@ import { useStore } from "zustand";
 import { Icon } from "@/components/Icon";
 import { Pill } from "@/components/Pill";
 import { Pressable } from "@/components/Pressable";
-import { closeSheet } from "@/components/sheet/sheetStore";
 import { Text } from "@/components/Text";
-import { runAction, showUndoToast } from "@/lib/runAction";
 
 interface TextSuggestionsProps {
   editor: ItemEditor;
   analysis: TextAnalysis;
+  onSplit(option: SplitOption): void;
 }
 
 /** What the editor's text comes out as, and the offers to escape, convert or split it. */
-export function TextSuggestions({ editor, analysis }: TextSuggestionsProps): ReactNode {
-  const { draft, pastedRange } = useStore(editor.store);
+export function TextSuggestions({ editor, analysis, onSplit }: TextSuggestionsProps): ReactNode {
+  const { pastedRange } = useStore(editor.store);
   const { result, foreignField, splitOptions } = analysis;
-
-  async function splitDraft({ mode, partCount }: SplitOption): Promise<void> {
-    const undo = await draft.splitItem(mode);
-    if (!undo) return;
-    closeSheet();
-    showUndoToast(`Split into ${formatCount(partCount, "item")}`, undo);
-  }
 
   return (
     <>
@@ -53,7 +44,7 @@ export function TextSuggestions({ editor, analysis }: TextSuggestionsProps): Rea
           <Pressable
             key={option.mode}
             role="button"
-            onPress={() => runAction(() => splitDraft(option))}
+            onPress={() => onSplit(option)}
             className="min-h-11 flex-row items-center gap-1.5 pr-2 active:opacity-60"
           >
             <Icon icon={ScissorsIcon} size={15} tone="secondary" />
