@@ -42,34 +42,64 @@ export const DEFAULT_ADMISSION_LIMITS: AdmissionLimits = {
 interface Scope {
   key: string;
   usage: ResourceAmounts;
+}
+
+interface NetworkScope extends Scope {
   limitConcurrency: LimitFunction;
-  /** The earliest `performance.now()` at which a client's next exclusive operation starts. */
+}
+
+interface ClientScope extends Scope {
+  lastOperation: Promise<unknown>;
+  /** The earliest `performance.now()` at which the next exclusive operation starts. */
   nextStartTime: number;
 }
 
 interface AdmissionState {
   limits: AdmissionLimits;
   processUsage: ResourceAmounts;
-  scopes: Map<string, Scope>;
+  networks: Map<string, NetworkScope>;
+  clients: Map<string, ClientScope>;
 }
 
 function createEmptyUsage(): ResourceAmounts {
   return { requestCount: 0, memoryBytes: 0, temporaryFileBytes: 0, exportCount: 0 };
 }
 
+/** Keeps `lastOperation` from rejecting and from retaining a result. */
+function ignoreOutcome(): void {}
+
+/** Postpones the client's next operation by twice the event loop's active time during this one. */
+async function runMeteredOperation<Result>(
+  client: ClientScope,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const startTime = Math.max(client.nextStartTime, performance.now());
+  const startUtilization = performance.eventLoopUtilization();
+  try {
+    return await operation();
+  } finally {
+    client.nextStartTime =
+      startTime + 2 * performance.eventLoopUtilization(startUtilization).active;
+  }
+}
+
 /** The resources that one request has reserved. Past a limit, its methods throw 429 or 503. */
 class RequestLease {
   private readonly usage = createEmptyUsage();
-  private readonly network: Scope;
-  private client: Scope | undefined;
+  private readonly network: NetworkScope;
+  private client: ClientScope | undefined;
 
   constructor(
     private readonly state: AdmissionState,
     readonly clientNetwork: string,
   ) {
-    this.network = this.getScope(`network:${clientNetwork}`, MAX_NETWORK_CONCURRENCY);
+    this.network = state.networks.get(clientNetwork) ?? {
+      key: clientNetwork,
+      usage: createEmptyUsage(),
+      limitConcurrency: pLimit(MAX_NETWORK_CONCURRENCY),
+    };
     this.assertNetworkCapacity("requestCount", 1);
-    state.scopes.set(this.network.key, this.network);
+    state.networks.set(clientNetwork, this.network);
     this.setUsage("requestCount", 1);
   }
 
@@ -104,25 +134,19 @@ class RequestLease {
    */
   runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
     const client = this.getClient();
-    return client.limitConcurrency(async () => {
-      const startTime = Math.max(client.nextStartTime, performance.now());
-      const delayMs = startTime - performance.now();
+    const result = client.lastOperation.then(async () => {
+      const delayMs = client.nextStartTime - performance.now();
       if (delayMs >= TIMER_RESOLUTION_MS) await setTimeout(delayMs);
-      const startUtilization = performance.eventLoopUtilization();
-      try {
-        return await this.network.limitConcurrency(operation);
-      } finally {
-        const activeMs = performance.eventLoopUtilization(startUtilization).active;
-        client.nextStartTime = startTime + 2 * activeMs;
-      }
+      return this.network.limitConcurrency(() => runMeteredOperation(client, operation));
     });
+    client.lastOperation = result.then(ignoreOutcome, ignoreOutcome);
+    return result;
   }
 
   releaseResources(): void {
     for (const resource of RESOURCES) this.setUsage(resource, 0);
-    for (const scope of [this.network, this.client]) {
-      if (scope?.usage.requestCount === 0) this.state.scopes.delete(scope.key);
-    }
+    if (this.network.usage.requestCount === 0) this.state.networks.delete(this.network.key);
+    if (this.client?.usage.requestCount === 0) this.state.clients.delete(this.client.key);
   }
 
   private assertNetworkCapacity(resource: Resource, amount: number): void {
@@ -147,31 +171,24 @@ class RequestLease {
     if (this.client) this.client.usage[resource] += delta;
   }
 
-  private getClient(): Scope {
+  private getClient(): ClientScope {
     return this.client ?? this.assignClient(`signedOut:${this.clientNetwork}`);
   }
 
-  private assignClient(key: string): Scope {
-    const client = this.getScope(key, 1);
+  private assignClient(key: string): ClientScope {
+    const client = this.state.clients.get(key) ?? {
+      key,
+      usage: createEmptyUsage(),
+      lastOperation: Promise.resolve(),
+      nextStartTime: 0,
+    };
     if (client.usage.requestCount >= this.state.limits.client.requestCount) {
       throw createRateLimitError("requestCount", RETRY_DELAY_SECONDS);
     }
     client.usage.requestCount += 1;
-    this.state.scopes.set(key, client);
+    this.state.clients.set(key, client);
     this.client = client;
     return client;
-  }
-
-  private getScope(key: string, concurrency: number): Scope {
-    const scope = this.state.scopes.get(key);
-    return (
-      scope ?? {
-        key,
-        usage: createEmptyUsage(),
-        limitConcurrency: pLimit(concurrency),
-        nextStartTime: 0,
-      }
-    );
   }
 }
 
@@ -182,7 +199,12 @@ export class AdmissionController {
   private readonly state: AdmissionState;
 
   constructor(limits = DEFAULT_ADMISSION_LIMITS) {
-    this.state = { limits, processUsage: createEmptyUsage(), scopes: new Map() };
+    this.state = {
+      limits,
+      processUsage: createEmptyUsage(),
+      networks: new Map(),
+      clients: new Map(),
+    };
   }
 
   /** The caller calls `releaseResources` once. */

@@ -25,6 +25,16 @@ export interface Upload {
   lease: RequestLease;
 }
 
+function openChunkSource(incoming: IncomingMessage): Buffer[] | AsyncIterable<Buffer> {
+  // Destroying the stream would close the socket before the error response is sent.
+  if (!incoming.complete || incoming.destroyed)
+    return incoming.iterator({ destroyOnReturn: false });
+  // Most bodies are already buffered, and reading them directly is faster than creating an iterator.
+  const chunks: Buffer[] = [];
+  for (let chunk = incoming.read(); chunk; chunk = incoming.read()) chunks.push(chunk);
+  return chunks;
+}
+
 async function* readChunks(
   incoming: IncomingMessage,
   checkByteCount: (byteCount: number) => void,
@@ -37,8 +47,7 @@ async function* readChunks(
   };
   const timer = incoming.complete ? undefined : setInterval(enforceMinRate, MINUTE_MS).unref();
   try {
-    // Destroying the stream would close the socket before the error response is sent.
-    for await (const chunk of incoming.iterator({ destroyOnReturn: false })) {
+    for await (const chunk of openChunkSource(incoming)) {
       byteCount += chunk.length;
       checkByteCount(byteCount);
       yield chunk;
