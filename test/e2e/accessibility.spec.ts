@@ -43,7 +43,7 @@ test("the project's sheets pass axe in both themes", async ({ app }) => {
   const dialog = app.page.getByRole("dialog");
   for (const buttonName of [
     /^Edit Step/,
-    /^Delimiter/,
+    /^Join/,
     "Color filter",
     "AI",
     "Project menu",

@@ -10,6 +10,7 @@ const ROW_PADDING_HEIGHT = 27;
 const ROW_CONTROLS_WIDTH = 116;
 const CHARACTER_WIDTH = 7.5;
 const DEFAULT_LINE_LENGTH = 32;
+const DEFAULT_LIST_HEIGHT = 570;
 const FIRST_WIDE_CODE_UNIT = 0x2e80;
 
 /** The layout of item rows. A row's height is an estimate until the row has been measured. */
@@ -22,13 +23,23 @@ export class RowLayoutCache {
   });
   private lineLength?: number;
   private fontScale = 1;
+  private listHeight = DEFAULT_LIST_HEIGHT;
 
   /** Only the first width counts: new estimates after a rotation would move a scrolled list. */
-  setListWidth(width: number, fontScale: number): void {
+  setListSize({ width, height }: { width: number; height: number }, fontScale: number): void {
+    if (height > 0) this.listHeight = height;
     if (this.lineLength || width <= ROW_CONTROLS_WIDTH) return;
     this.lineLength = (width - ROW_CONTROLS_WIDTH) / (CHARACTER_WIDTH * fontScale);
     this.fontScale = fontScale;
     this.offsets.invalidateFrom(0);
+  }
+
+  /** Returns how many of the first `items` fill the list, and at least 1. */
+  countFittingRows(items: readonly ProjectItem[]): number {
+    let rowCount = 1;
+    while (rowCount < items.length && this.getItemLayout(items, rowCount).offset < this.listHeight)
+      rowCount += 1;
+    return rowCount;
   }
 
   isRowMeasured(itemId: string): boolean {

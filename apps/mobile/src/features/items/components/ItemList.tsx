@@ -41,27 +41,20 @@ export interface ItemViewProps {
   visibleItems: readonly ProjectItem[];
 }
 
-/**
- * The draggable rows, with `children` below them. The route's `itemId` parameter names a row to
- * scroll to and mark.
- */
-export function ItemList({
-  view,
-  visibleItems,
-  children,
-}: ItemViewProps & { children: ReactNode }): ReactNode {
+interface ItemRowsProps extends ItemViewProps {
+  layoutCache: RowLayoutCache;
+  markedItemId?: string;
+}
+
+function ItemRows({ view, visibleItems, layoutCache, markedItemId }: ItemRowsProps): ReactNode {
   const services = useServices();
-  const { itemId: markedItemId } = useLocalSearchParams<{ itemId?: string }>();
-  const [layoutCache] = useState(() => new RowLayoutCache());
+  const [initialRowCount] = useState(() => layoutCache.countFittingRows(visibleItems));
   const listRef = useRef<FlatList<ProjectItem>>(null);
   // Callbacks read the rows from a ref, so that `renderItem` and the unchanged rows stay memoized.
   const visibleItemsRef = useRef(visibleItems);
   visibleItemsRef.current = visibleItems;
 
   const keepTargetInView = useScrollTarget(listRef, visibleItemsRef, layoutCache);
-  useEffect(() => {
-    if (markedItemId) scrollToItem(markedItemId);
-  }, [markedItemId]);
 
   const moveRow = useCallback(
     (item: ProjectItem | undefined, targetIndex: number) => {
@@ -92,35 +85,59 @@ export function ItemList({
   );
 
   return (
-    <Card
-      className="shrink"
+    <DraggableFlatList
+      ref={listRef}
+      {...dragProps}
+      keyExtractor={getItemId}
+      renderItem={renderItem}
+      getItemLayout={layoutCache.getItemLayout}
+      keyboardShouldPersistTaps="always"
+      initialNumToRender={initialRowCount}
+      activationDistance={5}
+      dragHitSlop={HANDLE_HIT_SLOP}
+      animationConfig={DROP_ANIMATION}
+      containerStyle={CONTAINER_STYLE}
+      onContentSizeChange={keepTargetInView}
+      onScrollBeginDrag={clearScrollTarget}
+      ListEmptyComponent={
+        <Text tone="secondary" className="p-3.5">
+          {describeEmptyView(view)}
+        </Text>
+      }
+    />
+  );
+}
+
+/**
+ * The draggable rows, with `children` below them. The route's `itemId` parameter names a row to
+ * scroll to and mark.
+ */
+export function ItemList({
+  children,
+  ...viewProps
+}: ItemViewProps & { children: ReactNode }): ReactNode {
+  const { itemId: markedItemId } = useLocalSearchParams<{ itemId?: string }>();
+  const [layoutCache] = useState(() => new RowLayoutCache());
+  useEffect(() => {
+    if (markedItemId) scrollToItem(markedItemId);
+  }, [markedItemId]);
+  return (
+    <View
+      className="flex-1"
       onLayout={({ nativeEvent }) =>
-        layoutCache.setListWidth(nativeEvent.layout.width, PixelRatio.getFontScale())
+        layoutCache.setListSize(nativeEvent.layout, PixelRatio.getFontScale())
       }
     >
-      <DraggableFlatList
-        // A new filter starts at its first row, and renders only the first screen synchronously.
-        key={JSON.stringify(view.filter)}
-        ref={listRef}
-        {...dragProps}
-        keyExtractor={getItemId}
-        renderItem={renderItem}
-        getItemLayout={layoutCache.getItemLayout}
-        keyboardShouldPersistTaps="always"
-        initialNumToRender={12}
-        activationDistance={5}
-        dragHitSlop={HANDLE_HIT_SLOP}
-        animationConfig={DROP_ANIMATION}
-        containerStyle={CONTAINER_STYLE}
-        onContentSizeChange={keepTargetInView}
-        onScrollBeginDrag={clearScrollTarget}
-        ListEmptyComponent={
-          <Text tone="secondary" className="p-3.5">
-            {describeEmptyView(view)}
-          </Text>
-        }
-      />
-      <View className="-mt-px bg-card">{children}</View>
-    </Card>
+      <Card className="shrink">
+        <ItemRows
+          // A new filter starts at its first row, and renders only the rows that fit at first.
+          key={JSON.stringify(viewProps.view.filter)}
+          {...viewProps}
+          layoutCache={layoutCache}
+          markedItemId={markedItemId}
+        />
+        <View className="-mt-px bg-card">{children}</View>
+      </Card>
+    </View>
   );
 }

@@ -102,7 +102,7 @@ export function ItemToolbar({
     <View className="-mr-2 flex-row items-center gap-2">
       <Pill
         label={hasLongLabels ? `Join: ${delimiterLabel}` : delimiterLabel}
-        accessibleName={`Delimiter: ${delimiterLabel}`}
+        accessibleName={`Join: ${delimiterLabel}`}
         hasMenu
         onPress={() => runAction(openDelimiterPicker)}
       />
