@@ -5,7 +5,7 @@ import { grantPremium } from "./support/grantPremium";
 test("acceptance 02: copies the selected items joined by the delimiter", async ({ app }) => {
   await app.launchWithProject(["A", "B", "C"]);
   await app.getCheckbox("B").click();
-  await app.tap("Delimiter: Newline");
+  await app.tap("Join: Newline");
   await expect(app.page.getByRole("radio")).toHaveCount(9);
   await app.getRadio("Comma A,B,C").click();
   await app.tap("Copy output");
@@ -37,7 +37,7 @@ test("an empty selection leaves the clipboard untouched", async ({ app }) => {
 
 test("a custom delimiter unescapes newline and tab", async ({ app }) => {
   await app.launchWithProject(["A", "B"]);
-  await app.tap("Delimiter: Newline");
+  await app.tap("Join: Newline");
   await app.getRadio("Custom").click();
   await app.getField("Text between items").fill("\\n--\\t");
   await app.tap("Done");
