@@ -40,7 +40,7 @@ interface Action {
   /** The fields that it may change in existing records. */
   fields: readonly string[];
   isRestore?: boolean;
-  perform(context: ActionContext, selection: Selection): Promise<unknown>;
+  applyAction(context: ActionContext, selection: Selection): Promise<unknown>;
 }
 
 /** Returns the live records that have no deleted project. */
@@ -64,7 +64,7 @@ function createRestoreAction(getList: (item: Item) => RecoveryList): Action {
     weight: 8,
     fields: CONTENT_FIELDS,
     isRestore: true,
-    async perform({ device: { app }, random, countEvent }, { item }) {
+    async applyAction({ device: { app }, random, countEvent }, { item }) {
       const entry = random.drawElement(await app.recovery.listEntries(getList(item)));
       if (!entry) return;
       await app.recovery.restoreEntry(entry.id);
@@ -77,42 +77,42 @@ const ACTIONS: Record<string, Action> = {
   addItem: {
     weight: 8,
     fields: [],
-    perform: ({ device, history }, { project }) =>
+    applyAction: ({ device, history }, { project }) =>
       device.app.items.addItems(project.id, [history.generateText()]),
   },
   editText: {
     weight: 30,
     fields: ["text", "deleted"],
-    perform: ({ device, history }, { item }) =>
+    applyAction: ({ device, history }, { item }) =>
       device.app.items.updateItem(item, { text: history.generateText() }),
   },
   toggleItem: {
     weight: 15,
     fields: ["selected"],
-    perform: ({ device }, { item }) =>
+    applyAction: ({ device }, { item }) =>
       device.app.items.setItemsSelected(item.projectId, [item.id], !item.selected),
   },
   clearSelection: {
     weight: 2,
     fields: ["selected"],
-    perform: ({ device }, { project }) => device.app.items.setSelection(project.id, []),
+    applyAction: ({ device }, { project }) => device.app.items.setSelection(project.id, []),
   },
   recolorItem: {
     weight: 6,
     fields: ["color"],
-    perform: ({ device, random }, { item }) =>
+    applyAction: ({ device, random }, { item }) =>
       device.app.items.updateItem(item, { color: random.drawInteger(0, 7) }),
   },
   reorderItem: {
     weight: 6,
     fields: ["position"],
-    perform: ({ device, random }, { item, siblings }) =>
+    applyAction: ({ device, random }, { item, siblings }) =>
       device.app.items.moveItem(item, random.drawElement(siblings)?.id ?? null),
   },
   renumberProject: {
     weight: 2,
     fields: ["position"],
-    async perform({ device, countEvent }, { item, siblings: [first, second] }) {
+    async applyAction({ device, countEvent }, { item, siblings: [first, second] }) {
       if (!first || !second) return;
       // A drag between equal positions renumbers.
       await saveWrite(device, createUpdate(second.id, { position: first.position }));
@@ -123,13 +123,13 @@ const ACTIONS: Record<string, Action> = {
   moveItemToProject: {
     weight: 6,
     fields: ["projectId", "position"],
-    perform: ({ device }, { item, project }) =>
+    applyAction: ({ device }, { item, project }) =>
       device.app.items.moveItemToProject(item, project.id),
   },
   deleteItems: {
     weight: 4,
     fields: CONTENT_FIELDS,
-    async perform({ device, random }, { item, siblings }) {
+    async applyAction({ device, random }, { item, siblings }) {
       const itemIds = [item, ...siblings.slice(0, random.drawInteger(0, 1))].map(({ id }) => id);
       device.undoDeletion = await device.app.items.deleteItems(item.projectId, itemIds);
     },
@@ -138,46 +138,46 @@ const ACTIONS: Record<string, Action> = {
     weight: 6,
     fields: CONTENT_FIELDS,
     isRestore: true,
-    perform: async ({ device }) => device.undoDeletion?.(),
+    applyAction: async ({ device }) => device.undoDeletion?.(),
   },
   createProject: {
     weight: 3,
     fields: [],
-    perform: ({ device }) => device.app.projects.createProject("Project"),
+    applyAction: ({ device }) => device.app.projects.createProject("Project"),
   },
   renameProject: {
     weight: 2,
     fields: ["title"],
-    perform: ({ device, history }, { project }) =>
+    applyAction: ({ device, history }, { project }) =>
       device.app.projects.renameProject(project.id, history.generateText()),
   },
   setDelimiter: {
     weight: 2,
     fields: ["delimiter"],
-    perform: ({ device, history }, { project }) =>
+    applyAction: ({ device, history }, { project }) =>
       device.app.projects.setDelimiter(project.id, history.generateText()),
   },
   toggleProjectHidden: {
     weight: 1,
     fields: ["isHidden"],
-    perform: ({ device }, { project }) =>
+    applyAction: ({ device }, { project }) =>
       setProjectHidden(device.app, project.id, !project.isHidden),
   },
   deleteProject: {
     weight: 2,
     fields: CONTENT_FIELDS,
-    perform: ({ device }, { project }) => device.app.projects.deleteProject(project.id),
+    applyAction: ({ device }, { project }) => device.app.projects.deleteProject(project.id),
   },
   addImage: {
     weight: 1,
     fields: [],
-    perform: ({ device, random }, { project }) =>
+    applyAction: ({ device, random }, { project }) =>
       addImage(device.app, project.id, random.drawBytes(4)),
   },
   saveSelection: {
     weight: 1,
     fields: [],
-    perform({ device }, { item: { id, projectId, updatedAt } }) {
+    applyAction({ device }, { item: { id, projectId, updatedAt } }) {
       const fields = { projectId, name: "Selection", itemIds: [id], createdAt: updatedAt };
       return saveWrite(device, {
         entityType: "savedSelection",
@@ -190,7 +190,7 @@ const ACTIONS: Record<string, Action> = {
   writeDictionaryEntry: {
     weight: 3,
     fields: CONTENT_FIELDS,
-    perform({ device, history, random }) {
+    applyAction({ device, history, random }) {
       const key = { entityType: "dictEntry", id: DICTIONARY_ENTRY_ID } as const;
       const fields = { term: "term", reading: history.generateText(), caseSensitive: false };
       return saveWrite(
@@ -229,5 +229,5 @@ export async function performUserAction(
   const action = ACTIONS[random.drawWeightedKey(item ? weights : emptyScreenWeights)];
   device.history.action = action;
   const siblings = items.filter((other) => other.projectId === item.projectId && other !== item);
-  return action.perform(context, { project, item, siblings });
+  return action.applyAction(context, { project, item, siblings });
 }

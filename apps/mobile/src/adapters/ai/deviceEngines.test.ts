@@ -49,7 +49,7 @@ it("gives ML Kit one source language for all lines", async () => {
   });
 });
 
-it("does not pass off simplified Chinese as traditional", async () => {
+it("does not return simplified Chinese as traditional", async () => {
   await expect(
     mlKitEngine.translateText({ ...REQUEST, targetLanguage: "zh-Hant" }),
   ).rejects.toMatchObject({ code: "unsupported_language" });

@@ -47,7 +47,7 @@ export class AudioCache {
   constructor(private readonly dependencies: AudioCacheDependencies) {}
 
   /**
-   * Takes no abort signal: the user pays for a request once it is sent, so its clip is kept. For the
+   * Takes no abort signal: a request is billed once it is sent, so its clip is kept. For the
    * same reason, a request that failed is not sent again until `clearFailures`.
    */
   loadClip(request: ClipRequest): Promise<AudioClip> {
