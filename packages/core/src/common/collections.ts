@@ -19,6 +19,29 @@ export function splitIntoBatches<Value>(values: readonly Value[], batchSize: num
   );
 }
 
+const MAX_BATCH_TEXT_LENGTH = 100_000;
+
+/** Also bounds the text of a batch, so that work for each of its characters fits in one task. */
+export function* splitIntoTextBatches<Value>(
+  values: readonly Value[],
+  batchSize: number,
+  getText: (value: Value) => string,
+): Generator<Value[]> {
+  let batch: Value[] = [];
+  let textLength = 0;
+  for (const value of values) {
+    const { length } = getText(value);
+    textLength += length;
+    if (batch.length === batchSize || (batch.length > 0 && textLength > MAX_BATCH_TEXT_LENGTH)) {
+      yield batch;
+      batch = [];
+      textLength = length;
+    }
+    batch.push(value);
+  }
+  if (batch.length > 0) yield batch;
+}
+
 /**
  * Binary search: returns the first index in [0, length) for which `isPastPartition` is true, or
  * `length` when there is none. The predicate must stay true for all later indexes.
