@@ -1,19 +1,18 @@
 import type { DocumentPicker, PickedDocument } from "@joinery/platform/documentPicker";
 import { MAX_TITLE_LENGTH } from "@joinery/shared/limits";
 import { TimeSlicer } from "@joinery/shared/TimeSlicer";
+import { splitIntoTextBatches } from "../common/collections";
 import { truncateText } from "../common/strings";
 import { UserError } from "../common/UserError";
 import type { Database, Transaction } from "../database/Database";
 import type { ItemService, UndoAction } from "../items/ItemService";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { ProjectService } from "../projects/ProjectService";
+import { RECORDS_PER_BATCH } from "../records/RecordRepository";
 import { escapePlaceholders } from "../templates/placeholders";
 import { getImportFormat } from "./importFormats";
 import { assertImportSize } from "./importLimits";
 
-/** A batch is saved in one task, so both its item count and its text are bounded. */
-const MAX_BATCH_ITEM_COUNT = 500;
-const MAX_BATCH_TEXT_LENGTH = 100_000;
 const PARAGRAPH_DELIMITER = "\\n\\n";
 
 interface ImportServiceDependencies {
@@ -49,16 +48,6 @@ export function createUnreadableFileError(cause: unknown): UserError {
     "This file couldn't be opened. If it is stored in the cloud, download it first.",
     { cause },
   );
-}
-
-function getBatch(texts: readonly string[], start: number): string[] {
-  const batch = texts.slice(start, start + MAX_BATCH_ITEM_COUNT);
-  let textLength = 0;
-  const lastIndex = batch.findIndex(({ length }) => {
-    textLength += length;
-    return textLength >= MAX_BATCH_TEXT_LENGTH;
-  });
-  return lastIndex === -1 ? batch : batch.slice(0, lastIndex + 1);
 }
 
 /** It does not import `parseImportFile`, so that no parser or encoding table loads at launch. */
@@ -107,8 +96,7 @@ export class ImportService {
     const slicer = new TimeSlicer(signal);
     const itemIds: string[] = [];
     let lastPosition: number | undefined;
-    while (itemIds.length < texts.length) {
-      const batch = getBatch(texts, itemIds.length);
+    for (const batch of splitIntoTextBatches(texts, RECORDS_PER_BATCH, (text) => text)) {
       const itemTexts = isEscaped ? batch.map(escapePlaceholders) : batch;
       const result = await this.dependencies.items.appendItems(
         transaction,

@@ -36,6 +36,14 @@ describe("a commit that reloads the project", () => {
     expect(getItems()[0]).toBe(first);
   });
 
+  it("delays the output until a selection that is too large to show has committed", async () => {
+    const app = await launchTestApp();
+    const { projectId, getItems } = await createOpenProject(app, ["A", ...BULK_TEXTS]);
+    const commit = app.items.setSelection(projectId, [getItems()[0].id]);
+    expect(await app.output.getOutput(projectId)).toBe("A");
+    await commit;
+  });
+
   it("updates both projects of a move, and neither when it fails", async () => {
     const app = await launchTestApp();
     const source = await createOpenProject(app, BULK_TEXTS);

@@ -3,13 +3,13 @@ import { createStore } from "zustand/vanilla";
 import type { Connection, Database, Transaction } from "../database/Database";
 import type { RecordWrite } from "../records/applyWrite";
 import { OptimisticOverlay } from "../records/OptimisticOverlay";
-import type { RecordRepository } from "../records/RecordRepository";
+import { getItemText, type RecordRepository } from "../records/RecordRepository";
 import { applyItemChanges, type ItemChange } from "./applyItemChanges";
-import { scanProjectItems } from "./itemQueries";
+import { PAGE_LENGTH, scanProjectItems } from "./itemQueries";
 import type { ProjectItem } from "./projectItem";
 
 /** More changes do not fit in one task. They show at their commit, by a reload of the project. */
-export const MAX_INCREMENTAL_CHANGE_COUNT = 5_000;
+export const MAX_INCREMENTAL_CHANGE_COUNT = 10_000;
 
 interface CacheEntry {
   referenceCount: number;
@@ -17,6 +17,8 @@ interface CacheEntry {
   overlay: OptimisticOverlay<"item", ProjectItem>;
   /** The items in `store`, by id. */
   publishedItems: Map<string, ProjectItem>;
+  /** Resolves when the last pending writes that are too many to show have settled. */
+  bulkWritePromise?: Promise<void>;
 }
 
 export interface ProjectHandle {
@@ -75,7 +77,7 @@ export class ItemCache {
     return { loadPromise: entry.loadPromise, release };
   }
 
-  /** Runs `operation` with the project loaded. An already loaded project runs it synchronously. */
+  /** Runs `operation` once `store` has the project with its pending writes: synchronously, if it has. */
   async runWithItems<Result>(
     projectId: string,
     operation: (items: readonly ProjectItem[]) => Result | Promise<Result>,
@@ -83,6 +85,8 @@ export class ItemCache {
     const handle = this.retainProject(projectId);
     try {
       if (!this.store.getState()[projectId]) await handle.loadPromise;
+      const bulkWritePromise = this.entries.get(projectId)?.bulkWritePromise;
+      if (bulkWritePromise) await bulkWritePromise;
       return await operation(this.store.getState()[projectId] ?? []);
     } finally {
       handle.release();
@@ -92,8 +96,18 @@ export class ItemCache {
   /** Shows `writes` at once. Call the returned function when their transaction has settled. */
   applyPendingWrites(projectId: string, writes: readonly RecordWrite<"item">[]): () => void {
     const entry = this.entries.get(projectId);
-    if (!entry || writes.length > MAX_INCREMENTAL_CHANGE_COUNT) return () => undefined;
-    return entry.overlay.applyPendingWrites(writes);
+    if (!entry) return () => undefined;
+    if (writes.length <= MAX_INCREMENTAL_CHANGE_COUNT)
+      return entry.overlay.applyPendingWrites(writes);
+    let resolvePromise: () => void;
+    const promise = new Promise<void>((resolve) => {
+      resolvePromise = resolve;
+    });
+    entry.bulkWritePromise = promise;
+    return () => {
+      if (entry.bulkWritePromise === promise) entry.bulkWritePromise = undefined;
+      resolvePromise();
+    };
   }
 
   private createEntry(projectId: string): CacheEntry {
@@ -141,8 +155,10 @@ export class ItemCache {
     transaction: Transaction,
     records: readonly SyncRecord[],
   ): Promise<() => void> {
-    if (records.length <= MAX_INCREMENTAL_CHANGE_COUNT)
-      return () => this.applyCommittedRecords(records);
+    const isIncremental =
+      records.length <= MAX_INCREMENTAL_CHANGE_COUNT &&
+      records.reduce((sum, record) => sum + getItemText(record).length, 0) <= PAGE_LENGTH;
+    if (isIncremental) return () => this.applyCommittedRecords(records);
     const publishers: (() => void)[] = [];
     for (const projectId of transaction.projectIds) {
       const entry = this.entries.get(projectId);

@@ -11,7 +11,8 @@ type ItemRow = [id: string, text: string, color: number, selected: number, posit
 
 /** The order of `compareItems`. */
 const DISPLAY_ORDER = "ORDER BY position, id";
-const PAGE_LENGTH = 1_000_000;
+/** The characters that one task reads and measures. */
+export const PAGE_LENGTH = 1_000_000;
 
 /** Passes the project's live items to `handleItem` in display order, in one task for each page. */
 export async function scanProjectItems(

@@ -8,7 +8,7 @@ import {
   type SyncRecord,
 } from "@joinery/shared/records";
 import { getTableName } from "drizzle-orm";
-import { splitIntoBatches } from "../common/collections";
+import { splitIntoBatches, splitIntoTextBatches } from "../common/collections";
 import { EventEmitter } from "../common/EventEmitter";
 import type { Connection, Transaction } from "../database/Database";
 import { ENTITY_REGISTRY, groupByEntityType } from "./entityRegistry";
@@ -187,6 +187,10 @@ function addProjectId({ projectIds }: Transaction, record: SyncRecord): void {
   if (projectId) projectIds.add(projectId);
 }
 
+export function getItemText(record: SyncRecord): string {
+  return record.entityType === "item" ? record.text : "";
+}
+
 async function writeRows(
   transaction: Transaction,
   mode: WriteMode,
@@ -194,7 +198,7 @@ async function writeRows(
 ): Promise<void> {
   for (const [entityType, group] of groupByEntityType(records)) {
     const mapper = ROW_MAPPERS[entityType] as RowMapper<EntityType>;
-    for (const batch of splitIntoBatches(group, ROWS_PER_STATEMENT)) {
+    for (const batch of splitIntoTextBatches(group, ROWS_PER_STATEMENT, getItemText)) {
       const statement = mapper.createWriteStatement(mode, batch.length);
       await transaction.executeStatement(statement, mapper.createParameters(batch));
     }
