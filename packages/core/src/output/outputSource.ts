@@ -4,7 +4,7 @@ import { UserError } from "../common/UserError";
 import type { ProjectItem } from "../items/projectItem";
 import { unescapeDelimiter } from "../projects/delimiters";
 import type { Field } from "../templates/definitions";
-import { TemplateInputs } from "../templates/fields";
+import { findEmptyFields, TemplateInputs } from "../templates/fields";
 import {
   applyEdits,
   findPlaceholders,
@@ -66,6 +66,24 @@ export function findSourceInputs(
   for (const { text } of item ? [item] : getSelectedItems(items))
     if (text.includes("%{")) inputs.addPlaceholders(findPlaceholders(text));
   return inputs;
+}
+
+/** Returns the fields and `%{clipboard}` that have no value, and so stay as typed in the output. */
+export function findUnfilledTokens({
+  items,
+  fieldValues,
+  clipboardText,
+}: OutputContext): Set<string> {
+  const placeholders = getSelectedItems(items).flatMap(({ text }) => findPlaceholders(text));
+  const inputs = new TemplateInputs();
+  inputs.addPlaceholders(placeholders);
+  const emptyFields = findEmptyFields([...inputs.fieldsByKey.values()], fieldValues);
+  const emptyKeys = new Set(emptyFields.map(({ key }) => key));
+  const isUnfilled = ({ definition }: Placeholder): boolean =>
+    definition.kind === "field"
+      ? emptyKeys.has(definition.key)
+      : definition.kind === "clipboard" && clipboardText === undefined;
+  return new Set(placeholders.filter(isUnfilled).map(({ token }) => token));
 }
 
 export function createFillInRequest(

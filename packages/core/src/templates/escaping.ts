@@ -60,6 +60,12 @@ export function joinTemplates(templates: readonly string[]): string {
   return replaceTemplateRanges("", insertions).text;
 }
 
+/** Returns the template of an output, in which only `keptTokens` are still placeholders. */
+export function escapeOutput(text: string, keptTokens?: ReadonlySet<string>): string {
+  const keptPlaceholders = findPlaceholders(text).filter(({ token }) => keptTokens?.has(token));
+  return applyEdits(text, planEscapes(text, keptPlaceholders));
+}
+
 /** Replaces each `%%` with `%` for display, and leaves other placeholders as typed. */
 export function unescapePlaceholders(template: string): string {
   const escapes = findPlaceholders(template).filter(({ token }) => token === "%%");

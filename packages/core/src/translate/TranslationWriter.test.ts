@@ -1,6 +1,7 @@
 import { createOpenProject } from "@joinery/test/support/createTestDevice";
 import { launchAiApp } from "@joinery/test/support/launchAiApp";
 import { expect, it } from "vitest";
+import { findUnfilledTokens } from "../output/outputSource";
 
 async function setUpProject(texts = ["Hello", "Bye"]) {
   const app = await launchAiApp();
@@ -51,4 +52,15 @@ it("adds translated output so that it is not resolved a second time", async () =
   const { translationWriter, output, projectId } = await setUpProject([]);
   await translationWriter.addOutputTexts(projectId, ["Tapez %d ou %%"]);
   expect(await output.getOutput(projectId)).toBe("Tapez %d ou %%");
+});
+
+it("keeps the fields and the clipboard token that a translated output left unfilled", async () => {
+  const { translationWriter, output, projectId, getTexts } = await setUpProject([
+    "Hello %{Name}, %{Note} %{clipboard} %%{http_code}",
+  ]);
+  output.setFieldValue(projectId, "note", "%{Note}");
+  const unfilledTokens = findUnfilledTokens(await output.loadContext(projectId));
+  const text = "Bonjour %{Name}, %{Note} %{clipboard} %{http_code}";
+  await translationWriter.addOutputTexts(projectId, [text], unfilledTokens);
+  expect(getTexts()[1]).toBe("Bonjour %{Name}, %%{Note} %{clipboard} %%{http_code}");
 });

@@ -5,7 +5,7 @@ import { assertItemTextLength, type ProjectItem } from "../items/projectItem";
 import type { ProjectCatalog } from "../projects/ProjectCatalog";
 import type { RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
-import { escapePlaceholders } from "../templates/placeholders";
+import { escapeOutput } from "../templates/escaping";
 
 interface Dependencies {
   database: Database;
@@ -40,11 +40,15 @@ export class TranslationWriter {
     return this.dependencies.items.addItems(projectId, [text], { color, afterItemId: id });
   }
 
-  /** Output is already resolved, so anything in `texts` that looks like a placeholder is escaped. */
-  addOutputTexts(projectId: string, texts: readonly string[]): ReturnType<ItemService["addItems"]> {
+  /** Output is already resolved, so every placeholder but its `unfilledTokens` is escaped. */
+  addOutputTexts(
+    projectId: string,
+    texts: readonly string[],
+    unfilledTokens?: ReadonlySet<string>,
+  ): ReturnType<ItemService["addItems"]> {
     return this.dependencies.items.addItems(
       projectId,
-      texts.map((text) => escapePlaceholders(text)),
+      texts.map((text) => escapeOutput(text, unfilledTokens)),
     );
   }
 

@@ -1,3 +1,4 @@
+import { escapeOutput } from "@joinery/core/templates/escaping";
 import type { Translation } from "@joinery/core/translate/maskTokens";
 import {
   PROVIDER_NAMES,
@@ -14,7 +15,6 @@ import { EmptyState } from "@/components/EmptyState";
 import { Pill } from "@/components/Pill";
 import { COLUMN_CLASSES } from "@/components/Screen";
 import { openSheet } from "@/components/sheet/sheetStore";
-import { copyText } from "@/features/output/copyText";
 import { copySource } from "@/features/output/outputActions";
 import { RemainingCopiesLabel } from "@/features/plans/components/PlanLimits";
 import type { ProjectProps } from "@/hooks/useProjects";
@@ -55,10 +55,12 @@ export function TranslationComparison({
     if (!isSelected(engine)) startTranslation(engine);
   }
 
-  /** Resolves placeholders, as copying the item itself does. */
+  /** Resolves placeholders, as copying the item or the output itself does. */
   async function copyTranslation({ text }: Translation): Promise<void> {
-    if (!source.item) return copyText(output, text);
-    await copySource(output, { projectId: project.id, item: { ...source.item, text } });
+    const content = source.item
+      ? { item: { ...source.item, text } }
+      : { template: escapeOutput(text, source.unfilledTokens) };
+    await copySource(output, { projectId: project.id, ...content });
   }
 
   function openUseSheet(translation: Translation): void {
@@ -66,7 +68,7 @@ export function TranslationComparison({
       <UseTranslationSheet
         projectId={project.id}
         translation={translation}
-        sourceItem={source.item}
+        source={source}
         isSourceDeleted={isSourceDeleted}
       />,
     );

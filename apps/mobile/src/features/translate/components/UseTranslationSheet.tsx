@@ -15,21 +15,21 @@ import { openSheet } from "@/components/sheet/sheetStore";
 import { showAddedItems } from "@/features/ai/aiNavigation";
 import { showUndoToast } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
+import type { TranslationSource } from "../hooks/useTranslationSource";
 
 const MAX_QUOTE_LENGTH = 300;
 
 interface UseTranslationSheetProps {
   projectId: string;
   translation: Translation;
-  /** The item as it was translated. Undefined when the source is the output. */
-  sourceItem: ProjectItem | undefined;
+  source: TranslationSource;
   isSourceDeleted: boolean;
 }
 
 export function UseTranslationSheet({
   projectId,
   translation,
-  sourceItem,
+  source: { item: sourceItem, unfilledTokens },
   isSourceDeleted,
 }: UseTranslationSheetProps): ReactNode {
   const { translationWriter } = useServices();
@@ -53,7 +53,10 @@ export function UseTranslationSheet({
   }
 
   async function addOutputTexts(texts: string[]): Promise<void> {
-    showAddedItems(projectId, await translationWriter.addOutputTexts(projectId, texts));
+    showAddedItems(
+      projectId,
+      await translationWriter.addOutputTexts(projectId, texts, unfilledTokens),
+    );
   }
 
   const options: MenuOption[] = [];

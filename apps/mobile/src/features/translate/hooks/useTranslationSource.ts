@@ -1,4 +1,5 @@
 import type { ProjectItem } from "@joinery/core/items/projectItem";
+import { findUnfilledTokens } from "@joinery/core/output/outputSource";
 import type { Project } from "@joinery/shared/records";
 import { useState } from "react";
 import { useServices } from "@/lib/services";
@@ -7,6 +8,8 @@ export interface TranslationSource {
   text: string;
   /** The item as it was when `text` was read. Undefined when the source is the output. */
   item?: ProjectItem;
+  /** The fields and `%{clipboard}` that an output still contains. */
+  unfilledTokens?: ReadonlySet<string>;
 }
 
 interface SourceState {
@@ -29,7 +32,8 @@ export function useTranslationSource(
   function readSource(): TranslationSource | null {
     if (itemId) return currentItem ? { text: currentItem.text, item: currentItem } : null;
     const text = output.getTranslatableOutput(project, items);
-    return text === null ? null : { text };
+    const unfilledTokens = findUnfilledTokens(output.createPreviewContext(project, items));
+    return text === null ? null : { text, unfilledTokens };
   }
 
   const [source, setSource] = useState(readSource);
