@@ -131,7 +131,7 @@ export class ItemService {
     return this.commitField(
       projectId,
       "color",
-      itemIds.map((id) => createUpdate(id, { color })),
+      this.filterStaleIds(projectId, itemIds).map((id) => createUpdate(id, { color })),
     );
   }
 
@@ -220,16 +220,25 @@ export class ItemService {
   /** Undo restores the items from Recently deleted, where they stay if it fails. */
   async deleteItems(projectId: string, itemIds: readonly string[]): Promise<UndoAction> {
     const { database, projectCatalog, recordWriter } = this.dependencies;
-    await this.commitWrites(projectId, itemIds.map(createDelete));
+    const deletedIds = this.filterStaleIds(projectId, itemIds);
+    await this.commitWrites(projectId, deletedIds.map(createDelete));
     return () =>
       database.runTransaction(async (transaction) => {
         projectCatalog.getProject(projectId);
-        await recordWriter.restoreRecords(transaction, itemIds);
+        await recordWriter.restoreRecords(transaction, deletedIds);
       });
   }
 
   deleteItem({ id, projectId }: ItemReference): Promise<UndoAction> {
     return this.deleteItems(projectId, [id]);
+  }
+
+  /** Sync may have moved or deleted an item since a sheet of the open project listed it. */
+  private filterStaleIds(projectId: string, itemIds: readonly string[]): readonly string[] {
+    const items = this.dependencies.itemCache.store.getState()[projectId];
+    if (!items) return itemIds;
+    const listedIds = new Set(itemIds);
+    return items.filter(({ id }) => listedIds.has(id)).map(({ id }) => id);
   }
 
   private async readAppendPosition(
