@@ -134,3 +134,17 @@ it.each([
   await undo();
   expect(describeProjects()).toEqual(original);
 });
+
+it("skips listed items that have since been moved or deleted, also at Undo", async () => {
+  const { app, projectId, getItems, getTexts } = await launchWithProject(["A", "B", "C"]);
+  const target = await createOpenProject(app, [], "Target");
+  const itemIds = getItems().map(({ id }) => id);
+  await app.items.moveItemsToProject(projectId, [itemIds[0]], target.projectId);
+  await app.items.deleteItems(projectId, [itemIds[1]]);
+
+  await app.items.setItemsColor(projectId, itemIds, 4);
+  const undo = await app.items.deleteItems(projectId, itemIds);
+  expect(target.getItems()).toMatchObject([{ text: "A", color: 0 }]);
+  await undo();
+  expect(getTexts()).toEqual(["C"]);
+});
