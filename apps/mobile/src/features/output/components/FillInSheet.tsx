@@ -6,7 +6,7 @@ import { findEmptyFields, getFieldValue } from "@joinery/core/templates/fields";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { type ReactNode, useRef } from "react";
-import { type TextInput, View } from "react-native";
+import { type TextInput, useWindowDimensions, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { Button } from "@/components/Button";
@@ -18,6 +18,8 @@ import { useServices } from "@/lib/services";
 
 const MAX_RESULT_LENGTH = 4_000;
 const MAX_INPUT_HEIGHT = 110;
+/** In a shorter window, a tall result would push the button out of view. */
+const MIN_HEIGHT_FOR_TALL_RESULT = 700;
 
 const SEND_ACTIONS = {
   clipboard: { verb: "Copy", icon: CopyIcon },
@@ -66,6 +68,7 @@ export function FillInSheet({ request, destination, onSubmit }: FillInSheetProps
   const textFields = fields.filter(({ choices }) => choices.length <= 1);
   const emptyFieldCount = findEmptyFields(fields, values).length;
   const action = destination && SEND_ACTIONS[destination];
+  const maxResultHeight = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_RESULT ? 160 : 80;
   const objectName = source.item ? "item" : "output";
 
   function renderField(field: Field): ReactNode {
@@ -110,7 +113,7 @@ export function FillInSheet({ request, destination, onSubmit }: FillInSheetProps
         tabIndex={0}
         nestedScrollEnabled
         keyboardShouldPersistTaps="always"
-        style={{ maxHeight: 160, borderRadius: 12 }}
+        style={{ maxHeight: maxResultHeight, borderRadius: 12 }}
       >
         <View className="bg-background p-3">
           <Text variant="mono">{request.getExcerpt(MAX_RESULT_LENGTH)}</Text>
