@@ -11,7 +11,7 @@ import {
   readItemTexts,
   syncInOrder,
 } from "../sync/createSyncFixture";
-import { addImage, setProjectHidden } from "../sync/launchSyncApp";
+import { addImage, readItems, setProjectHidden } from "../sync/launchSyncApp";
 import { addBackupServices, launchBackupApp, readContent } from "./launchBackupApp";
 
 const NO_CONTENT = { records: [], files: {} };
@@ -65,6 +65,49 @@ describe("restore", () => {
       entries: [],
       hiddenProjectCount: 1,
     });
+  });
+
+  it("revives a hidden project's text in that project, not where the item was deleted", async () => {
+    const { phone, projectId, item } = await createSyncedDevices(["secret"]);
+    await setProjectHidden(phone, projectId, true);
+    const app = addBackupServices(phone);
+    const bytes = await app.shareBackup();
+    const visibleId = await app.projects.createProject("Visible");
+    await app.items.updateItem(item, { text: "redacted" });
+    await app.items.moveItemToProject(item, visibleId);
+    await app.items.deleteItems(visibleId, [item.id]);
+    await app.restoreBackup(bytes);
+    expect(await readItems(app, projectId)).toMatchObject([{ id: item.id, text: "secret" }]);
+  });
+
+  it("hides a project that the backup hid later, but not one that was unhidden since", async () => {
+    const { phone, tablet, projectId } = await createSyncedDevices();
+    await setProjectHidden(phone, projectId, true);
+    await phone.items.addItems(projectId, ["secret"]);
+    const bytes = await addBackupServices(phone).shareBackup();
+    await setProjectHidden(phone, projectId, false);
+    for (const app of [phone, tablet]) await addBackupServices(app).restoreBackup(bytes);
+    expect(tablet.projectCatalog.store.getState().hiddenProjectCount).toBe(1);
+    expect(phone.projectCatalog.store.getState().hiddenProjectCount).toBe(0);
+  });
+
+  it("does not pull a revived item out of a hidden project that it moved to elsewhere", async () => {
+    const { phone, tablet, item } = await createSyncedDevices();
+    const app = addBackupServices(phone);
+    const bytes = await app.shareBackup();
+    const otherId = await phone.projects.createProject("Other");
+    await phone.items.moveItemToProject(item, otherId);
+    await syncInOrder(phone, tablet);
+    await advanceTime(1_000);
+    const hiddenId = await tablet.projects.createProject("Private");
+    await setProjectHidden(tablet, hiddenId, true);
+    await tablet.items.moveItemsToProject(otherId, [item.id], hiddenId);
+    await tablet.items.updateItem({ ...item, projectId: hiddenId }, { text: "secret" });
+    await advanceTime(1_000);
+    await phone.projects.deleteProject(otherId);
+    await app.restoreBackup(bytes);
+    await syncInOrder(phone, tablet, phone);
+    expect(await readItems(phone, hiddenId)).toMatchObject([{ id: item.id, text: "secret" }]);
   });
 
   it("overwrites nothing newer at a later sign-in", async () => {

@@ -33,10 +33,16 @@ export function extractEntryContent(record: SyncRecord): EntryContent {
   return { entityType, recordId: id, projectId, text, fields: JSON.stringify(fields) };
 }
 
-export function createRestoreWrite(entry: EntryContent): RecordWrite {
+/** The inverse of `extractEntryContent`. */
+export function parseEntryFields(entry: EntryContent): Record<string, unknown> {
   const fields = JSON.parse(entry.fields);
   const [textField] = ENTITIES[entry.entityType].userTextFields;
   if (textField) fields[textField] = entry.text;
+  return fields;
+}
+
+export function createRestoreWrite(entry: EntryContent, otherFields?: object): RecordWrite {
+  const fields = Object.assign(parseEntryFields(entry), otherFields);
   return { entityType: entry.entityType, id: entry.recordId, operation: "restore", fields };
 }
 
@@ -68,6 +74,20 @@ export async function insertEntries(
       batch.flatMap((entry) => COLUMN_KEYS.map((key) => entry[key])),
     );
   }
+}
+
+/** Moves the field timestamps in the entries of `recordIds` back to `timestamp`, if they are later. */
+export async function correctEntryTimestamps(
+  transaction: Transaction,
+  recordIds: readonly string[],
+  timestamp: string,
+): Promise<void> {
+  await transaction.executeStatement(
+    `UPDATE recovery_entries SET fields = json_patch(fields, (
+       SELECT json_group_object(key, ?) FROM json_each(fields) WHERE key LIKE '%UpdatedAt' AND value > ?
+     )) WHERE record_id IN (SELECT value FROM json_each(?))`,
+    [timestamp, timestamp, JSON.stringify(recordIds)],
+  );
 }
 
 export async function deleteEntriesByIds(

@@ -11,6 +11,7 @@ import { DEFAULT_PROJECT_TITLE } from "../projects/ProjectService";
 import { LIVE_CHILD_CONDITION, type RecordRepository } from "../records/RecordRepository";
 import type { RecordWriter } from "../records/RecordWriter";
 import { deleteEntriesByIds, type RecoveryEntry } from "../records/recoveryEntries";
+import { EPOCH_TIMESTAMP } from "./discardTombstones";
 import { findEntry, matchRowEntries, readRecordIds } from "./recoveryQueries";
 
 export interface RestoreDependencies {
@@ -34,7 +35,13 @@ async function reviveProject(
       await readRecordIds(transaction, matchRowEntries(entry)),
     );
   } else {
-    const fields = { title: DEFAULT_PROJECT_TITLE, delimiter: DEFAULT_DELIMITER };
+    // The defaults lose to the values of any device that still has the entry.
+    const fields = {
+      title: DEFAULT_PROJECT_TITLE,
+      titleUpdatedAt: EPOCH_TIMESTAMP,
+      delimiter: DEFAULT_DELIMITER,
+      delimiterUpdatedAt: EPOCH_TIMESTAMP,
+    };
     await recordWriter.saveRecords(transaction, [
       { entityType: "project", id, operation: "restore", fields },
     ]);

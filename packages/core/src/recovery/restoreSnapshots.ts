@@ -1,8 +1,7 @@
-import { type Item, isLiveItem, type SyncRecord } from "@joinery/shared/records";
+import { type Item, isLiveItem, type Project, type SyncRecord } from "@joinery/shared/records";
 import { groupByKey } from "../common/collections";
 import type { Transaction } from "../database/Database";
 import type { ItemCache } from "../items/ItemCache";
-import { createUpdate } from "../items/itemWrites";
 import type { RecordWrite } from "../records/applyWrite";
 import type { CorrectedClock } from "../records/CorrectedClock";
 import type { RecordRepository } from "../records/RecordRepository";
@@ -13,6 +12,7 @@ import {
   findRecordEntries,
 } from "../records/recoveryEntries";
 import { updateRecoveryEntries } from "../records/updateRecoveryEntries";
+import { EPOCH_TIMESTAMP } from "./discardTombstones";
 
 export interface SnapshotDependencies {
   records: RecordRepository;
@@ -61,9 +61,27 @@ async function addVersions(
   return newChanges.length;
 }
 
+/** False for a live project that the user has unhidden since the backup. */
+function shouldHideProject(snapshot: Project, stored: Project | undefined): boolean {
+  const getTimestamp = (project: Project): string => project.isHiddenUpdatedAt ?? project.updatedAt;
+  return (
+    snapshot.isHidden &&
+    (!stored || stored.deleted || getTimestamp(snapshot) > getTimestamp(stored))
+  );
+}
+
+/** Moves an item to the project of `snapshot`. Any move that this device has not seen still wins. */
+function createMoveFields(snapshot: Item, stored: Item): Partial<Item> {
+  const getTimeMs = (item: Item): number => Date.parse(item.projectIdUpdatedAt ?? EPOCH_TIMESTAMP);
+  const timeMs = Math.max(getTimeMs(snapshot), getTimeMs(stored) + 1);
+  const { projectId, position } = snapshot;
+  return { projectId, position, projectIdUpdatedAt: new Date(timeMs).toISOString() };
+}
+
 /**
  * Merges live records of a backup, projects first, without overwriting anything. A missing record is
  * added with its own timestamps, a deleted one is revived, and a differing text becomes a version.
+ * What the backup holds as hidden stays hidden.
  */
 export async function restoreSnapshots(
   dependencies: SnapshotDependencies,
@@ -74,6 +92,9 @@ export async function restoreSnapshots(
   const storedRecords = new Map(await records.joinRecords(transaction, snapshots));
   const deletedProjectIds = new Set(
     await records.findRecordIds(transaction, "project", "deleted AND NOT is_hidden", []),
+  );
+  const hiddenProjectIds = new Set(
+    await records.findRecordIds(transaction, "project", "is_hidden", []),
   );
   const writes: RecordWrite[] = [];
   const textChanges: { previous: Item; current: Item }[] = [];
@@ -86,16 +107,21 @@ export async function restoreSnapshots(
       writes.push({ entityType, id, operation: "insert", fields: snapshot } as RecordWrite);
     } else if (stored.deleted) {
       revivedCount += 1;
-      writes.push(createRestoreWrite(extractEntryContent(snapshot)));
-      if (snapshot.entityType === "project" && snapshot.isHidden)
-        writes.push({ entityType: "project", id, operation: "update", fields: { isHidden: true } });
-      // The item has moved to a project that stays deleted.
-      if (isLiveItem(snapshot) && deletedProjectIds.has((stored as Item).projectId))
-        writes.push(
-          createUpdate(id, { projectId: snapshot.projectId, position: snapshot.position }),
-        );
+      // A moved item returns if its project stays deleted, or if its text is a hidden project's.
+      const { projectId } = stored as Item;
+      const moveFields =
+        isLiveItem(snapshot) &&
+        snapshot.projectId !== projectId &&
+        (deletedProjectIds.has(projectId) || hiddenProjectIds.has(snapshot.projectId))
+          ? createMoveFields(snapshot, stored as Item)
+          : {};
+      writes.push(createRestoreWrite(extractEntryContent(snapshot), moveFields));
     } else if (isLiveItem(snapshot) && isLiveItem(stored) && snapshot.text !== stored.text) {
       textChanges.push({ previous: snapshot, current: stored });
+    }
+    if (snapshot.entityType === "project" && shouldHideProject(snapshot, stored as Project)) {
+      hiddenProjectIds.add(id);
+      writes.push({ entityType: "project", id, operation: "update", fields: { isHidden: true } });
     }
   }
   await recordWriter.saveRecords(transaction, writes, {
