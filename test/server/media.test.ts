@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { readdir, rm, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { DAY_MS } from "@joinery/server/common/durations";
-import { MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
+import { MAX_ACCOUNT_MEDIA_OBJECT_COUNT, MAX_MEDIA_OBJECT_BYTES } from "@joinery/shared/limits";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { postSync, putMedia, readFailure } from "../servers/apiRequests";
 import { createRecord, createVersion } from "../servers/recordFixtures";
@@ -137,6 +137,18 @@ describe("transfers", () => {
     expect((await putMedia(account, "e", "1")).status).toBe(204);
     expect(await readMediaText("large")).toBe("replaced");
     expect(await readdir(temporaryDirectory)).toEqual([]);
+  });
+
+  it("limits the number of objects, empty ones included", async () => {
+    await server.database.pool.query(
+      `INSERT INTO media_objects (account_id, key, byte_count, last_referenced_at)
+       SELECT $1, generate_series(2, $2)::text, 0, 'infinity'`,
+      [account.accountId, MAX_ACCOUNT_MEDIA_OBJECT_COUNT],
+    );
+
+    expect((await putMedia(account, "last", "")).status).toBe(204);
+    expect(await readFailure(putMedia(account, "excess", ""))).toBe("413 quota_exceeded");
+    expect((await putMedia(account, "last", "replaced")).status).toBe(204);
   });
 
   it("counts an upload in progress toward the quota until it ends", async () => {

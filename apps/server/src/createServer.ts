@@ -28,6 +28,7 @@ import { MediaFileStore } from "./storage/MediaFileStore";
 import { createPostgresSyncRepository } from "./sync/createPostgresSyncRepository";
 import { createSyncRoutes } from "./sync/createSyncRoutes";
 import { type RecordQuotaSettings, SyncService } from "./sync/SyncService";
+import { deleteSupersededBatches } from "./sync/syncQueries";
 
 export interface ServerDependencies
   extends ProviderSettings,
@@ -110,6 +111,7 @@ export function createServer({
       await accountService.deleteExpiredSessions();
       await rateLimiter.deleteExpiredCounters();
       await mediaService.deleteExpiredFiles();
+      await deleteSupersededBatches(database.pool);
     },
   };
 }

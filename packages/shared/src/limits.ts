@@ -12,6 +12,7 @@ export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
 export const MAX_MEDIA_OBJECT_BYTES = 25 * 1024 * 1024;
 export const MAX_ACCOUNT_RECORD_COUNT = 1_000_000;
 export const MAX_ACCOUNT_MEDIA_BYTES = 1024 * 1024 * 1024;
+export const MAX_ACCOUNT_MEDIA_OBJECT_COUNT = 100_000;
 
 /** The server rejects a timestamp that is further ahead of its own clock. */
 export const MAX_CLOCK_SKEW_MS = 60_000;

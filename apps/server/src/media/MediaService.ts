@@ -1,4 +1,5 @@
 import type { FileHandle } from "node:fs/promises";
+import { MAX_ACCOUNT_MEDIA_OBJECT_COUNT } from "@joinery/shared/limits";
 import { TimeSlicer } from "@joinery/shared/TimeSlicer";
 import { lockAccount } from "../accounts/lockAccount";
 import { DAY_MS } from "../common/durations";
@@ -10,7 +11,8 @@ import {
   deleteUnreferencedObjects,
   findAccountsWithUnreferencedObjects,
   listReferencedKeys,
-  sumOtherObjectBytes,
+  type MediaUsage,
+  readOtherObjectUsage,
   upsertObject,
 } from "./mediaQueries";
 
@@ -30,10 +32,10 @@ export class MediaService {
   async saveObject(accountId: string, key: string, { openBody, lease }: Upload): Promise<void> {
     const { database, mediaFiles, getTimeMs } = this.dependencies;
     const chunks = await lease.runExclusively(async () => {
-      const storedByteCount = await sumOtherObjectBytes(database.orm, accountId, key);
+      const usage = await readOtherObjectUsage(database.orm, accountId, key);
       return openBody((byteCount) => {
         const pendingByteCount = lease.getConcurrentUsage("temporaryFileBytes");
-        this.assertWithinQuota(storedByteCount + pendingByteCount + byteCount);
+        this.assertWithinQuota(usage, pendingByteCount + byteCount);
         lease.reserveResource("temporaryFileBytes", byteCount);
       });
     });
@@ -43,9 +45,7 @@ export class MediaService {
       await database.runTransaction(async (transaction) => {
         await lockAccount(transaction, accountId);
         // Uploads in other processes may have committed since the first check.
-        this.assertWithinQuota(
-          byteCount + (await sumOtherObjectBytes(transaction, accountId, key)),
-        );
+        this.assertWithinQuota(await readOtherObjectUsage(transaction, accountId, key), byteCount);
         const lastReferencedAt = new Date(getTimeMs());
         await upsertObject(transaction, { accountId, key, byteCount, lastReferencedAt });
         await mediaFiles.commitFile(file, accountId, key);
@@ -90,10 +90,13 @@ export class MediaService {
     }
   }
 
-  private assertWithinQuota(byteCount: number): void {
+  private assertWithinQuota({ objectCount, byteCount }: MediaUsage, addedByteCount: number): void {
     const { maxAccountMediaBytes } = this.dependencies;
-    if (byteCount > maxAccountMediaBytes) {
-      const message = `The account's media would exceed ${maxAccountMediaBytes} bytes`;
+    if (
+      byteCount + addedByteCount > maxAccountMediaBytes ||
+      objectCount >= MAX_ACCOUNT_MEDIA_OBJECT_COUNT
+    ) {
+      const message = `The account's media would exceed ${maxAccountMediaBytes} bytes or ${MAX_ACCOUNT_MEDIA_OBJECT_COUNT} objects`;
       throw new HttpError(413, "quota_exceeded", message);
     }
   }

@@ -1,21 +1,26 @@
-import { and, eq, isNotNull, lte, ne, notExists, type SQL, sql, sum } from "drizzle-orm";
+import { and, count, eq, isNotNull, lte, ne, notExists, type SQL, sql, sum } from "drizzle-orm";
 import type { NodePgDatabase } from "drizzle-orm/node-postgres";
 import { mediaObjectsTable, recordsTable } from "../database/schema";
 
 /** Bounds the memory of one `listReferencedKeys` result. */
 const MAX_LISTED_KEY_COUNT = 100_000;
 
-/** Returns the size of the account's objects, without the one that an upload to `key` replaces. */
-export async function sumOtherObjectBytes(
+export interface MediaUsage {
+  objectCount: number;
+  byteCount: number;
+}
+
+/** Totals the account's objects, without the one that an upload to `key` replaces. */
+export async function readOtherObjectUsage(
   connection: NodePgDatabase,
   accountId: string,
   key: string,
-): Promise<number> {
+): Promise<MediaUsage> {
   const [row] = await connection
-    .select({ byteCount: sum(mediaObjectsTable.byteCount) })
+    .select({ objectCount: count(), byteCount: sum(mediaObjectsTable.byteCount) })
     .from(mediaObjectsTable)
     .where(and(eq(mediaObjectsTable.accountId, accountId), ne(mediaObjectsTable.key, key)));
-  return Number(row?.byteCount ?? 0);
+  return { objectCount: row?.objectCount ?? 0, byteCount: Number(row?.byteCount ?? 0) };
 }
 
 export async function upsertObject(

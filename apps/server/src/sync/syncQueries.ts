@@ -3,6 +3,9 @@ import type { Pool, PoolClient } from "pg";
 import { createUnauthorizedError } from "../common/HttpError";
 import type { Page, PageLimits, StoredVersion, WriteBatch } from "./SyncRepository";
 
+/** A device whose cursor is more batches behind may have to sync everything again. */
+export const RETAINED_BATCH_COUNT = 100_000;
+
 // Timestamps are selected as float8, which holds them exactly, because pg returns bigint as text.
 
 const READ_PAGE = `
@@ -79,6 +82,21 @@ const UPSERT_BATCH = `${INSERT_BATCH}
     server_time_us = excluded.server_time_us, updated_at = excluded.updated_at,
     deleted = excluded.deleted, object_key = excluded.object_key, payload = excluded.payload`;
 
+// A batch stays while it holds a record, because a page can end at that record.
+const DELETE_SUPERSEDED_BATCHES = `
+  DELETE FROM write_batches AS batch
+  USING accounts,
+    LATERAL (
+      SELECT last_time_us FROM write_batches
+      WHERE account_id = accounts.id ORDER BY last_time_us DESC OFFSET $1 LIMIT 1
+    ) AS cutoff
+  WHERE batch.account_id = accounts.id AND batch.last_time_us <= cutoff.last_time_us
+    AND batch.last_time_us < (
+      SELECT server_time_us FROM records
+      WHERE account_id = accounts.id AND server_time_us >= batch.first_time_us
+      ORDER BY server_time_us LIMIT 1
+    )`;
+
 /** Returns an array literal. Validation leaves no character in these fields that needs quoting. */
 function formatColumn(
   records: SyncRecord[],
@@ -126,6 +144,11 @@ export async function readPayloads(
     values: [accountId, serverTimesUs],
   });
   return rows.map(({ payload }) => payload);
+}
+
+/** A cursor in a deleted batch becomes unknown, so no restore goes undetected. */
+export async function deleteSupersededBatches(pool: Pool): Promise<void> {
+  await pool.query(DELETE_SUPERSEDED_BATCHES, [RETAINED_BATCH_COUNT]);
 }
 
 export async function writeBatch(
