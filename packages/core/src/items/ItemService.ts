@@ -203,11 +203,17 @@ export class ItemService {
       );
       return recordWriter.saveRecords(transaction, writes);
     });
-    const undo = this.createUndoAction(projectId, savedRecords, ["projectId", "position"]);
-    return async () => {
-      projectCatalog.getProject(targetProjectId);
-      await undo();
-    };
+    return () =>
+      database.runTransaction(async (transaction) => {
+        projectCatalog.getProject(targetProjectId);
+        projectCatalog.assertProjectEditable(projectId);
+        // Sync may have moved an item on, to a project that is locked.
+        const remainingItems = await readProjectItems(transaction, targetProjectId, itemIds);
+        const remainingIds = new Set(remainingItems.map(({ id }) => id));
+        const remainingRecords = savedRecords.filter(({ current }) => remainingIds.has(current.id));
+        const writes = createUndoWrites(remainingRecords, ["projectId", "position"]);
+        await recordWriter.saveRecords(transaction, writes);
+      });
   }
 
   moveItemToProject(

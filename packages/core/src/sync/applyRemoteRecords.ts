@@ -1,4 +1,4 @@
-import type { SyncRecord } from "@joinery/shared/records";
+import { ENTITIES, type SyncRecord } from "@joinery/shared/records";
 import { shallow } from "zustand/vanilla/shallow";
 import type { Transaction } from "../database/Database";
 import { groupByEntityType } from "../records/entityRegistry";
@@ -6,9 +6,10 @@ import { enqueueTransfers } from "../records/mediaQueue";
 import { getAddedObjectKeys } from "../records/mediaReferences";
 import type { RecordChange } from "../records/planRecoveryEntries";
 import type { RecordRepository } from "../records/RecordRepository";
+import { findRecordEntries, parseEntryFields } from "../records/recoveryEntries";
 import { dequeueRecords, enqueueRecords } from "../records/syncQueue";
 import { updateRecoveryEntries } from "../records/updateRecoveryEntries";
-import { mergeVersions } from "./mergeVersions";
+import { type MergeResult, mergeVersions } from "./mergeVersions";
 
 interface MergePlan {
   /** One for each remote record. `current` is `previous` when the row stays as it is. */
@@ -16,6 +17,14 @@ interface MergePlan {
   /** Local records that the server has in an equal or later version. */
   supersededRecords: SyncRecord[];
   repairs: SyncRecord[];
+}
+
+/** Repairs a revived record whose recovery entry holds later text than the restoring device had. */
+async function mergeEntryText(transaction: Transaction, result: MergeResult): Promise<MergeResult> {
+  const [entry] = await findRecordEntries(transaction, [result.record.id]);
+  if (!entry) return result;
+  const merged = mergeVersions({ ...result.record, ...parseEntryFields(entry) }, result.record);
+  return merged.outcome === "repair" ? merged : result;
 }
 
 async function planMerge(
@@ -26,11 +35,16 @@ async function planMerge(
   const plan: MergePlan = { changes: [], supersededRecords: [], repairs: [] };
   for (const [entityType, group] of groupByEntityType(remoteRecords)) {
     const localRecords = await records.findRecordMap(transaction, entityType, group);
+    // An item's entry becomes an earlier version instead.
+    const mergesEntryText = entityType !== "item" && ENTITIES[entityType].userTextFields.length > 0;
     for (const remote of group) {
       const previous = localRecords.get(remote.id);
       let current = remote;
       if (previous) {
-        const { outcome, record } = mergeVersions(previous, remote);
+        let result = mergeVersions(previous, remote);
+        if (mergesEntryText && previous.deleted && !result.record.deleted)
+          result = await mergeEntryText(transaction, result);
+        const { outcome, record } = result;
         if (outcome === "remote") plan.supersededRecords.push(previous);
         if (outcome === "repair") plan.repairs.push(record);
         current = shallow(previous, record) ? previous : record;

@@ -4,6 +4,7 @@ import type { RejectedChange, SyncResponse } from "@joinery/shared/syncPayloads"
 import { groupByKey } from "../common/collections";
 import type { Transaction } from "../database/Database";
 import type { RecordRepository } from "../records/RecordRepository";
+import { correctEntryTimestamps } from "../records/recoveryEntries";
 import {
   dequeueSequences,
   enqueueRecords,
@@ -59,7 +60,9 @@ async function correctFutureRecords(
     .filter(({ sequence }) => unchangedSequences.has(sequence))
     .filter(({ record }) => !correctedRecordIds.has(record.id))
     .map(({ record }) => correctTimestamps(record, timestamp));
-  for (const { id } of correctedRecords) correctedRecordIds.add(id);
+  const recordIds = correctedRecords.map(({ id }) => id);
+  for (const id of recordIds) correctedRecordIds.add(id);
+  await correctEntryTimestamps(transaction, recordIds, timestamp);
   await records.upsertRecords(transaction, correctedRecords, "remote");
   await enqueueRecords(transaction, correctedRecords);
 }
