@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { addBackupServices } from "../backup/launchBackupApp";
+import { failCommits } from "../support/failCommits";
 import {
   CONFLICTS,
   DELETIONS,
@@ -13,7 +15,13 @@ import {
   readItemTexts,
   syncInOrder,
 } from "./createSyncFixture";
-import { readItems, type SyncApp, setProjectHidden } from "./launchSyncApp";
+import {
+  addImage,
+  readAllRecords,
+  readItems,
+  type SyncApp,
+  setProjectHidden,
+} from "./launchSyncApp";
 
 describe.each(["phone", "tablet"])("when the %s syncs first", (firstName) => {
   function syncBoth(phone: SyncApp, tablet: SyncApp) {
@@ -116,8 +124,41 @@ it("keeps a deleted project hidden when another account holds an earlier, visibl
     await (await app.account.signIn("other@example.com", "123456"))?.addLocalData();
     await syncInOrder(app);
   }
+  phone.lockStore.setState({ isUnlocked: false });
   for (const list of [DELETIONS, CONFLICTS, getVersionList(item)])
     expect(await readEntryTexts(phone, list)).toEqual([]);
   phone.lockStore.setState({ isUnlocked: true });
   expect(await readEntryTexts(phone, DELETIONS)).toEqual(["another secret"]);
+});
+
+it("changes no record, entry or queue row when an action's commit fails", async () => {
+  const { phone, projectId, item, itemIds } = await createSyncedDevices(["a", "b", "c"]);
+  const app = addBackupServices(phone);
+  await addImage(app, projectId);
+  const bytes = await app.shareBackup();
+  const targetId = await app.projects.createProject("Target");
+  await app.items.updateItem(item, { text: "edited" });
+  const actions = [
+    await app.items.deleteItems(projectId, [itemIds[1]]),
+    await app.items.moveItemsToProject(projectId, [itemIds[2]], targetId),
+    () => app.items.moveItemsToProject(projectId, itemIds, targetId),
+    () => app.items.copyItemsToProject(projectId, itemIds, targetId),
+    () => app.projects.duplicateProject(projectId),
+    () => app.projects.deleteProject(projectId),
+    () => restoreNewestEntry(app, DELETIONS),
+    () => restoreNewestEntry(app, getVersionList(item)),
+    () => app.restoreBackup(bytes),
+  ];
+  const readState = async () => [
+    await readAllRecords(app),
+    await app.sqlDatabase.executeStatement("SELECT * FROM recovery_entries"),
+    await app.sqlDatabase.executeStatement("SELECT * FROM sync_queue"),
+    app.projectCatalog.store.getState().entries,
+  ];
+  const expected = await readState();
+  failCommits(app);
+  for (const action of actions) {
+    await expect(action()).rejects.toThrow();
+    expect(await readState()).toEqual(expected);
+  }
 });
