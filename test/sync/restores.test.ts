@@ -100,6 +100,19 @@ it("keeps the title of a project that is revived by a device that never held it"
   expect(await readItemTexts(phone)).toEqual(["added", "original"]);
 });
 
+it("restores an edit that a project's deletion removed into its item, on both devices", async () => {
+  const { phone, tablet, projectId, item } = await createSyncedDevices(["a", "b"]);
+  await tablet.items.updateItem(item, { text: "edited" });
+  await advanceTime(1000);
+  await phone.projects.deleteProject(projectId);
+  await syncInOrder(tablet, phone, tablet);
+  await restoreNewestEntry(phone, CONFLICTS);
+  await restoreNewestEntry(tablet, DELETIONS);
+  await syncInOrder(phone, tablet, phone);
+  expect(await readItemTexts(phone)).toEqual(["b", "edited"]);
+  expect(await readEntryTexts(phone, getVersionList(item))).toEqual(["a"]);
+});
+
 it("does not undo the move of an item that sync has since moved to a hidden project", async () => {
   const { phone, tablet, projectId, item, itemIds } = await createSyncedDevices(["a", "b"]);
   const targetId = await phone.projects.createProject("Target");

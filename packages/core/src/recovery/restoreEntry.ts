@@ -1,4 +1,4 @@
-import { getProjectId } from "@joinery/shared/records";
+import { getProjectId, type SyncRecord } from "@joinery/shared/records";
 import { eq } from "drizzle-orm";
 import { UserError } from "../common/UserError";
 import type { Transaction } from "../database/Database";
@@ -49,14 +49,18 @@ async function reviveProject(
   return true;
 }
 
-/** A version replaces the item's text. A conflict's text is added, unless the project has it. */
+/**
+ * A version replaces the item's text, and so does a conflict of a deleted `item`. Any other
+ * conflict's text is added, unless the project has it. `item` is the record before the restore.
+ */
 async function restoreText(
   { records, recordWriter, items }: RestoreDependencies,
   transaction: Transaction,
   { id, recordId, cause, text }: RecoveryEntry,
+  item: SyncRecord | undefined,
 ): Promise<void> {
-  const [item] = await records.findRecordsByIds(transaction, "item", [recordId]);
-  if (!item) throw new Error(`Recovery entry has no record: recordId=${recordId}`);
+  if (item?.entityType !== "item")
+    throw new Error(`Recovery entry has no item: recordId=${recordId}`);
   await deleteEntriesByIds(transaction, [id]);
   if (cause === "edit" || item.deleted) {
     await recordWriter.saveRecords(transaction, [createUpdate(recordId, { text })]);
@@ -82,7 +86,7 @@ export async function restoreEntry(
   const projectId = record ? getProjectId(record) : null;
   const isRevived =
     projectId !== null && (await reviveProject(dependencies, transaction, projectId));
-  if (entry.actionId === null) await restoreText(dependencies, transaction, entry);
+  if (entry.actionId === null) await restoreText(dependencies, transaction, entry, record);
   else
     await recordWriter.restoreRecords(
       transaction,
