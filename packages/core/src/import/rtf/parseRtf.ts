@@ -24,7 +24,9 @@ export async function parseRtf(
   await scanner.yieldIfDue();
   const extractor = new RtfTextExtractor({ isSourceDecoded, encoding });
   await tokenizeRtf(source, scanner, extractor);
-  const text = removeUnstorableCharacters(extractor.getText());
+  const extractedText = extractor.getText();
+  await scanner.yieldIfDue();
+  const text = removeUnstorableCharacters(extractedText);
   await scanner.yieldIfDue();
   return scanner.collectLines(text.replace(LINE_BREAKS, "\n"), (line) => line.trimEnd());
 }
