@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
 import { Fragment, type ReactNode, useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { type FocusEvent, Platform, StyleSheet, View } from "react-native";
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "@/hooks/useBackButton";
@@ -15,6 +18,8 @@ export function SheetHost(): ReactNode {
 }
 
 const ANIMATION_CONFIG = { duration: 200, easing: Easing.out(Easing.cubic) };
+/** Leaves the title row, or part of the previous field, above a focused field. */
+const FOCUSED_FIELD_OFFSET = 100;
 /** A closing sheet passes all input to the screen. `inert` does that in a browser. */
 const CLOSING_PROPS = {
   "aria-hidden": true,
@@ -51,6 +56,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isOpen = useSheetStore((state) => state.isOpen);
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.value + 1) * 0.45 }));
   const requestClose = onCloseRequest ?? closeSheet;
@@ -59,6 +65,12 @@ export function Sheet({
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
+
+  function scrollToField({ target, currentTarget }: FocusEvent): void {
+    target.measureLayout(currentTarget, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) }),
+    );
+  }
 
   return (
     <View
@@ -86,12 +98,14 @@ export function Sheet({
           topInset={insets.top + 16}
           onClose={isOpen ? closeSheet : undefined}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="always">
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="always">
             <View
               role="dialog"
               aria-modal
               aria-label={title}
               onAccessibilityEscape={requestClose}
+              // iOS does not scroll a multiline input into view when it gains focus.
+              onFocus={Platform.OS === "ios" ? scrollToField : undefined}
               className="px-4"
               style={{ paddingBottom: Math.max(insets.bottom, 16) }}
             >
