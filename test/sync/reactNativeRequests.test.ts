@@ -4,7 +4,6 @@ import { createProviderClients } from "@joinery/api-client/providers/createProvi
 import { SyncClient } from "@joinery/api-client/SyncClient";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { bodyCompressor } from "../../apps/mobile/src/adapters/bodyCompressor";
-import { fileStorage } from "../../apps/mobile/src/adapters/fileStorage";
 
 const API_URL = "http://127.0.0.1";
 const CREDENTIALS = { token: "token" };
@@ -30,19 +29,6 @@ const sentRequests = vi.hoisted(() => {
   vi.stubGlobal("XMLHttpRequest", RecordingRequest);
   return requests;
 });
-
-vi.mock("expo-crypto", () => ({}));
-vi.mock("expo-file-system", () => ({
-  Paths: {},
-  Directory: class {
-    create() {}
-  },
-  File: class {
-    exists = true;
-    size = 86_000_000;
-    uri = "file:///media/audio.wav";
-  },
-}));
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
 afterEach(() => void vi.useRealTimers());
@@ -86,7 +72,8 @@ it.each([
     expected: "audio/wav",
   },
 ])("passes an upload of $expected as a file reference", async ({ input, expected }) => {
-  const { request } = await captureRequest(input(await fileStorage.createUploadBody("audio.wav")));
+  const file = { data: { uri: "file:///media/audio.wav" }, byteCount: 86_000_000 };
+  const { request } = await captureRequest(input(file));
   expect(request.body).toEqual({ uri: "file:///media/audio.wav" });
   expect(request.headers).toMatchObject({ "Content-Type": expected });
 });
