@@ -45,6 +45,22 @@ test("acceptance 08: offline, On-device shows a result and the cloud card shows 
   await expect(getCard(app, "Google").getByRole("alert")).toContainText("Offline");
 });
 
+test("a translated output asks for its unfilled field, and keeps it as an item", async ({
+  app,
+}) => {
+  await app.launchWithProject(["Hello %{Name}, %%d"]);
+  await app.tap("Translate");
+  await app.getCheckbox("System").click();
+  await app.tap("Replace with translation");
+  await app.tap("Copy System translation");
+  await app.getField("Name").fill("Robin");
+  await app.getField("Name").press("Enter");
+  await app.expectClipboard("System en: Hello Robin, %d");
+  await app.tap("Use System translation");
+  await app.tap("Add as new item");
+  await app.expectItems(["Hello %{Name}, %%d", "System en: Hello %{Name}, %%d"]);
+});
+
 test("Use replaces the item with Undo, and asks before replacing a newer text", async ({ app }) => {
   const projectId = await app.launchWithProject(["Step %d"]);
   await app.runItemAction("Step %d", "Translate");
