@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./support/AppDriver";
 import { PHONE_CONTEXT_OPTIONS, TABLET_VIEWPORT } from "./support/browserOptions";
 import { test } from "./support/fixtures";
-import { hideProject, TEST_PASSCODE } from "./support/lockActions";
+import { hideProject, unlockProjects } from "./support/lockActions";
 
 function getResults({ page }: AppDriver) {
   return page.getByRole("main").getByRole("link");
@@ -81,11 +81,14 @@ test("results of a hidden project appear on unlocking and disappear on locking",
   await hideProject(app, await app.seedProject("Hidden plan", ["secret plan"]));
   await startSearch(app, "plan");
   await expect(getResults(app)).toHaveText(["public plan"]);
-  await app.page.evaluate(
-    (passcode) => joinery.services.lock.unlockWithPasscode(passcode),
-    TEST_PASSCODE,
-  );
+  await unlockProjects(app);
   await expect(getResults(app)).toHaveText(["Hidden plan", "secret plan", "public plan"]);
   await app.page.evaluate(() => joinery.services.lock.lockNow());
   await expect(getResults(app)).toHaveText(["public plan"]);
+
+  await unlockProjects(app);
+  await app.getField("Search all projects").fill("secret");
+  await expect(getResults(app)).toHaveText(["secret plan"]);
+  await app.page.evaluate(() => joinery.services.lock.lockNow());
+  await expect(app.getField("Search all projects")).toHaveValue("");
 });

@@ -3,6 +3,7 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { type TextInput, View } from "react-native";
+import { useStore } from "zustand";
 import { IconButton } from "@/components/IconButton";
 import { COLUMN_CLASSES, Screen } from "@/components/Screen";
 import { TextField, VERBATIM_INPUT_PROPS } from "@/components/TextField";
@@ -10,9 +11,18 @@ import { runAction } from "@/lib/runAction";
 import { useServices } from "@/lib/services";
 import { SearchResultList } from "./SearchResultList";
 
+/** A query typed while unlocked may quote hidden text, so the next lock clears it. */
+function useQueryText(): [string, (text: string) => void] {
+  const { lockStore } = useServices();
+  const isUnlocked = useStore(lockStore, (state) => state.isUnlocked);
+  const [query, setQuery] = useState({ text: "", isPrivate: false });
+  if (query.isPrivate && !isUnlocked) setQuery({ text: "", isPrivate: false });
+  return [query.text, (text) => setQuery({ text, isPrivate: isUnlocked })];
+}
+
 export function SearchScreen(): ReactNode {
   const { search } = useServices();
-  const [query, setQuery] = useState("");
+  const [query, setQuery] = useQueryText();
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => void runAction(() => search.preloadItems()), [search]);
