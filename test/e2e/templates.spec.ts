@@ -137,3 +137,12 @@ test("an auto-lock clears Fill in, and keeps an unsaved title for after the unlo
   await expect(app.getHeading("Secret plan")).toBeVisible();
   await expect(app.getButton("Review")).toBeHidden();
 });
+
+test("Fill in keeps its button in view on a small phone", async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.launchWithProject(["%{Name}", "%{Order}", "%{Remedy:refund|credit}", "%{Note}"], {
+    delimiter: "\\n\\n",
+  });
+  await app.tap("Copy output");
+  await expect(app.getButton("Copy with 3 fields empty")).toBeInViewport({ ratio: 0.9 });
+});
