@@ -67,6 +67,26 @@ describe("restore", () => {
     });
   });
 
+  it("revives a project as hidden when only the backup has it hidden", async () => {
+    const { app, projectId } = await createBackedUpProject();
+    await setProjectHidden(app, projectId, true);
+    const bytes = await app.shareBackup();
+    await setProjectHidden(app, projectId, false);
+    await app.projects.deleteProject(projectId);
+    await app.restoreBackup(bytes);
+    expect(app.projectCatalog.getProject(projectId).isHidden).toBe(true);
+  });
+
+  it("does not return an item that was deleted with a hidden project", async () => {
+    const { app, projectId, getItems, bytes } = await createBackedUpProject();
+    const hiddenId = await app.projects.createProject("Private");
+    await setProjectHidden(app, hiddenId, true);
+    await app.items.moveItemToProject(getItems()[0], hiddenId);
+    await app.projects.deleteProject(hiddenId);
+    await app.restoreBackup(bytes);
+    expect(await readItems(app, projectId)).toMatchObject([{ text: "b" }, { text: "c" }]);
+  });
+
   it("revives a hidden project's text in that project, not where the item was deleted", async () => {
     const { phone, projectId, item } = await createSyncedDevices(["secret"]);
     await setProjectHidden(phone, projectId, true);

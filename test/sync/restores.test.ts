@@ -12,9 +12,11 @@ import {
   advanceTime,
   createSyncedDevices,
   DAY_MS,
+  isPush,
   readItemTexts,
   syncInOrder,
 } from "./createSyncFixture";
+import { NETWORK_FAILURE } from "./createTransportAdapter";
 import {
   addImage,
   readAllRecords,
@@ -111,6 +113,21 @@ it("restores an edit that a project's deletion removed into its item, on both de
   await syncInOrder(phone, tablet, phone);
   expect(await readItemTexts(phone)).toEqual(["b", "edited"]);
   expect(await readEntryTexts(phone, getVersionList(item))).toEqual(["a"]);
+});
+
+it("adds nothing for a conflict whose text another device has already restored", async () => {
+  const { phone, tablet, item, launchSignedInApp } = await createSyncedDevices();
+  const newPhone = await launchSignedInApp();
+  await syncInOrder(newPhone);
+  await phone.items.updateItem(item, { text: "lost" });
+  await advanceTime(1000);
+  for (const app of [tablet, newPhone]) await app.items.updateItem(item, { text: "won" });
+  tablet.setInterceptor((request) => (isPush(request) ? NETWORK_FAILURE : undefined));
+  await syncInOrder(phone, tablet, newPhone);
+  await restoreNewestEntry(newPhone, CONFLICTS);
+  await syncInOrder(newPhone, tablet);
+  await restoreNewestEntry(tablet, CONFLICTS);
+  expect(await readItemTexts(tablet)).toEqual(["lost", "won"]);
 });
 
 it("does not undo the move of an item that sync has since moved to a hidden project", async () => {

@@ -7,7 +7,7 @@ import {
   readEntryTexts,
   restoreNewestEntry,
 } from "@joinery/test/support/recoveryLists";
-import { readAllRecords } from "@joinery/test/sync/launchSyncApp";
+import { readAllRecords, setProjectHidden } from "@joinery/test/sync/launchSyncApp";
 import { describe, expect, it } from "vitest";
 import { DictionaryService } from "../dictionary/DictionaryService";
 
@@ -29,6 +29,23 @@ describe("Earlier versions", () => {
       sessionText = text;
       expect(await readStoredTexts()).toEqual(["abc"]);
     }
+  });
+
+  it("conceals one from a hidden project after its item has moved out", async () => {
+    const { app, projectId, item, versions } = await launchWithProject(["secret"]);
+    await setProjectHidden(app, projectId, true);
+    await app.items.updateItem(item, { text: "redacted" });
+    await app.items.moveItemToProject(item, await app.projects.createProject("Visible"));
+    expect(await readEntryTexts(app, versions)).toEqual(["secret"]);
+    app.lockStore.setState({ isUnlocked: false });
+    expect(await readEntryTexts(app, versions)).toEqual([]);
+  });
+
+  it("lists none that has expired and is not deleted yet", async () => {
+    const { app, item, versions } = await launchWithProject();
+    await app.items.updateItem(item, { text: "edited" });
+    app.correctedClock.offsetMs = 31 * 24 * 60 * 60 * 1000;
+    expect(await readEntryTexts(app, versions)).toEqual([]);
   });
 
   it("keeps the last 20", async () => {
