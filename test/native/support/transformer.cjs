@@ -13,9 +13,9 @@ const CONFIGURATION_HASH = [
 ]
   .map((path) => hash("sha1", readFileSync(path)))
   .join();
-/** Libraries with Flow types, or with worklets that Reanimated inspects. The others load several times faster through esbuild. */
-const BABEL_LIBRARY =
-  /node_modules\/(@gorhom\/bottom-sheet|@?react-native(-draggable-flatlist)?)\//;
+const FLOW_LIBRARY = /node_modules\/@?react-native\//;
+/** Reanimated inspects their worklets. */
+const WORKLET_LIBRARY = /node_modules\/(@gorhom\/bottom-sheet|react-native-draggable-flatlist)\//;
 
 /** Replaces Metro's `require.context`. Its files are listed at run time, since output is cached. */
 function expandRequireContext({ template }) {
@@ -57,15 +57,19 @@ function transformLibrary(source, path, platform) {
   });
 }
 
-/** Transforms the project's own code with the app's Babel configuration. */
+/** The project's own code takes the app's Babel configuration, and libraries the fastest that works. */
 exports.createTransformer = ({ platform }) => {
-  const babel = babelJest.createTransformer({
-    caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
-    configFile: BABEL_CONFIG_PATH,
-    babelrc: false,
-    plugins: [expandRequireContext],
+  const createBabel = (options) =>
+    babelJest.createTransformer({
+      caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+      babelrc: false,
+      ...options,
+    });
+  const appBabel = createBabel({ configFile: BABEL_CONFIG_PATH, plugins: [expandRequireContext] });
+  const flowBabel = createBabel({
+    configFile: false,
+    presets: [["babel-preset-expo", { reanimated: false, worklets: false }]],
   });
-  const usesBabel = (path) => BABEL_LIBRARY.test(path) || !path.includes("node_modules");
   return {
     getCacheKey(source, path) {
       // The output depends on the class names in every source file, so no later run reuses it.
@@ -74,7 +78,9 @@ exports.createTransformer = ({ platform }) => {
     },
     process(source, path, options) {
       if (path.endsWith(".css")) return transformStyleSheet(path, platform);
-      if (usesBabel(path)) return babel.process(source, path, options);
+      if (FLOW_LIBRARY.test(path)) return flowBabel.process(source, path, options);
+      if (WORKLET_LIBRARY.test(path) || !path.includes("node_modules"))
+        return appBabel.process(source, path, options);
       return transformLibrary(source, path, platform);
     },
   };
