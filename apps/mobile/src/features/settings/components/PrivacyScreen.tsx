@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { CardSection } from "@/components/Card";
 import { CardRow } from "@/components/CardRow";
 import { ScrollScreen } from "@/components/Screen";
@@ -40,13 +41,16 @@ export function PrivacyScreen(): ReactNode {
         Joinery works without an account. It shows no ads and doesn't track you. Its server uses
         your IP address only to limit abuse, and logs no addresses or content.
       </Text>
-      {Object.entries(SECTIONS).map(([sectionTitle, rows]) => (
-        <CardSection key={sectionTitle} title={sectionTitle}>
-          {Object.entries(rows).map(([title, description]) => (
-            <CardRow key={title} title={title} description={description} />
-          ))}
-        </CardSection>
-      ))}
+      {/* The page has no control, and a keyboard can scroll only what it can focus. */}
+      <View tabIndex={0} className="gap-4">
+        {Object.entries(SECTIONS).map(([sectionTitle, rows]) => (
+          <CardSection key={sectionTitle} title={sectionTitle}>
+            {Object.entries(rows).map(([title, description]) => (
+              <CardRow key={title} title={title} description={description} />
+            ))}
+          </CardSection>
+        ))}
+      </View>
       <LegalLink label="Full privacy policy" url={process.env.EXPO_PUBLIC_PRIVACY_URL} />
     </ScrollScreen>
   );
