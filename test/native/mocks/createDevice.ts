@@ -85,6 +85,7 @@ export function createDevice() {
       ...device.backgroundTasks.modules,
       ...device.translationModules,
     });
+    require("expo-modules-core").requireNativeViewManager = (moduleName: string) => moduleName;
     jest.doMock("expo-file-system", () => fileSystem);
     jest.doMock("expo-audio", () => device.speech.audioPackage);
     jest.doMock("@react-native-async-storage/async-storage", () => asyncStorage);

@@ -28,6 +28,9 @@ for (const name of ["Buffer", "crypto", "CompressionStream", "DecompressionStrea
 for (const name of ["DisplayNames", "RelativeTimeFormat", "Segmenter"])
   Reflect.deleteProperty(Intl, name);
 
+// To find a native module's mock, jest-expo reads the source file of every stack frame.
+Error.stackTraceLimit = 10;
+
 // Services update the screens from their own tasks, outside `act`.
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
