@@ -182,7 +182,7 @@ export function ProjectScreen({ project }: ProjectProps): ReactNode {
           style={{ paddingBottom: isPaneWide ? bottomInset : 12 }}
         >
           <ReadOnlyNotice project={project} />
-          <UnsavedDraftsNotice projectId={project.id} />
+          {!isTablet && <UnsavedDraftsNotice projectId={project.id} />}
           {!isShort && toolbar}
           {!items && <Spinner label="Loading items" />}
           {isEmpty && <EmptyProject project={project} onAddItem={startNewItem} />}
