@@ -13,7 +13,8 @@ const CONFIGURATION_HASH = [
 ]
   .map((path) => hash("sha1", readFileSync(path)))
   .join();
-const FLOW_LIBRARY = /node_modules\/@?react-native\//;
+/** React Native has Flow types, and the workspace packages have neither JSX nor worklets. */
+const PRESET_ONLY_SOURCE = /node_modules\/@?react-native\/|\/packages\/[\w-]+\/src\//;
 /** Reanimated inspects their worklets. */
 const WORKLET_LIBRARY = /node_modules\/(@gorhom\/bottom-sheet|react-native-draggable-flatlist)\//;
 
@@ -48,6 +49,7 @@ function transformStyleSheet(path, platform) {
 }
 
 function transformLibrary(source, path, platform) {
+  if (path.endsWith(".cjs") || path.includes("/cjs/")) return { code: source };
   return transformSync(source, {
     loader: { ".ts": "ts", ".tsx": "tsx" }[extname(path)] ?? "jsx",
     format: "cjs",
@@ -57,7 +59,7 @@ function transformLibrary(source, path, platform) {
   });
 }
 
-/** The project's own code takes the app's Babel configuration, and libraries the fastest that works. */
+/** The app takes its own Babel configuration, and other code the fastest transform that works. */
 exports.createTransformer = ({ platform }) => {
   const createBabel = (options) =>
     babelJest.createTransformer({
@@ -66,7 +68,7 @@ exports.createTransformer = ({ platform }) => {
       ...options,
     });
   const appBabel = createBabel({ configFile: BABEL_CONFIG_PATH, plugins: [expandRequireContext] });
-  const flowBabel = createBabel({
+  const presetBabel = createBabel({
     configFile: false,
     presets: [["babel-preset-expo", { reanimated: false, worklets: false }]],
   });
@@ -78,7 +80,7 @@ exports.createTransformer = ({ platform }) => {
     },
     process(source, path, options) {
       if (path.endsWith(".css")) return transformStyleSheet(path, platform);
-      if (FLOW_LIBRARY.test(path)) return flowBabel.process(source, path, options);
+      if (PRESET_ONLY_SOURCE.test(path)) return presetBabel.process(source, path, options);
       if (WORKLET_LIBRARY.test(path) || !path.includes("node_modules"))
         return appBabel.process(source, path, options);
       return transformLibrary(source, path, platform);
