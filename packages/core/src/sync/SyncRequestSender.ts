@@ -13,6 +13,8 @@ import type { Session } from "../session/session";
 
 /** The largest batch thus holds 1 MB of JSON, which Hermes parses in one short task. */
 const BYTES_PER_RECORD = 512;
+/** A new device is idle and shows nothing until its first page arrives, so that page is small. */
+const FIRST_PAGE_SIZE = 500;
 
 export interface BatchLimits {
   recordCount: number;
@@ -48,7 +50,8 @@ export class SyncRequestSender {
     const sentSize = Math.max(changes.length, sumByteCounts(changes) / BYTES_PER_RECORD);
     const startTimeMs = clock.getTimeMs();
     try {
-      const envelope = { since, pageSize: recordCount, pageBytes: byteCount };
+      const pageSize = since === null ? Math.min(recordCount, FIRST_PAGE_SIZE) : recordCount;
+      const envelope = { since, pageSize, pageBytes: byteCount };
       const response = await syncClient.exchangeChanges(envelope, changes, session);
       this.recordSuccess(sentSize, response, startTimeMs);
       return response;
