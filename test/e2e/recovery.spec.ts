@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { test } from "./support/fixtures";
 
-test("deleted items can be read, copied, restored and deleted for good after a relaunch", async ({
+test("deleted items can be read, copied, restored and permanently deleted after a relaunch", async ({
   app,
 }) => {
   await app.launchWithProject(["overcast", "heavy fog", "harbor"]);

@@ -232,7 +232,7 @@ describe("Replaced by sync", () => {
     },
   );
 
-  it("does not list again what was deleted for good when everything is pulled again", async () => {
+  it("does not list again what was permanently deleted when everything is pulled again", async () => {
     const { phone, tablet, projectId } = await createSyncedDevices();
     await phone.projects.deleteProject(projectId);
     await tablet.items.addItems(projectId, ["added"]);

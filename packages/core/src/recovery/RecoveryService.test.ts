@@ -109,7 +109,7 @@ describe("Recently deleted", () => {
     },
   );
 
-  it("deletes a row for good, with its earlier versions", async () => {
+  it("deletes a row permanently, with its earlier versions", async () => {
     const { app, item, getItems, readStoredTexts } = await launchWithProject(["a", "b"]);
     await app.items.deleteItem(getItems()[1]);
     await app.items.updateItem(item, { text: "edited" });

@@ -108,7 +108,7 @@ export class RecoveryService {
     return restoreSnapshots(this.dependencies, transaction, snapshots);
   }
 
-  /** Deletes rows for good. Emptying a list passes the rows shown, so that none goes unseen. */
+  /** Deletes rows permanently. Emptying a list passes the displayed rows, so no other is deleted. */
   deleteEntries(entryIds: readonly number[]): Promise<void> {
     return this.dependencies.database.runTransaction((transaction) =>
       deleteRows(transaction, entryIds, this.getAccess()),
