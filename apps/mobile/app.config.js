@@ -10,7 +10,7 @@ const resolveAsset = (fileName) => path.join(__dirname, "assets", fileName);
 module.exports = {
   name: "Joinery",
   slug: "joinery",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "joinery",
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
