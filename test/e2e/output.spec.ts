@@ -26,8 +26,17 @@ test("acceptance 03: the preview resolves the item number and the current time",
 test("an empty selection leaves the clipboard untouched", async ({ app }) => {
   await app.launchWithProject(["A", "B"]);
   await app.page.evaluate(() => navigator.clipboard.writeText("previous"));
+  // Clear commits, and offers its Undo, only after Copy has failed.
+  await app.page.evaluate(() => {
+    globalThis.databaseRelease = Promise.withResolvers();
+    void joinery.services.database.runQuery(() => globalThis.databaseRelease.promise);
+  });
   await app.tap("Clear selection");
   await app.tap("Copy output");
+  await app.page.evaluate(() => {
+    globalThis.databaseRelease.resolve();
+    return joinery.services.database.runQuery(async () => undefined);
+  });
   await expect(app.page.getByRole("alert")).toHaveText("Select at least one item");
   await app.expectClipboard("previous");
   await app.tap("Select all");

@@ -19,7 +19,15 @@ interface ToastState {
 
 export const useToastStore = create<ToastState>(() => ({ toast: null }));
 
+/** True when the toast appeared after the latest press. */
+function isToastCurrent(): boolean {
+  return useToastStore.getState().pressCount === usePressStore.getState().pressCount;
+}
+
 export function showToast(toast: Toast): void {
+  // An Undo is offered after its commit, which can follow the failure of a later press.
+  if (toast.action && !toast.isError && useToastStore.getState().toast?.isError && isToastCurrent())
+    return;
   useToastStore.setState({ toast, pressCount: usePressStore.getState().pressCount });
   AccessibilityInfo.announceForAccessibility(toast.message);
   setTimeout(
@@ -36,5 +44,5 @@ export function hideToast(): void {
 
 /** Hides the toast unless it reports the result of the latest press. */
 export function hideStaleToast(): void {
-  if (useToastStore.getState().pressCount !== usePressStore.getState().pressCount) hideToast();
+  if (!isToastCurrent()) hideToast();
 }
