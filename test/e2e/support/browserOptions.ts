@@ -18,9 +18,18 @@ function findChromium(): string {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // These start two extra renderers for each browser context, which takes a third of the CPU time.
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI",
+  // Chromium reads only the last `--disable-features`, so this repeats Playwright's.
+  "AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding",
+  "HttpsFirstBalancedModeAutoEnable,LensOverlay,MediaRouter,ThirdPartyStoragePartitioning",
+  "OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch",
+];
+
 export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic"],
+  args: ["--disable-gpu", "--disable-quic", `--disable-features=${DISABLED_FEATURES.join()}`],
 };
 
 export const PHONE_CONTEXT_OPTIONS = {
