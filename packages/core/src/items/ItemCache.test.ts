@@ -59,3 +59,12 @@ describe("a commit that reloads the project", () => {
     expect([source.getTexts(), target.getTexts()]).toEqual([[], ["A", ...BULK_TEXTS]]);
   });
 });
+
+it("shows a cleared selection of any size before its commit", async () => {
+  const app = await launchTestApp();
+  const { projectId, getItems } = await createOpenProject(app, BULK_TEXTS);
+  const commitPromise = app.items.setSelection(projectId, []);
+  expect(getItems().some(({ selected }) => selected)).toBe(false);
+  await commitPromise;
+  expect(getItems().filter(({ selected }) => !selected)).toHaveLength(BULK_TEXTS.length);
+});

@@ -35,6 +35,10 @@ function areItemsEqual(first: ProjectItem, second: ProjectItem): boolean {
   );
 }
 
+function isSelectionWrite(write: RecordWrite<"item">): boolean {
+  return write.operation === "update" && "selected" in write.fields;
+}
+
 /** Holds the sorted items of open projects: the committed rows with uncommitted writes applied. */
 export class ItemCache {
   readonly store = createStore<Record<string, readonly ProjectItem[] | undefined>>(() => ({}));
@@ -97,7 +101,8 @@ export class ItemCache {
   applyPendingWrites(projectId: string, writes: readonly RecordWrite<"item">[]): () => void {
     const entry = this.entries.get(projectId);
     if (!entry) return () => undefined;
-    if (writes.length <= MAX_INCREMENTAL_CHANGE_COUNT)
+    // All and Clear show at once at any size, because their commit takes far longer than their display.
+    if (writes.length <= MAX_INCREMENTAL_CHANGE_COUNT || writes.every(isSelectionWrite))
       return entry.overlay.applyPendingWrites(writes);
     let resolvePromise: () => void;
     const promise = new Promise<void>((resolve) => {
